@@ -1,0 +1,21 @@
+import type { LaunchOptions } from "@playwright/test";
+import { findChromium } from "../../scripts/findChromium";
+
+export const PORTRAIT = { width: 390, height: 844 };
+export const LANDSCAPE = { width: 844, height: 390 };
+
+export const PHONE = {
+  viewport: PORTRAIT,
+  deviceScaleFactor: 2,
+  hasTouch: true,
+  isMobile: true,
+};
+
+export const launchOptions: LaunchOptions = {
+  executablePath: findChromium(),
+  args: [
+    // Whatever slips past the tests' routes still resolves no name.
+    "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1",
+    "--use-fake-device-for-media-stream",
+  ],
+};

@@ -1,0 +1,34 @@
+import { buildSync } from "esbuild";
+import { mkdirSync, writeFileSync } from "node:fs";
+
+const { outputFiles } = buildSync({
+  entryPoints: ["map-page/main.ts"],
+  outdir: "page",
+  bundle: true,
+  minify: true,
+  write: false,
+  // The oldest WebViews that the Expo SDK supports.
+  target: ["safari16", "chrome90"],
+  // Leaflet's stylesheet names icons for controls that the page does not use.
+  loader: { ".png": "empty" },
+});
+
+const bundled = (extension: string) =>
+  outputFiles
+    .filter(({ path }) => path.endsWith(extension))
+    .map(({ text }) => text)
+    .join("");
+
+const html = `<!doctype html>
+<html lang="en">
+<head>
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1, user-scalable=no">
+<title>Site map</title>
+<style>${bundled(".css")}</style>
+</head>
+<body><script>${bundled(".js")}</script></body>
+</html>`;
+
+mkdirSync("assets/generated", { recursive: true });
+writeFileSync("assets/generated/mapPage.json", JSON.stringify({ html }));

@@ -1,0 +1,18 @@
+import type { LatLon } from "./geo";
+import type { Sector, SectorLabel, Site } from "./project";
+
+export type SectorField = Exclude<keyof Sector, "visible">;
+
+/** Every field of a site that is typed in. */
+export type FieldKey = "name" | "notes" | `${SectorLabel}.${SectorField}`;
+
+export interface InvalidEntry {
+  text: string;
+  problem: string;
+}
+
+/** A site being edited: it may still lack a name and a centre, and hold text that breaks a rule. */
+export interface Draft extends Omit<Site, "centre"> {
+  centre: LatLon | null;
+  invalid: Partial<Record<FieldKey, InvalidEntry>>;
+}

@@ -1,0 +1,13 @@
+/** Degrees on WGS 84: latitude within ±90, longitude within ±180. */
+export interface LatLon {
+  lat: number;
+  lon: number;
+}
+
+/** A box in degrees. West is greater than east when it crosses the antimeridian. */
+export interface Bounds {
+  south: number;
+  west: number;
+  north: number;
+  east: number;
+}

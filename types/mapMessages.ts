@@ -1,0 +1,129 @@
+import * as v from "valibot";
+import {
+  azimuth,
+  finite,
+  itemRef,
+  latitude,
+  latLon,
+  longitude,
+  overlayEntries,
+  sectorLabel,
+} from "./overlays";
+import { MAP_LAYERS } from "./project";
+import { UNITS } from "./settings";
+
+const message = <Type extends string, Entries extends v.ObjectEntries>(
+  type: Type,
+  entries: Entries,
+) => v.object({ type: v.literal(type), ...entries });
+
+/** CSS pixels from the map's top left corner. */
+const screenRect = v.object({
+  x: finite,
+  y: finite,
+  width: finite,
+  height: finite,
+});
+
+const toPage = v.variant("type", [
+  /** `exact` restores a view; otherwise the zoom stops at the deepest imagery there. */
+  message("setCenter", { centre: latLon, zoom: finite, exact: v.boolean() }),
+  message("fitSite", {}),
+  message("zoomBy", { levels: finite }),
+  message("setLayer", { layer: v.picklist(MAP_LAYERS) }),
+  message("setOverlays", overlayEntries),
+  /** What surrounds the map: `covered` lies under the app's controls, `insets` under the phone's. */
+  message("setSurround", {
+    dark: v.boolean(),
+    units: v.picklist(UNITS),
+    covered: v.array(screenRect),
+    insets: v.object({
+      top: finite,
+      right: finite,
+      bottom: finite,
+      left: finite,
+    }),
+  }),
+  /** Sent again on each change of network and each return to the foreground, to retry what failed. */
+  message("connectImagery", {
+    key: v.nullable(v.string()),
+    paid: v.boolean(),
+    online: v.boolean(),
+  }),
+]);
+
+const imageryStatus = v.variant("state", [
+  v.object({
+    state: v.picklist([
+      "loading",
+      "shown",
+      "noKey",
+      "unavailable",
+      "layerRefused",
+      "outOfStep",
+    ]),
+  }),
+  v.object({ state: v.literal("tooDeep"), deepestZoom: finite }),
+]);
+
+/** A drag that gives way to a second finger is cancelled, and reports the value it began with. */
+const dragPhase = v.picklist(["move", "end", "cancel"]);
+
+const mapView = v.object({
+  centre: latLon,
+  zoom: finite,
+  bounds: v.object({
+    south: latitude,
+    west: longitude,
+    north: latitude,
+    east: longitude,
+  }),
+  canZoomIn: v.boolean(),
+  canZoomOut: v.boolean(),
+});
+
+const fromPage = v.variant("type", [
+  message("ready", {}),
+  message("viewChanged", { view: mapView }),
+  /** `sector` and `item` are what lay under the finger, if anything. */
+  message("mapTap", {
+    point: latLon,
+    sector: v.nullable(sectorLabel),
+    item: v.nullable(itemRef),
+  }),
+  message("pinDrag", { phase: dragPhase, point: latLon }),
+  message("azimuthDrag", {
+    phase: dragPhase,
+    label: sectorLabel,
+    azimuthDeg: azimuth,
+  }),
+  message("lockedDrag", {}),
+  message("imageryChanged", { status: imageryStatus }),
+  message("hostBlocked", { host: v.string() }),
+  message("openLink", { url: v.string() }),
+]);
+
+export type ToPage = v.InferOutput<typeof toPage>;
+export type FromPage = v.InferOutput<typeof fromPage>;
+export type ScreenRect = v.InferOutput<typeof screenRect>;
+export type ImageryStatus = v.InferOutput<typeof imageryStatus>;
+export type DragPhase = v.InferOutput<typeof dragPhase>;
+export type MapView = v.InferOutput<typeof mapView>;
+
+/** The one message of a union that has this tag. */
+export type MessageOf<Type extends (ToPage | FromPage)["type"]> = Extract<
+  ToPage | FromPage,
+  { type: Type }
+>;
+
+function readerOf<Schema extends v.GenericSchema>(schema: Schema) {
+  const asText = v.pipe(v.string(), v.parseJson(), schema);
+  return (data: unknown): v.InferOutput<Schema> | null => {
+    const result = v.safeParse(asText, data);
+    return result.success ? result.output : null;
+  };
+}
+
+/** Each gives null for anything that is not one of its messages, as JSON text. */
+export const readToPage = readerOf(toPage);
+export const readFromPage = readerOf(fromPage);

@@ -1,0 +1,8 @@
+/** Where the square Mercator world ends. A site beyond it is stored, but cannot be shown. */
+export const MAX_MAP_LATITUDE = 85;
+
+export const MIN_ZOOM = 2;
+/** The bare grid's deepest zoom; imagery may end sooner. */
+export const MAX_ZOOM = 21;
+/** Close enough to tell a mast from its shelter. */
+export const SITE_ZOOM = 17;

@@ -1,0 +1,30 @@
+import type { Draft } from "../../types/draft";
+import type { Sector } from "../../types/project";
+import type { Settings } from "../../types/settings";
+
+const BLANK_SECTOR: Sector = {
+  azimuthDeg: null,
+  beamwidthDeg: null,
+  lineLengthM: null,
+  visible: true,
+  antennaModel: "",
+  band: "",
+  mechTiltDeg: null,
+  elecTiltDeg: null,
+};
+
+export const newDraft = ({
+  defaultLayer,
+  defaultLineLengthM,
+}: Pick<Settings, "defaultLayer" | "defaultLineLengthM">): Draft => ({
+  name: "",
+  centre: null,
+  notes: "",
+  mapLayer: defaultLayer,
+  showPublicTowers: true,
+  lineLengthM: defaultLineLengthM,
+  sectors: { S1: BLANK_SECTOR, S2: BLANK_SECTOR, S3: BLANK_SECTOR },
+  markers: [],
+  footprints: [],
+  invalid: {},
+});
