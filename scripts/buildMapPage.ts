@@ -1,5 +1,7 @@
 import { buildSync } from "esbuild";
+import { createHash } from "node:crypto";
 import { mkdirSync, writeFileSync } from "node:fs";
+import { contentPolicy } from "../map-page/imagery/contentPolicy";
 
 const { outputFiles } = buildSync({
   entryPoints: ["map-page/main.ts"],
@@ -19,15 +21,19 @@ const bundled = (extension: string) =>
     .map(({ text }) => text)
     .join("");
 
+const script = bundled(".js");
+const scriptHash = createHash("sha256").update(script).digest("base64");
+
 const html = `<!doctype html>
 <html lang="en">
 <head>
 <meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="${contentPolicy(scriptHash)}">
 <meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1, user-scalable=no">
 <title>Site map</title>
 <style>${bundled(".css")}</style>
 </head>
-<body><script>${bundled(".js")}</script></body>
+<body><script>${script}</script></body>
 </html>`;
 
 mkdirSync("assets/generated", { recursive: true });

@@ -1,0 +1,16 @@
+.imagery {
+  /* The provider's own z-indexes must not rise above the overlays. */
+  isolation: isolate;
+  pointer-events: none;
+}
+
+.imagery.withheld {
+  visibility: hidden;
+  /* A descendant can undo visibility, but not opacity. */
+  opacity: 0;
+}
+
+.imagery-sheet {
+  position: absolute;
+  will-change: transform;
+}

@@ -1,0 +1,61 @@
+import { PATIENCE_MS } from "./patience";
+
+/**
+ * Loads a third party's script, which runs at most once however often `load` is called.
+ * `start` gives what the script offers, or null if it has not run.
+ */
+export function createScriptLoader<Offer>(
+  start: () => Promise<Offer> | null,
+  onChange: () => void,
+) {
+  const underWay = new Set<HTMLScriptElement>();
+  let offer: Offer | null = null;
+  let hasFailed = false;
+  let requests = 0;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function endAttempt(result: Offer | null) {
+    clearTimeout(timer);
+    timer = undefined;
+    offer ??= result;
+    hasFailed = !offer;
+    onChange();
+  }
+
+  const fail = () => endAttempt(null);
+
+  function tryToStart() {
+    const started = start();
+    if (!started) return false;
+    // Removing a script does not stop it from running when it arrives; moving it to another document does.
+    for (const script of underWay) new Document().adoptNode(script);
+    underWay.clear();
+    started.then(endAttempt, fail);
+    return true;
+  }
+
+  function request(url: string) {
+    const script = document.createElement("script");
+    requests++;
+    // The browser would join a request for the same URL to the one that hangs.
+    script.src = underWay.size > 0 ? `${url}&attempt=${requests}` : url;
+    script.onload = script.onerror = () => {
+      underWay.delete(script);
+      script.remove();
+      if (!tryToStart()) fail();
+    };
+    underWay.add(script);
+    document.head.append(script);
+  }
+
+  return {
+    offer: () => offer,
+    /** Stays true through further attempts, until one succeeds. */
+    hasFailed: () => hasFailed,
+    load(url: string) {
+      if (offer || timer !== undefined) return;
+      timer = setTimeout(fail, PATIENCE_MS.script);
+      if (!tryToStart()) request(url);
+    },
+  };
+}
