@@ -1,13 +1,64 @@
+import { MAX_ZOOM } from "../utils/geo/mapLimits";
 import { receive, send } from "./bridge";
 import { createCamera } from "./camera/camera";
+import { createMoves } from "./camera/moves";
+import { describeView } from "./camera/report";
+import { fromScreen, type View } from "./camera/view";
+import { addDiv } from "./dom";
 import "./page.css";
+import { createSiteLayer } from "./site/siteLayer";
+import { createGrid } from "./surround/grid";
+import { BARE_SURROUND, creditsTop, type Surround } from "./surround/surround";
 
-const surface = document.body.appendChild(document.createElement("div"));
-surface.className = "layer";
-const camera = createCamera(surface);
+// From the bottom up.
+const gridLayer = addDiv(document.body, "layer");
+const overlayLayers = addDiv(document.body, "layer overlays");
+const siteLayer = addDiv(overlayLayers, "layer");
+const camera = createCamera(addDiv(document.body, "layer"));
 
-receive((message) => {
-  if (message.type === "setCenter") camera.moveTo(message.centre, message.zoom);
+createGrid(gridLayer, camera);
+const site = createSiteLayer(siteLayer, camera, send);
+const moves = createMoves(camera, async () => MAX_ZOOM);
+
+function setSurround(surround: Surround) {
+  document.body.classList.toggle("dark", surround.dark);
+  overlayLayers.style.bottom = `${creditsTop(surround)}px`;
+  site.setSurround(surround);
+}
+
+function reportView(view: View) {
+  send({ type: "viewChanged", view: describeView(view, camera.zoomLimit()) });
+}
+
+camera.onRest(reportView);
+camera.onZoomLimit(reportView);
+camera.onTap((at) => {
+  send({
+    type: "mapTap",
+    point: fromScreen(camera.view(), at),
+    sector: site.sectorAt(at),
+    item: null,
+  });
 });
 
+receive((message) => {
+  switch (message.type) {
+    case "setCenter":
+      if (message.exact) return moves.showExactly(message);
+      return moves.showWithinImagery((deepest) => ({
+        centre: message.centre,
+        zoom: Math.min(message.zoom, deepest),
+      }));
+    case "fitSite":
+      return moves.showWithinImagery(site.framing());
+    case "zoomBy":
+      return moves.zoomBy(message.levels);
+    case "setOverlays":
+      return site.update(message);
+    case "setSurround":
+      return setSurround(message);
+  }
+});
+
+setSurround(BARE_SURROUND);
 send({ type: "ready" });

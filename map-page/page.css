@@ -3,16 +3,50 @@ body {
   height: 100%;
   margin: 0;
   overflow: hidden;
+  overscroll-behavior: none;
   -webkit-user-select: none;
   user-select: none;
+  -webkit-touch-callout: none;
+  -webkit-text-size-adjust: 100%;
 }
 
+body {
+  --rule: #b4babf;
+  background: #cfd3d7;
+  font-family: system-ui, Roboto, sans-serif;
+}
+
+body.dark {
+  --rule: #4d5257;
+  background: #3a3f43;
+}
+
+/* Each layer stacks by itself, and only the top one takes touches. */
 .layer {
   position: absolute;
   inset: 0;
   overflow: hidden;
+  contain: strict;
 }
 
-.layer.leaflet-container {
+.overlays {
+  pointer-events: none;
+}
+
+body > .layer.leaflet-container {
   background: none;
+  outline: none;
+  touch-action: none !important;
+  -webkit-tap-highlight-color: transparent;
+}
+
+.grid {
+  width: calc(100% + var(--cell));
+  height: calc(100% + var(--cell));
+  background:
+    linear-gradient(var(--rule) 1px, transparent 0),
+    linear-gradient(90deg, var(--rule) 1px, transparent 0);
+  background-size: var(--cell) var(--cell);
+  transform-origin: 0 0;
+  will-change: transform;
 }

@@ -1,9 +1,16 @@
 import { CRS, map as leafletMap } from "leaflet";
 import "leaflet/dist/leaflet.css";
 import type { LatLon } from "../../types/geo";
-import { MAX_ZOOM, MIN_ZOOM } from "../../utils/geo/mapLimits";
-import type { ScreenPoint, View } from "./view";
+import {
+  MAX_MAP_LATITUDE,
+  MAX_ZOOM,
+  MIN_ZOOM,
+} from "../../utils/geo/mapLimits";
+import { watchGestures, type GripFinder } from "../gestures/gestures";
+import { clamp } from "../plane/rects";
+import { centreOf, type ScreenPoint, type View } from "./view";
 
+/** What a layer needs in order to follow the map. */
 export interface Camera {
   view(): View;
   /** Each change of view, within the frame that shows it. */
@@ -16,7 +23,24 @@ export interface Camera {
   limitZoom(deepest: number): void;
 }
 
-export function createCamera(element: HTMLElement): Camera {
+export interface CameraControls extends Camera {
+  zoomBy(levels: number): void;
+  zoomLimit(): number;
+  /** When the limit changes while the map is at rest. */
+  onZoomLimit(listener: (view: View) => void): void;
+  /** Takes up a change of size now, without waiting to be told of it. */
+  measure(): void;
+  offerGrips(finder: GripFinder): void;
+  onTouch(listener: () => void): void;
+}
+
+/** Without `reset`, Leaflet makes a short jump as a pan, which can end a pixel off. */
+const JUMP = { animate: false, reset: true };
+
+/** A pan that ends past this has left the world. It allows for a pixel's rounding at any zoom. */
+const LOST_LATITUDE = MAX_MAP_LATITUDE + 0.05;
+
+export function createCamera(element: HTMLElement): CameraControls {
   const map = leafletMap(element, {
     crs: CRS.EPSG3395,
     center: [0, 0],
@@ -28,7 +52,15 @@ export function createCamera(element: HTMLElement): Camera {
     bounceAtZoomLimits: false,
     zoomControl: false,
     attributionControl: false,
+    trackResize: false,
+    // Two quick taps are two taps.
+    doubleClickZoom: false,
+    tapHold: false,
+    boxZoom: false,
   });
+  let deepestZoom = MAX_ZOOM;
+  let restZoom = MIN_ZOOM;
+  let isMoving = false;
 
   function view(): View {
     const { x: left, y: top } = map
@@ -38,16 +70,55 @@ export function createCamera(element: HTMLElement): Camera {
     return { zoom: map.getZoom(), left, top, width, height };
   }
 
+  const on = (event: string) => (listener: (view: View) => void) =>
+    void map.on(event, () => listener(view()));
+
+  // Leaflet's own setMaxZoom would pull a deeper view out.
+  function applyZoomLimit() {
+    const reached = Math.max(restZoom, Math.round(map.getZoom()));
+    map.options.maxZoom = Math.max(deepestZoom, reached);
+  }
+
+  function moveTo({ lat, lon }: LatLon, zoom: number) {
+    map.options.maxZoom = MAX_ZOOM;
+    const shownLat = clamp(lat, -MAX_MAP_LATITUDE, MAX_MAP_LATITUDE);
+    map.setView([shownLat, lon], zoom, JUMP);
+  }
+
+  function measure() {
+    const { x, y } = map.getSize();
+    if (x === element.clientWidth && y === element.clientHeight) return;
+    map.invalidateSize({ debounceMoveend: true });
+  }
+
+  map.on("movestart", () => (isMoving = true));
+  map.on("moveend", () => {
+    // The end of a resize can be announced in mid-pinch.
+    if (!Number.isInteger(map.getZoom())) return;
+    isMoving = false;
+    restZoom = map.getZoom();
+    applyZoomLimit();
+    const centre = centreOf(view());
+    if (Math.abs(centre.lat) > LOST_LATITUDE) moveTo(centre, restZoom);
+    else map.fire("rest");
+  });
+  new ResizeObserver(measure).observe(element);
+
   return {
+    ...watchGestures(map, () => isMoving),
     view,
-    onFrame: (listener) => map.on("move", () => listener(view())),
-    onRest: (listener) => map.on("moveend", () => listener(view())),
-    onTap: (listener) =>
-      map.on("click", (event) => listener(event.containerPoint)),
-    moveTo: ({ lat, lon }, zoom) =>
-      map.setView([lat, lon], zoom, { animate: false }),
+    onFrame: on("move"),
+    onRest: on("rest"),
+    onZoomLimit: on("zoomlimit"),
+    moveTo,
+    measure,
+    zoomBy: (levels) => map.setZoom(map.getZoom() + levels, { animate: false }),
+    zoomLimit: () => deepestZoom,
     limitZoom(deepest) {
-      map.options.maxZoom = Math.max(deepest, map.getZoom());
+      if (deepest === deepestZoom) return;
+      deepestZoom = deepest;
+      applyZoomLimit();
+      if (!isMoving) map.fire("zoomlimit");
     },
   };
 }

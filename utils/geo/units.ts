@@ -5,7 +5,7 @@ export const METRES_PER = { m: 1, ft: 0.3048, km: 1000, mi: 1609.344 } as const;
 export const inUnits = (metres: number, units: Units) =>
   metres / METRES_PER[units];
 
-const LONG_UNIT = { m: "km", ft: "mi" } as const;
+export const LONG_UNIT = { m: "km", ft: "mi" } as const;
 
 /** A distance to read, not to edit: "8.4 m", "500 m", "1.25 km", "111.2 km". */
 export function formatDistance(metres: number, units: Units): string {

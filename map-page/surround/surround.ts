@@ -1,0 +1,33 @@
+import type { MessageOf, ScreenRect } from "../../types/mapMessages";
+import { grown, type Room, type Size } from "../plane/rects";
+
+export type Surround = Omit<MessageOf<"setSurround">, "type">;
+
+export const BARE_SURROUND: Surround = {
+  dark: false,
+  units: "m",
+  covered: [],
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+};
+
+/** The imagery's logo, copyright and links, which nothing may cover. */
+const CREDITS_HEIGHT = 36;
+const CLEARANCE = 4;
+
+export const creditsTop = ({ insets }: Surround) =>
+  insets.bottom + CREDITS_HEIGHT;
+
+/** The part of the map that is clear of the phone's edges, the app's controls and the credits. */
+export function roomIn({ width, height }: Size, surround: Surround): Room {
+  const { top, right, left } = surround.insets;
+  const safe: ScreenRect = {
+    x: left,
+    y: top,
+    width: width - left - right,
+    height: height - top - creditsTop(surround),
+  };
+  return {
+    area: grown(safe, -CLEARANCE),
+    taken: surround.covered.map((rect) => grown(rect, CLEARANCE)),
+  };
+}
