@@ -1,10 +1,11 @@
-import { MAX_ZOOM } from "../utils/geo/mapLimits";
 import { receive, send } from "./bridge";
 import { createCamera } from "./camera/camera";
 import { createMoves } from "./camera/moves";
 import { describeView } from "./camera/report";
 import { fromScreen, type View } from "./camera/view";
+import { createCrowd } from "./crowd/crowd";
 import { addDiv } from "./dom";
+import { createImagery } from "./imagery/imagery";
 import "./page.css";
 import { createSiteLayer } from "./site/siteLayer";
 import { createGrid } from "./surround/grid";
@@ -12,17 +13,22 @@ import { BARE_SURROUND, creditsTop, type Surround } from "./surround/surround";
 
 // From the bottom up.
 const gridLayer = addDiv(document.body, "layer");
+const imageryLayer = addDiv(document.body, "layer");
 const overlayLayers = addDiv(document.body, "layer overlays");
+const crowdLayer = addDiv(overlayLayers, "layer");
 const siteLayer = addDiv(overlayLayers, "layer");
 const camera = createCamera(addDiv(document.body, "layer"));
 
 createGrid(gridLayer, camera);
+const imagery = createImagery(imageryLayer, camera, send);
+const crowd = createCrowd(crowdLayer, camera);
 const site = createSiteLayer(siteLayer, camera, send);
-const moves = createMoves(camera, async () => MAX_ZOOM);
+const moves = createMoves(camera, imagery.deepestZoomAt);
 
 function setSurround(surround: Surround) {
   document.body.classList.toggle("dark", surround.dark);
   overlayLayers.style.bottom = `${creditsTop(surround)}px`;
+  imagery.setInsets(surround.insets);
   site.setSurround(surround);
 }
 
@@ -33,11 +39,13 @@ function reportView(view: View) {
 camera.onRest(reportView);
 camera.onZoomLimit(reportView);
 camera.onTap((at) => {
+  const url = imagery.linkAt(at);
+  if (url) return send({ type: "openLink", url });
   send({
     type: "mapTap",
     point: fromScreen(camera.view(), at),
     sector: site.sectorAt(at),
-    item: null,
+    item: crowd.itemAt(at),
   });
 });
 
@@ -54,7 +62,12 @@ receive((message) => {
     case "zoomBy":
       return moves.zoomBy(message.levels);
     case "setOverlays":
+      crowd.update(message);
       return site.update(message);
+    case "setLayer":
+      return imagery.setLayer(message.layer);
+    case "connectImagery":
+      return imagery.connect(message);
     case "setSurround":
       return setSurround(message);
   }

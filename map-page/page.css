@@ -13,7 +13,7 @@ body {
 body {
   --rule: #b4babf;
   background: #cfd3d7;
-  font-family: system-ui, Roboto, sans-serif;
+  font-family: -apple-system, Roboto, Arial, sans-serif;
 }
 
 body.dark {
