@@ -20,14 +20,25 @@ const siteLayer = addDiv(overlayLayers, "layer");
 const camera = createCamera(addDiv(document.body, "layer"));
 
 createGrid(gridLayer, camera);
-const imagery = createImagery(imageryLayer, camera, send);
+let onImagerySettled: () => void;
+const imagerySettled = new Promise<void>(
+  (resolve) => (onImagerySettled = resolve),
+);
+const imagery = createImagery(imageryLayer, camera, (message) => {
+  send(message);
+  if (message.type === "imageryChanged" && message.status.state !== "loading")
+    onImagerySettled();
+});
 const crowd = createCrowd(crowdLayer, camera);
 const site = createSiteLayer(siteLayer, camera, send);
-const moves = createMoves(camera, imagery.deepestZoomAt);
+// A project is framed as it opens, before the imagery can say how deep it goes.
+const moves = createMoves(camera, (point) =>
+  imagerySettled.then(() => imagery.deepestZoomAt(point)),
+);
 
 function setSurround(surround: Surround) {
   document.body.classList.toggle("dark", surround.dark);
-  overlayLayers.style.bottom = `${creditsTop(surround)}px`;
+  overlayLayers.style.setProperty("--credits", `${creditsTop(surround)}px`);
   imagery.setInsets(surround.insets);
   site.setSurround(surround);
 }

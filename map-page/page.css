@@ -33,6 +33,11 @@ body.dark {
   pointer-events: none;
 }
 
+/* Overlays end above the imagery's logo, copyright and links. */
+.imagery:not(.withheld) ~ .overlays {
+  bottom: var(--credits);
+}
+
 body > .layer.leaflet-container {
   background: none;
   outline: none;

@@ -8,7 +8,8 @@ import {
 } from "../../utils/geo/mapLimits";
 import { watchGestures, type GripFinder } from "../gestures/gestures";
 import { clamp } from "../plane/rects";
-import { centreOf, type ScreenPoint, type View } from "./view";
+import { watchPinch } from "../gestures/pinch";
+import { centreOf, centreThatPuts, type ScreenPoint, type View } from "./view";
 
 /** What a layer needs in order to follow the map. */
 export interface Camera {
@@ -80,6 +81,8 @@ export function createCamera(element: HTMLElement): CameraControls {
   }
 
   function moveTo({ lat, lon }: LatLon, zoom: number) {
+    // A pan under way would carry on from where the map used to be.
+    if (map.dragging.enabled()) map.dragging.disable().enable();
     map.options.maxZoom = MAX_ZOOM;
     const shownLat = clamp(lat, -MAX_MAP_LATITUDE, MAX_MAP_LATITUDE);
     map.setView([shownLat, lon], zoom, JUMP);
@@ -91,23 +94,35 @@ export function createCamera(element: HTMLElement): CameraControls {
     map.invalidateSize({ debounceMoveend: true });
   }
 
-  map.on("movestart", () => (isMoving = true));
-  map.on("moveend", () => {
+  function settle() {
+    const { zoom } = view();
     // The end of a resize can be announced in mid-pinch.
-    if (!Number.isInteger(map.getZoom())) return;
-    isMoving = false;
-    restZoom = map.getZoom();
-    applyZoomLimit();
+    if (!Number.isInteger(zoom)) return;
+
+    // Leaflet ends a pinch on a whole zoom about the screen's middle, which throws the fingers' target aside.
+    const anchor = pinch.takeAnchor();
+    if (anchor)
+      return moveTo(centreThatPuts(anchor.ground, anchor.at, view()), zoom);
+
     const centre = centreOf(view());
-    if (Math.abs(centre.lat) > LOST_LATITUDE) moveTo(centre, restZoom);
-    else map.fire("rest");
-  });
+    if (Math.abs(centre.lat) > LOST_LATITUDE) return moveTo(centre, zoom);
+
+    restZoom = zoom;
+    applyZoomLimit();
+    map.fire("rest");
+    isMoving = false;
+  }
+
+  const pinch = watchPinch(element, view);
+  map.on("movestart", () => (isMoving = true));
+  map.on("move", () => pinch.isReleased() || map.fire("frame"));
+  map.on("moveend", settle);
   new ResizeObserver(measure).observe(element);
 
   return {
     ...watchGestures(map, () => isMoving),
     view,
-    onFrame: on("move"),
+    onFrame: on("frame"),
     onRest: on("rest"),
     onZoomLimit: on("zoomlimit"),
     moveTo,

@@ -41,7 +41,7 @@ export function createMoves(
 
   camera.onTouch(supersede);
   // A WebView can load before it has been laid out.
-  camera.onRest(({ width, height }) => {
+  camera.onFrame(({ width, height }) => {
     if (awaitsSize && unfinished && width > 0 && height > 0)
       void showWithinImagery(unfinished);
   });

@@ -39,3 +39,14 @@ export function fromScreen(view: View, { x, y }: ScreenPoint): LatLon {
 
 export const centreOf = (view: View) =>
   fromScreen(view, { x: view.width / 2, y: view.height / 2 });
+
+/** The camera centre that shows a place at a given point of the screen. */
+export function centreThatPuts(
+  place: LatLon,
+  at: ScreenPoint,
+  { zoom, width, height }: Pick<View, "zoom" | "width" | "height">,
+): LatLon {
+  const world = { zoom, left: 0, top: 0, width, height };
+  const { x, y } = toScreen(world, place);
+  return centreOf({ ...world, left: x - at.x, top: y - at.y });
+}

@@ -75,13 +75,13 @@ export function createDrawing(stage: Stage) {
     take(pin.drawCarried(carried));
 
     const labels: Drawn["labels"] = {};
-    const lines = seen.map(({ line, sight }) => [...line, ...sight]);
+    const lines = seen.flatMap(({ line, sight }) => [line, sight]);
     sectors.forEach((sector, index) => {
       const own = seen[index];
       const place = own
         ? placeLabel(
             own.line.length > 0 ? own.line : own.sight,
-            lines.filter((_, other) => other !== index),
+            lines.filter((line) => line !== own.line),
             left,
             covered,
             drawn.labels[sector.label]?.side ?? 1,

@@ -1,88 +1,76 @@
-import type { LatLon } from "../../types/geo";
 import type { SiteOverlay } from "../../types/overlays";
 import { MIN_ZOOM, SITE_ZOOM } from "../../utils/geo/mapLimits";
 import type { Shot } from "../camera/moves";
-import { fromScreen, toScreen, type ScreenPoint } from "../camera/view";
-import { shifted } from "../plane/lines";
+import { centreThatPuts } from "../camera/view";
+import { shifted, spotsAlong } from "../plane/lines";
 import {
   boxOf,
-  grown,
   middleOf,
-  nearestFit,
   rectAround,
   type Room,
   type Size,
 } from "../plane/rects";
+import { shiftIntoRoom } from "../plane/shiftIntoRoom";
 import { pinBox } from "./pin";
 import { isOnMap, sectorShape } from "./shapes";
 
 /** The widest that fits is kept, which draws the site away from the controls. */
-const MARGINS_PX = [96, 64, 40, 24, 12];
+const MARGINS_PX = [64, 40, 24, 14, 6];
 const TOWER = { x: 0, y: 0 };
-const EVERYWHERE = { x: -1e12, y: -1e12, width: 2e12, height: 2e12 };
+const EVERYWHERE = rectAround(TOWER, { width: 1e12, height: 1e12 });
 
-function centreThatPuts(
-  tower: LatLon,
-  at: ScreenPoint,
-  zoom: number,
-  size: Size,
-) {
-  const world = { zoom, left: 0, top: 0, width: 0, height: 0 };
-  const toMiddle = { x: size.width / 2 - at.x, y: size.height / 2 - at.y };
-  return fromScreen(world, shifted(toScreen(world, tower), toMiddle));
+function pinFigure() {
+  const { x, y, width } = pinBox(TOWER);
+  return [TOWER, { x, y }, { x: x + width, y }];
 }
 
 /** The deepest view that has the pin, lines and wedges in the clear. */
 export function frameSite(
   { centre, sectors }: SiteOverlay,
-  size: Size,
+  { width, height }: Size,
   room: Room,
   deepestZoom: number,
 ): Shot {
   const closeUp = { centre, zoom: Math.min(SITE_ZOOM, deepestZoom) };
   if (!isOnMap(centre)) return closeUp;
 
-  const lens = { origin: TOWER, scale: 2 ** SITE_ZOOM, window: EVERYWHERE };
-  const reach = boxOf([
-    TOWER,
-    ...sectors
-      .map((sector) => sectorShape(centre, sector))
-      .flatMap(({ line, wedge }) => [...line(lens), ...wedge(lens)]),
-  ]);
-  const pin = pinBox(TOWER);
-  const middle = { x: size.width / 2, y: size.height / 2 };
+  const curves = sectors
+    .map((sector) => sectorShape(centre, sector))
+    .flatMap(({ line, wedge }) => [line, wedge]);
+  const linesAt = (zoom: number) =>
+    curves.map((curve) =>
+      curve({ origin: TOWER, scale: 2 ** zoom, window: EVERYWHERE }),
+    );
+  const middle = { x: width / 2, y: height / 2 };
 
   function fitAt(zoom: number, within: Room): Shot | null {
-    const scale = 2 ** (zoom - SITE_ZOOM);
-    const box = boxOf([
-      shifted(TOWER, reach, scale),
-      shifted(
-        TOWER,
-        { x: reach.x + reach.width, y: reach.y + reach.height },
-        scale,
-      ),
-      pin,
-      { x: pin.x + pin.width, y: pin.y },
-    ]);
+    const lines = linesAt(zoom);
+    const corners = [...pinFigure(), ...lines.flat()];
+    const box = boxOf(corners);
+    if (box.width > width || box.height > height) return null;
+
+    const figure = [
+      ...corners,
+      ...lines.flatMap((line) => [...spotsAlong(line, 0)]),
+    ];
     // A pin alone has its tip in the middle, like any other place that the map is centred on.
-    const focus = sectors.length > 0 ? middleOf(box) : TOWER;
-    const centred = rectAround(
-      shifted(shifted(middle, middleOf(box)), focus, -1),
-      box,
-    );
+    const wanted =
+      curves.length > 0 ? shifted(middle, middleOf(box), -1) : middle;
     for (const margin of MARGINS_PX) {
-      const place = nearestFit(grown(centred, margin), within);
-      if (!place) continue;
-      const tip = shifted(middleOf(place), middleOf(box), -1);
-      return { centre: centreThatPuts(centre, tip, zoom, size), zoom };
+      const tip = shiftIntoRoom(figure, wanted, within, margin);
+      if (tip)
+        return {
+          centre: centreThatPuts(centre, tip, { zoom, width, height }),
+          zoom,
+        };
     }
     return null;
   }
 
   // Where the controls leave no room at all, the site goes under them.
-  const wholeMap = { area: rectAround(middle, size), taken: [] };
+  const wholeMap = { area: { x: 0, y: 0, width, height }, taken: [] };
+  const deepest = curves.length > 0 ? deepestZoom : closeUp.zoom;
   for (const within of [room, wholeMap]) {
-    const deepest = sectors.length > 0 ? deepestZoom : closeUp.zoom;
     for (let zoom = deepest; zoom >= MIN_ZOOM; zoom--) {
       const shot = fitAt(zoom, within);
       if (shot) return shot;

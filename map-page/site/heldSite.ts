@@ -8,7 +8,7 @@ export type Hold =
   | { part: "handle"; label: SectorLabel; azimuthDeg: number; reachM: number };
 
 /** The app echoes each step of a drag, and the last few echoes arrive after the finger has left. */
-const ECHO_MS = 300;
+const ECHO_MS = 1000;
 
 function withHold(site: SiteOverlay, hold: Hold): SiteOverlay {
   if (hold.part === "pin") return { ...site, centre: hold.centre };
@@ -21,6 +21,9 @@ function withHold(site: SiteOverlay, hold: Hold): SiteOverlay {
   };
 }
 
+const agrees = (site: SiteOverlay, hold: Hold) =>
+  JSON.stringify(withHold(site, hold)) === JSON.stringify(site);
+
 export type HeldSite = ReturnType<typeof createHeldSite>;
 
 /** The site as the app sent it, except for the part under the finger. */
@@ -28,11 +31,20 @@ export function createHeldSite(onChange: () => void) {
   let sent: SiteOverlay | null = null;
   let hold: Hold | null = null;
   let dropped: Hold | null = null;
+  let steps: Hold[] = [];
   let echoTimer: ReturnType<typeof setTimeout> | undefined;
 
   function stopWaiting() {
     clearTimeout(echoTimer);
     dropped = null;
+    steps = [];
+  }
+
+  function stopUnlessBehind(site: SiteOverlay | null) {
+    if (!dropped) return;
+    const isBehind =
+      site && !agrees(site, dropped) && steps.some((step) => agrees(site, step));
+    if (!isBehind) stopWaiting();
   }
 
   return {
@@ -43,26 +55,23 @@ export function createHeldSite(onChange: () => void) {
     },
     receive(site: SiteOverlay | null) {
       sent = site;
-      const hasCaughtUp =
-        !site ||
-        !dropped ||
-        JSON.stringify(withHold(site, dropped)) === JSON.stringify(site);
-      if (hasCaughtUp) stopWaiting();
+      stopUnlessBehind(site);
     },
     carry(to: Hold) {
-      stopWaiting();
+      if (!hold) stopWaiting();
       hold = to;
+      steps.push(to);
       onChange();
     },
     drop(at: Hold) {
-      stopWaiting();
       hold = null;
       dropped = at;
-      sent &&= withHold(sent, at);
+      // The app has the last word, also when it does not take the drag up.
       echoTimer = setTimeout(() => {
         stopWaiting();
         onChange();
       }, ECHO_MS);
+      stopUnlessBehind(sent);
       onChange();
     },
   };
