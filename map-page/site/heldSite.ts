@@ -43,7 +43,9 @@ export function createHeldSite(onChange: () => void) {
   function stopUnlessBehind(site: SiteOverlay | null) {
     if (!dropped) return;
     const isBehind =
-      site && !agrees(site, dropped) && steps.some((step) => agrees(site, step));
+      site &&
+      !agrees(site, dropped) &&
+      steps.some((step) => agrees(site, step));
     if (!isBehind) stopWaiting();
   }
 
