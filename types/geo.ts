@@ -11,3 +11,8 @@ export interface Bounds {
   north: number;
   east: number;
 }
+
+/** The phone's position. The accuracy is a radius, where the phone gives one. */
+export interface Fix extends LatLon {
+  accuracyM: number | null;
+}

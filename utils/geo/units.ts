@@ -15,3 +15,6 @@ export function formatDistance(metres: number, units: Units): string {
   const short = inUnits(metres, units);
   return `${Number(short.toFixed(short < 10 ? 1 : 0))} ${units}`;
 }
+
+export const formatAccuracy = (metres: number | null, units: Units) =>
+  metres === null ? "accuracy unknown" : `±${formatDistance(metres, units)}`;

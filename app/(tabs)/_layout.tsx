@@ -1,0 +1,16 @@
+import { Tabs } from "expo-router/js-tabs";
+import {
+  useTabBarOptions,
+  tabOptions,
+} from "../../components/Shell/tabOptions";
+
+export default function TabsLayout() {
+  return (
+    <Tabs screenOptions={useTabBarOptions()}>
+      <Tabs.Screen
+        name="index"
+        options={tabOptions("Projects", "radio-tower")}
+      />
+    </Tabs>
+  );
+}

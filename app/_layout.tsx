@@ -1,0 +1,20 @@
+import { Stack } from "expo-router";
+import { FirstLaunchNotice } from "../components/Shell/AccuracyNotice";
+import { AppProviders } from "../components/Shell/AppProviders";
+
+export { Crash as ErrorBoundary } from "../components/Shell/Crash";
+
+export const unstable_settings = { anchor: "(tabs)" };
+
+export default function RootLayout() {
+  return (
+    <AppProviders>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+        {/* A swipe from the edge pans the map, and must not close it. */}
+        <Stack.Screen name="project/[id]" options={{ gestureEnabled: false }} />
+      </Stack>
+      <FirstLaunchNotice />
+    </AppProviders>
+  );
+}

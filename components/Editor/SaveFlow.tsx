@@ -1,0 +1,81 @@
+import { usePreventRemove } from "expo-router";
+import { createContext, use, useEffect, useState, type ReactNode } from "react";
+import { Keyboard } from "react-native";
+import { useSaveSite } from "../../hooks/useSaveSite";
+import { useEditor, useEditorState } from "../../providers/EditorProvider";
+import { hasUnsavedChanges } from "../../providers/editorStore";
+import { toasts } from "../../services/toasts";
+import { NameDialog } from "../Projects/NameDialog";
+import { Dialog } from "../ui/Dialog";
+
+/** `leave` carries on with the navigation that unsaved changes held back. */
+type Question =
+  | { kind: "leave"; leave: () => void }
+  | { kind: "name"; leave: (() => void) | undefined };
+
+const SaveContext = createContext<() => void>(() => {});
+
+export const useSave = () => use(SaveContext);
+
+/** Asks what saving and leaving need to know: a name, and whether to keep unsaved changes. */
+export function SaveFlow({ children }: { children: ReactNode }) {
+  const editor = useEditor();
+  const saveSite = useSaveSite();
+  const [question, setQuestion] = useState<Question | null>(null);
+  const dismiss = () => setQuestion(null);
+
+  usePreventRemove(useEditorState(hasUnsavedChanges), ({ repeat }) => {
+    Keyboard.dismiss();
+    setQuestion({ kind: "leave", leave: repeat });
+  });
+  useEffect(() => toasts.withdrawAction, []);
+
+  async function save(leave?: () => void, name?: string) {
+    Keyboard.dismiss();
+    const outcome = await saveSite(name);
+    if (outcome === "needsName") return setQuestion({ kind: "name", leave });
+    // After a failed write the name dialog stays, with what was typed.
+    if (outcome === "saved" || name === undefined) dismiss();
+    if (outcome === "saved") leave?.();
+  }
+
+  function discard(leave: () => void) {
+    dismiss();
+    editor.discard();
+    leave();
+  }
+
+  return (
+    <SaveContext value={() => void save()}>
+      {children}
+      {question?.kind === "name" && (
+        <NameDialog
+          title="Name this project"
+          name=""
+          onSubmit={(name) => save(question.leave, name)}
+          onCancel={dismiss}
+        />
+      )}
+      {question?.kind === "leave" && (
+        <Dialog
+          title="Unsaved changes"
+          text="Save your changes before leaving?"
+          onDismiss={dismiss}
+          actions={[
+            {
+              label: "Discard",
+              emphasis: "danger",
+              onPress: () => discard(question.leave),
+            },
+            { label: "Keep editing", onPress: dismiss },
+            {
+              label: "Save",
+              emphasis: "main",
+              onPress: () => void save(question.leave),
+            },
+          ]}
+        />
+      )}
+    </SaveContext>
+  );
+}

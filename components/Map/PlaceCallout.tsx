@@ -1,0 +1,50 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { useBackButton } from "../../hooks/useBackButton";
+import { useEditor } from "../../providers/EditorProvider";
+import { useAppTheme } from "../../providers/theme";
+import { Card } from "../ui/Card";
+import { IconButton } from "../ui/IconButton";
+
+type PlaceCalloutProps = {
+  title: string;
+  detail: string;
+  /** Its buttons. */
+  children?: ReactNode;
+};
+
+/** The card for a place that is on offer. */
+export function PlaceCallout({ title, detail, children }: PlaceCalloutProps) {
+  const editor = useEditor();
+  const { colors } = useAppTheme();
+  const close = () => editor.show({ offer: null });
+  useBackButton(true, close);
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <View role="status" aria-live="polite" style={styles.words}>
+          <Text variant="titleSmall" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text
+            variant="bodyMedium"
+            numberOfLines={4}
+            style={{ color: colors.onSurfaceVariant }}
+          >
+            {detail}
+          </Text>
+        </View>
+        <IconButton icon="close" label="Close" onPress={close} />
+      </View>
+      {children && <View style={styles.buttons}>{children}</View>}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: 2, paddingBottom: 4 },
+  row: { flexDirection: "row", alignItems: "center" },
+  words: { flex: 1, paddingLeft: 12, paddingVertical: 4 },
+  buttons: { gap: 6, paddingHorizontal: 8, paddingBottom: 4 },
+});

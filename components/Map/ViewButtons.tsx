@@ -1,0 +1,67 @@
+import { useLocationAccess } from "../../hooks/usePosition";
+import {
+  useDraft,
+  useEditor,
+  useEditorState,
+} from "../../providers/EditorProvider";
+import { useMapLink, useMapState } from "../../providers/mapLink";
+import { useAppTheme } from "../../providers/theme";
+import { MapButton } from "./MapButton";
+
+export function ZoomButton({ levels }: { levels: 1 | -1 }) {
+  const link = useMapLink();
+  const isIn = levels > 0;
+  const isAtLimit = useMapState(
+    ({ view }) => view !== null && !(isIn ? view.canZoomIn : view.canZoomOut),
+  );
+  return (
+    <MapButton
+      icon={isIn ? "plus" : "minus"}
+      label={isIn ? "Zoom in" : "Zoom out"}
+      disabled={isAtLimit}
+      onPress={() => link.post({ type: "zoomBy", levels })}
+    />
+  );
+}
+
+export function FitSiteButton() {
+  const link = useMapLink();
+  const isPlaced = useDraft((draft) => draft.centre !== null);
+  return (
+    <MapButton
+      icon="fit-to-screen-outline"
+      label="Fit site"
+      disabled={!isPlaced}
+      onPress={() => link.post({ type: "fitSite" })}
+    />
+  );
+}
+
+/** With location refused it looks disabled, and a press shows why. */
+export function LocateButton() {
+  const editor = useEditor();
+  const { colors } = useAppTheme();
+  const { access, ask } = useLocationAccess();
+  const isLocating = useEditorState((state) => state.offer?.kind === "fix");
+
+  function locate() {
+    editor.show({ offer: { kind: "fix" } });
+    if (access !== "granted") void ask();
+  }
+
+  return access === "refused" ? (
+    <MapButton
+      icon="crosshairs-off"
+      label="GPS centre (location refused)"
+      color={colors.onSurfaceDisabled}
+      onPress={locate}
+    />
+  ) : (
+    <MapButton
+      icon="crosshairs-gps"
+      label="GPS centre"
+      filled={isLocating}
+      onPress={locate}
+    />
+  );
+}

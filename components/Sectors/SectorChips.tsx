@@ -1,0 +1,35 @@
+import { StyleSheet, View } from "react-native";
+import { useDraft } from "../../providers/EditorProvider";
+import { SECTOR_LABELS, type SectorLabel } from "../../types/project";
+import { describeAzimuth } from "../../utils/project/describeChange";
+import { aimProblem } from "../../utils/project/sectorAim";
+import { SelectSectorChip } from "./SelectSectorChip";
+
+/** The sectors while the panel is folded. */
+export function SectorChips() {
+  return (
+    <View style={styles.row}>
+      {SECTOR_LABELS.map((label) => (
+        <Summary key={label} label={label} />
+      ))}
+    </View>
+  );
+}
+
+function Summary({ label }: { label: SectorLabel }) {
+  const azimuth = useDraft((draft) =>
+    aimProblem(draft, label) ? "invalid" : describeAzimuth(draft, label),
+  );
+  return (
+    <SelectSectorChip
+      label={label}
+      text={`${label} ${azimuth}`}
+      style={styles.chip}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: 6, paddingTop: 4 },
+  chip: { flex: 1 },
+});

@@ -1,0 +1,79 @@
+import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { useMemo, type ReactNode } from "react";
+import {
+  KeyboardAvoidingView,
+  StyleSheet,
+  useColorScheme,
+  View,
+} from "react-native";
+import { PaperProvider } from "react-native-paper";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { useSettings } from "../../providers/SettingsProvider";
+import { darkTheme, lightTheme } from "../../providers/theme";
+import { useAnyDialogOpen } from "../ui/Dialog";
+import { Icon, type IconName } from "../ui/Icon";
+import { ToastHost } from "./ToastHost";
+
+const PAPER_SETTINGS = {
+  icon: ({
+    name,
+    color,
+    size,
+  }: {
+    name: string;
+    color?: string;
+    size: number;
+  }) => <Icon name={name as IconName} color={color} size={size} />,
+};
+
+/** The whole window ends at the keyboard, so no screen or dialog has to avoid it by itself. */
+export function ThemedWindow({ children }: { children: ReactNode }) {
+  const { theme: choice } = useSettings().settings;
+  const systemChoice = useColorScheme();
+  const theme =
+    (choice === "system" ? systemChoice : choice) === "dark"
+      ? darkTheme
+      : lightTheme;
+  const isBehindDialog = useAnyDialogOpen();
+
+  const navigationTheme = useMemo(() => {
+    const base = theme.dark ? DarkTheme : DefaultTheme;
+    const { primary, background, surface, onSurface, outlineVariant } =
+      theme.colors;
+    return {
+      ...base,
+      colors: {
+        ...base.colors,
+        primary,
+        background,
+        card: surface,
+        text: onSurface,
+        border: outlineVariant,
+      },
+    };
+  }, [theme]);
+
+  return (
+    <KeyboardAvoidingView
+      testID="window"
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: theme.colors.surface }]}
+    >
+      <StatusBar style={theme.dark ? "light" : "dark"} />
+      {/* Inside, so that the home bar's inset goes when the keyboard covers it. */}
+      <SafeAreaProvider>
+        <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+          <View aria-hidden={isBehindDialog} style={styles.fill}>
+            <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
+          </View>
+        </PaperProvider>
+        <ToastHost theme={theme} />
+      </SafeAreaProvider>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

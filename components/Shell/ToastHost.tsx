@@ -1,0 +1,88 @@
+import { StyleSheet, View } from "react-native";
+import { Text, ThemeProvider } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast, { type ToastConfigParams } from "react-native-toast-message";
+import {
+  RADIUS,
+  SHADOW,
+  TOUCH_SIZE,
+  useAppTheme,
+  type AppTheme,
+} from "../../providers/theme";
+import type { ToastAction } from "../../services/toasts";
+import { Touchable } from "../ui/Touchable";
+
+/** Below the top row of buttons, and between the map's two columns of them. */
+const CLEARANCE = TOUCH_SIZE + 16;
+
+type MessageProps = ToastConfigParams<{ action?: ToastAction } | undefined>;
+
+function Message({ type, text1, props, hide }: MessageProps) {
+  const { colors } = useAppTheme();
+  const [backgroundColor, color] =
+    type === "error"
+      ? [colors.error, colors.onError]
+      : [colors.inverseSurface, colors.inverseOnSurface];
+  const action = props?.action;
+  return (
+    <View
+      role="alert"
+      aria-live="assertive"
+      style={[styles.toast, { backgroundColor }, !action && styles.untouchable]}
+    >
+      <Text variant="labelLarge" style={[styles.text, { color }]}>
+        {text1}
+      </Text>
+      {action && (
+        <Touchable
+          style={styles.action}
+          onPress={() => {
+            hide();
+            action.onPress();
+          }}
+        >
+          <Text variant="titleSmall" style={{ color: colors.inversePrimary }}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const renderMessage = (toast: MessageProps) =>
+  toast.isVisible ? <Message {...toast} /> : null;
+const MESSAGES = { info: renderMessage, error: renderMessage };
+
+/** Outside Paper's provider, so that a toast shows above a dialog. */
+export function ToastHost({ theme }: { theme: AppTheme }) {
+  const { top } = useSafeAreaInsets();
+  return (
+    <ThemeProvider theme={theme}>
+      <View style={[styles.area, { top }]}>
+        <Toast config={MESSAGES} topOffset={CLEARANCE} />
+      </View>
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: {
+    position: "absolute",
+    left: CLEARANCE,
+    right: CLEARANCE,
+    bottom: 0,
+    pointerEvents: "box-none",
+  },
+  toast: {
+    flexDirection: "row",
+    alignItems: "center",
+    maxWidth: "100%",
+    minHeight: TOUCH_SIZE,
+    borderRadius: RADIUS.control,
+    boxShadow: SHADOW,
+  },
+  untouchable: { pointerEvents: "none" },
+  text: { flexShrink: 1, paddingHorizontal: 12, paddingVertical: 8 },
+  action: { paddingRight: 14, paddingLeft: 6 },
+});

@@ -1,0 +1,33 @@
+import { StyleSheet, View } from "react-native";
+import { TextInput, type TextInputProps } from "react-native-paper";
+import { RADIUS, useAppTheme } from "../../providers/theme";
+import { Problem } from "./Problem";
+
+export type TextFieldProps = TextInputProps & {
+  label: string;
+  problem?: string | undefined;
+};
+
+/** A Paper field with its error beside it. */
+export function TextField({ problem, style, ...input }: TextFieldProps) {
+  const { colors } = useAppTheme();
+  return (
+    <View style={styles.field}>
+      <TextInput
+        mode="outlined"
+        aria-label={input.label}
+        disableFullscreenUI
+        error={problem !== undefined}
+        outlineStyle={styles.outline}
+        style={[{ backgroundColor: colors.surface }, style]}
+        {...input}
+      />
+      <Problem text={problem} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 4 },
+  outline: { borderRadius: RADIUS.control },
+});

@@ -1,0 +1,109 @@
+import type { ReactNode } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
+import Animated from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useLandscape } from "../../hooks/useDevice";
+import { SHADOW, useAppTheme } from "../../providers/theme";
+
+const SWIPE_DISTANCE = 12;
+const SIDE_WIDTH = 372;
+
+export interface Fold {
+  folded: boolean;
+  onChange(folded: boolean): void;
+}
+
+/** Lays out a view and its `Panel`, so that the view ends where the panel begins. */
+export function PanelLayout({ children }: { children: ReactNode }) {
+  return (
+    <View style={[styles.layout, useLandscape() && styles.sideBySide]}>
+      {children}
+    </View>
+  );
+}
+
+/** A bottom sheet in portrait and a side panel in landscape. Only the sheet can fold. */
+export function Panel({
+  fold,
+  children,
+}: {
+  fold?: Fold | undefined;
+  children: ReactNode;
+}) {
+  const { colors } = useAppTheme();
+  const { top, right, bottom } = useSafeAreaInsets();
+  const isLandscape = useLandscape();
+  return (
+    <View
+      style={[
+        styles.panel,
+        { backgroundColor: colors.surface, paddingBottom: bottom },
+        isLandscape
+          ? [
+              styles.side,
+              {
+                width: SIDE_WIDTH + right,
+                paddingTop: top + 4,
+                paddingRight: right,
+              },
+            ]
+          : styles.sheet,
+      ]}
+    >
+      {fold && !isLandscape && <Grip {...fold} />}
+      {children}
+    </View>
+  );
+}
+
+/** Eases in when mounted. The panel's size jumps, since resizing a WebView each frame stutters. */
+export function PanelContent({ children }: { children: ReactNode }) {
+  return (
+    <Animated.View style={[styles.content, EASE_IN]}>{children}</Animated.View>
+  );
+}
+
+function Grip({ folded, onChange }: Fold) {
+  const { colors } = useAppTheme();
+  const swipe = usePanGesture({
+    runOnJS: true,
+    activeOffsetY: [-SWIPE_DISTANCE, SWIPE_DISTANCE],
+    onDeactivate: ({ translationY }) => onChange(translationY > 0),
+  });
+  return (
+    <GestureDetector gesture={swipe}>
+      <Pressable
+        role="button"
+        aria-label={folded ? "Unfold panel" : "Fold panel"}
+        onPress={() => onChange(!folded)}
+        style={styles.grip}
+      >
+        {({ pressed }) => (
+          <View
+            style={[
+              styles.bar,
+              { backgroundColor: pressed ? colors.primary : colors.outline },
+            ]}
+          />
+        )}
+      </Pressable>
+    </GestureDetector>
+  );
+}
+
+const EASE_IN = {
+  animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
+  animationDuration: 160,
+};
+
+const styles = StyleSheet.create({
+  layout: { flex: 1 },
+  sideBySide: { flexDirection: "row" },
+  panel: { boxShadow: SHADOW },
+  sheet: { maxHeight: "50%" },
+  side: { maxWidth: "52%" },
+  content: { flexShrink: 1 },
+  grip: { height: 28, alignItems: "center", justifyContent: "center" },
+  bar: { width: 44, height: 5, borderRadius: 3 },
+});

@@ -1,0 +1,49 @@
+import { StyleSheet } from "react-native";
+import { Text } from "react-native-paper";
+import { useAppTheme } from "../../providers/theme";
+import { Icon, type IconName } from "./Icon";
+import { Touchable, type TouchableProps } from "./Touchable";
+
+type ToolButtonProps = Omit<TouchableProps, "children"> & {
+  icon: IconName;
+  label: string;
+  active?: boolean;
+};
+
+/** An icon over its caption. */
+export function ToolButton({
+  icon,
+  label,
+  active = false,
+  style,
+  ...props
+}: ToolButtonProps) {
+  const { colors } = useAppTheme();
+  const color = active ? colors.onPrimary : colors.onSurface;
+  return (
+    <Touchable
+      aria-label={label}
+      accessibilityState={{ selected: active }}
+      style={[
+        styles.button,
+        active && { backgroundColor: colors.primary },
+        style,
+      ]}
+      {...props}
+    >
+      <Icon name={icon} color={color} />
+      <Text
+        variant="labelSmall"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        style={{ color }}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: "center", paddingHorizontal: 2 },
+});

@@ -1,0 +1,89 @@
+import type {
+  Draft,
+  FieldKey,
+  InvalidEntry,
+  SectorField,
+} from "../../types/draft";
+import type { Sector, SectorLabel } from "../../types/project";
+import type { Units } from "../../types/settings";
+import { sectorFormats, siteFormats, type FieldFormat } from "./fieldFormats";
+
+type FieldValue = string | number | null;
+
+interface DraftField {
+  format: FieldFormat<FieldValue>;
+  get(draft: Draft): FieldValue;
+  set(draft: Draft, value: FieldValue): Draft;
+}
+
+export const withSector = (
+  draft: Draft,
+  label: SectorLabel,
+  change: Partial<Sector>,
+): Draft => ({
+  ...draft,
+  sectors: {
+    ...draft.sectors,
+    [label]: { ...draft.sectors[label], ...change },
+  },
+});
+
+function fieldAt(key: FieldKey): DraftField {
+  if (key === "name" || key === "notes") {
+    return {
+      format: siteFormats[key],
+      get: (draft) => draft[key],
+      set: (draft, value) => ({ ...draft, [key]: value }),
+    };
+  }
+  const [label, field] = key.split(".") as [SectorLabel, SectorField];
+  return {
+    format: sectorFormats[field],
+    get: (draft) =>
+      draft.sectors[label][field] ??
+      (field === "lineLengthM" ? draft.lineLengthM : null),
+    set: (draft, value) => withSector(draft, label, { [field]: value }),
+  };
+}
+
+/** Sets a field to a value that keeps its rule, in place of any invalid text. */
+export function setField(
+  draft: Draft,
+  key: FieldKey,
+  value: FieldValue,
+): Draft {
+  const { [key]: mended, ...invalid } = draft.invalid;
+  const field = fieldAt(key);
+  if (!mended && field.get(draft) === value) return draft;
+  return { ...field.set(draft, value), invalid };
+}
+
+/** Takes typed text: as the field's value if it keeps the rule, or else as an invalid entry. */
+export function enterText(
+  draft: Draft,
+  key: FieldKey,
+  text: string,
+  units: Units,
+): Draft {
+  const reading = fieldAt(key).format.read(text, units);
+  if ("value" in reading) return setField(draft, key, reading.value);
+  return {
+    ...draft,
+    invalid: { ...draft.invalid, [key]: { text, problem: reading.problem } },
+  };
+}
+
+export function fieldText(draft: Draft, key: FieldKey, units: Units): string {
+  const field = fieldAt(key);
+  return (
+    draft.invalid[key]?.text ?? field.format.write(field.get(draft), units)
+  );
+}
+
+/** The first broken rule, with its sector: "S2: Azimuth must be 0 to 360°". */
+export function firstProblem(draft: Draft): string | null {
+  const [first] = Object.entries<InvalidEntry>(draft.invalid);
+  if (!first) return null;
+  const [key, { problem }] = first;
+  return key.includes(".") ? `${key.split(".")[0]}: ${problem}` : problem;
+}

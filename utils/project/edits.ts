@@ -1,0 +1,53 @@
+import type { Draft, FieldKey } from "../../types/draft";
+import type { LatLon } from "../../types/geo";
+import type { MapLayer, SectorLabel } from "../../types/project";
+import type { Units } from "../../types/settings";
+import { roundAzimuth } from "../geo/angles";
+import { enterText, setField, withSector } from "./draftFields";
+import { aimOf } from "./sectorAim";
+
+export type Edit =
+  | { type: "moveTower"; centre: LatLon }
+  | { type: "enterText"; field: FieldKey; text: string; units: Units }
+  | { type: "aimSector"; label: SectorLabel; azimuthDeg: number }
+  | { type: "toggleSector"; label: SectorLabel }
+  | { type: "spaceEvenly" }
+  | { type: "chooseLayer"; layer: MapLayer };
+
+const aim = (draft: Draft, label: SectorLabel, azimuthDeg: number) =>
+  setField(draft, `${label}.azimuthDeg`, roundAzimuth(azimuthDeg));
+
+function spaceEvenly(draft: Draft): Draft {
+  const first = aimOf(draft, "S1");
+  if (!first) return draft;
+  return aim(
+    aim(draft, "S2", first.azimuthDeg + 120),
+    "S3",
+    first.azimuthDeg + 240,
+  );
+}
+
+/** Pure. What an edit leaves alone keeps its identity, which is how the map knows what to redraw. */
+export function applyEdit(draft: Draft, edit: Edit): Draft {
+  switch (edit.type) {
+    case "moveTower":
+      return {
+        ...draft,
+        centre: { lat: edit.centre.lat, lon: edit.centre.lon },
+      };
+    case "enterText":
+      return enterText(draft, edit.field, edit.text, edit.units);
+    case "aimSector":
+      return aim(draft, edit.label, edit.azimuthDeg);
+    case "toggleSector":
+      return withSector(draft, edit.label, {
+        visible: !draft.sectors[edit.label].visible,
+      });
+    case "spaceEvenly":
+      return spaceEvenly(draft);
+    case "chooseLayer":
+      return edit.layer === draft.mapLayer
+        ? draft
+        : { ...draft, mapLayer: edit.layer };
+  }
+}
