@@ -67,7 +67,7 @@ async function read(key: string) {
 }
 
 export const phoneStore = {
-  /** A fresh install. The app's own memory is cleared by `forgetCatalogue`. */
+  /** Empties the store. `reinstallApp` also clears what the app remembers of it. */
   reset() {
     manifestOnDisk.clear();
     files.clear();

@@ -2,6 +2,8 @@ import * as fc from "fast-check";
 import {
   MAP_LAYERS,
   MARKER_TYPES,
+  type Footprint,
+  type Marker,
   type Project,
   type Sector,
   type Site,
@@ -29,6 +31,30 @@ export const sampleSite = (overrides: Partial<Site> = {}): Site => ({
   sectors: { S1: sectorAt(0), S2: sectorAt(120), S3: sectorAt(240) },
   markers: [],
   footprints: [],
+  ...overrides,
+});
+
+export const sampleMarker = (overrides: Partial<Marker> = {}): Marker => ({
+  id: "main-gate",
+  type: "gate",
+  label: "Main gate",
+  note: "",
+  lat: 39.742,
+  lon: -104.9878,
+  ...overrides,
+});
+
+export const sampleFootprint = (
+  overrides: Partial<Footprint> = {},
+): Footprint => ({
+  id: "shelter-roof",
+  highlighted: false,
+  corners: [
+    { lat: 39.7422, lon: -104.9875 },
+    { lat: 39.7423, lon: -104.9875 },
+    { lat: 39.7423, lon: -104.9873 },
+    { lat: 39.7422, lon: -104.9873 },
+  ],
   ...overrides,
 });
 

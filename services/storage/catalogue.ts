@@ -7,6 +7,7 @@ import {
 import {
   idOfPartKey,
   idOfRecordKey,
+  recordKey,
   revisionKeys,
 } from "../../utils/project/storedKeys";
 import { TakenNames } from "../../utils/project/uniqueName";
@@ -15,7 +16,7 @@ import { readValues } from "./readValues";
 type AnyRecord = ProjectRecord | UnreadableProject;
 
 /** What a save must know of the other projects, kept in memory so that it reads none of them. */
-export interface Catalogue {
+interface Catalogue {
   names: TakenNames;
   /** Keys of revisions that no record names. */
   leftovers: string[];
@@ -44,16 +45,15 @@ function findLeftovers(keys: string[], records: AnyRecord[]) {
 /** Reads every project record, and renews the catalogue from them. */
 export async function surveyStore() {
   const keys = [...(await AsyncStorage.getAllKeys())];
-  const values = await readValues(
-    keys.filter((key) => idOfRecordKey(key) !== null),
+  const ids = keys.map(idOfRecordKey).filter((id) => id !== null);
+  const values = await readValues(ids.map(recordKey));
+  const records = ids.map((id) =>
+    decodeRecord(id, values.get(recordKey(id)) ?? ""),
   );
-  const records: AnyRecord[] = [];
   const names = new TakenNames();
-  values.forEach((text, key) => {
-    const record = decodeRecord(idOfRecordKey(key) ?? "", text);
-    records.push(record);
-    if (record.name !== null) names.give(record.id, record.name);
-  });
+  for (const { id, name } of records) {
+    if (name !== null) names.give(id, name);
+  }
   const catalogue = { names, leftovers: findLeftovers(keys, records) };
   remembered = catalogue;
   return { records, catalogue };

@@ -14,12 +14,7 @@ import {
   recordKey,
   revisionKeys,
 } from "../../utils/project/storedKeys";
-import {
-  currentCatalogue,
-  forgetCatalogue,
-  surveyStore,
-  type Catalogue,
-} from "./catalogue";
+import { currentCatalogue, forgetCatalogue, surveyStore } from "./catalogue";
 import { readValues } from "./readValues";
 
 export type { UnreadableProject };
@@ -71,13 +66,10 @@ async function commit(write: () => Promise<void>, problem: string) {
   }
 }
 
-/** Only after a commit, which proves that the records on disk are the ones last read. */
-async function sweep(catalogue: Catalogue, retired: string[]) {
-  const keys = [...catalogue.leftovers, ...retired];
-  catalogue.leftovers = [];
-  if (keys.length === 0) return;
-  // The commit stands either way, and the next survey finds what is left.
-  await AsyncStorage.multiRemove(keys).catch(forgetCatalogue);
+/** The commit before it stands either way, and the next survey finds what is left. */
+async function sweep(keys: string[]) {
+  if (keys.length > 0)
+    await AsyncStorage.multiRemove(keys).catch(forgetCatalogue);
 }
 
 async function store(id: string, site: Site, previous: Stored | null) {
@@ -96,7 +88,11 @@ async function store(id: string, site: Site, previous: Stored | null) {
     await AsyncStorage.setItem(...record);
   }, "The phone could not store the project. Free some space and try again.");
   catalogue.names.give(id, project.name);
-  await sweep(catalogue, previous ? revisionKeys(id, previous.revision) : []);
+  // Only now are the records on disk surely those that the leftovers were judged by.
+  await sweep([
+    ...catalogue.leftovers.splice(0),
+    ...(previous ? revisionKeys(id, previous.revision) : []),
+  ]);
   return project;
 }
 
@@ -161,8 +157,5 @@ export const deleteProject = (id: string): Promise<void> =>
       "The phone could not delete the project. Try again.",
     );
     catalogue.names.release(id);
-    await sweep(
-      catalogue,
-      keys.filter((key) => idOfPartKey(key) === id),
-    );
+    await sweep(keys.filter((key) => idOfPartKey(key) === id));
   });

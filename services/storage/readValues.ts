@@ -3,23 +3,21 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 /** On phones, multiGet compares each key with all before it, so a long list is read in batches. */
 const BATCH_SIZE = 200;
 
-/** What the stored text of a value is taken to be when the phone cannot read it. No decoder accepts it. */
+/** Stands for a value that the phone cannot read: it exists, and no decoder accepts it. */
 const UNREADABLE = "";
 
-async function readBatch(
-  keys: string[],
-): Promise<readonly (readonly [string, string | null])[]> {
+type Pairs = readonly (readonly [key: string, value: string | null])[];
+
+const readAlone = (key: string): Promise<Pairs> =>
+  AsyncStorage.multiGet([key]).catch(() => [[key, UNREADABLE]]);
+
+async function readBatch(keys: string[]): Promise<Pairs> {
   try {
     return await AsyncStorage.multiGet(keys);
   } catch {
-    // One bad value fails its whole batch, and must not hide the others.
-    const pairs: (readonly [string, string | null])[] = [];
-    for (const key of keys) {
-      pairs.push([
-        key,
-        await AsyncStorage.getItem(key).catch(() => UNREADABLE),
-      ]);
-    }
+    // One bad value fails its whole batch, and calls made together are merged into one batch.
+    const pairs = [];
+    for (const key of keys) pairs.push(...(await readAlone(key)));
     return pairs;
   }
 }

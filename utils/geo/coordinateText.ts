@@ -1,19 +1,72 @@
-import type { LatLon } from "../../types/geo";
+import { parseAngle, parsePairs } from "./coordinates/grammar";
+import {
+  looksLikeAttempt,
+  looksLikeHalf,
+  looksLikePair,
+} from "./coordinates/likeness";
+import {
+  invalid,
+  meaningOf,
+  type CoordinateReading,
+} from "./coordinates/meaning";
+import { normalise } from "./coordinates/normalise";
+import { tokenise } from "./coordinates/tokenise";
 
-export type CoordinateReading =
-  | { kind: "point"; lat: number; lon: number }
-  | { kind: "invalid"; reason: string; swapped?: LatLon }
-  | { kind: "text" };
+export type { CoordinateReading };
 
-export function readCoordinates(text: string): CoordinateReading {
-  const pair = /^([+-]?\d{1,3}(?:\.\d+)?)[,\s]+([+-]?\d{1,3}(?:\.\d+)?)$/.exec(
-    text.trim(),
+/** Longer text is no pair, so the work is bounded whatever is pasted. */
+const MAX_LENGTH = 300;
+
+const GEO_URI = /^geo:([+-]?[\d.]+, ?[+-]?[\d.]+)(?:,-?[\d.]+)?([;?].*)?$/i;
+
+/** The pair in a geo: URI, where a query outranks the position before it. Other text is unchanged. */
+function withoutGeoUri(text: string) {
+  const [, position, rest = ""] = GEO_URI.exec(text) ?? [];
+  if (!position || /;crs=(?!wgs84)/i.test(rest)) return text;
+  const query = /[?&]q=([^&(]*)/i.exec(rest)?.[1];
+  return query?.replace(/%2c/gi, ",").replace(/%20/g, " ") ?? position;
+}
+
+const withDecimalPoints = (text: string) => text.replace(/(\d),(?=\d)/g, "$1.");
+
+/** Each spelling in which one comma between digits parts the pair, and the others are decimal. */
+const withOneSeparatingComma = (text: string) =>
+  Array.from(text.matchAll(/\d,(?=\d)/g), ({ index }) =>
+    withDecimalPoints(`${text.slice(0, index + 2)} ${text.slice(index + 2)}`),
   );
-  if (!pair) return { kind: "text" };
-  const [lat, lon] = [Number(pair[1]), Number(pair[2])];
-  if (Math.abs(lat) > 90)
-    return { kind: "invalid", reason: "Latitude must be within ±90°." };
-  if (Math.abs(lon) > 180)
-    return { kind: "invalid", reason: "Longitude must be within ±180°." };
-  return { kind: "point", lat, lon };
+
+function readingsOf(text: string): CoordinateReading[] {
+  const tokens = tokenise(text);
+  if (!tokens) return [];
+  const alone = parseAngle(tokens);
+  if (alone && looksLikeHalf(alone)) {
+    return [invalid("Both a latitude and a longitude are needed.")];
+  }
+  const pairs = parsePairs(tokens);
+  return pairs.some((pair) => looksLikePair(pair, text))
+    ? pairs.map(meaningOf)
+    : [];
+}
+
+/**
+ * Reads a position in decimal degrees, decimal minutes or DMS, as people type and paste it.
+ * Anything else is "text", for the geocoder. What could be read in two ways is never a point.
+ */
+export function readCoordinates(typed: string): CoordinateReading {
+  const trimmed = typed.replace(/\s+/g, " ").trim();
+  if (trimmed.length > MAX_LENGTH) return { kind: "text" };
+  const text = normalise(withoutGeoUri(trimmed));
+
+  const asDecimals = readingsOf(withDecimalPoints(text));
+  const [reading, ...others] =
+    asDecimals.length > 0
+      ? asDecimals
+      : withOneSeparatingComma(text).flatMap(readingsOf);
+  if (others.length > 0) {
+    return invalid("It is unclear where the first value ends.");
+  }
+  if (reading) return reading;
+  return tokenise(text) && looksLikeAttempt(text)
+    ? invalid("Give one latitude and one longitude, like 39.74, -104.99.")
+    : { kind: "text" };
 }
