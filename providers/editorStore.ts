@@ -32,8 +32,8 @@ export interface EditorState extends OpenedProject {
   locked: boolean;
   pickingLayer: boolean;
   panelFolded: boolean;
-  /** The panel's field that the keyboard belongs to. */
-  typingIn: AimCell | null;
+  /** What an open keyboard belongs to. It outlasts a blur, which comes between one field and the next. */
+  lastFocus: AimCell | "search" | "toolField" | null;
 }
 
 export const draftOf = (state: EditorState) => state.history.present;
@@ -54,7 +54,7 @@ export function createEditor({ projectId, saved }: OpenedProject) {
     locked: isPlaced,
     pickingLayer: false,
     panelFolded: false,
-    typingIn: null,
+    lastFocus: null,
   }));
 
   const changeHistory = (change: (history: History<Draft>) => History<Draft>) =>

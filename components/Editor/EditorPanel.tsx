@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet } from "react-native";
 import { useLandscape } from "../../hooks/useDevice";
-import { useKeyboardOpen } from "../../hooks/useKeyboardOpen";
+import { useTypingIn } from "../../hooks/useTypingIn";
 import { useEditor, useEditorState } from "../../providers/EditorProvider";
 import { SectorChips } from "../Sectors/SectorChips";
 import { SectorTable } from "../Sectors/SectorTable";
@@ -12,17 +12,16 @@ export function EditorPanel() {
   const editor = useEditor();
   const isLandscape = useLandscape();
   const folded = useEditorState((state) => state.panelFolded) && !isLandscape;
-  const typingIn = useEditorState((state) => state.typingIn);
-  const isKeyboardOpen = useKeyboardOpen();
+  const typingIn = useTypingIn();
   const fold = {
     folded,
     onChange: (panelFolded: boolean) => editor.show({ panelFolded }),
   };
 
-  // With the keyboard up for something else, such as the search, the map needs what room is left.
-  const isPutAway = isKeyboardOpen && !typingIn && !isLandscape;
-  const isShrunk = isKeyboardOpen && typingIn !== null;
-  if (isPutAway) return null;
+  // The keyboard and the sheet together would leave no map to search on.
+  if (typingIn === "search" && !isLandscape) return null;
+  const shrunkTo = typeof typingIn === "object" ? typingIn : null;
+  const isShrunk = shrunkTo !== null;
 
   return (
     <Panel fold={isShrunk ? undefined : fold}>
@@ -33,11 +32,7 @@ export function EditorPanel() {
           contentContainerStyle={styles.content}
         >
           {!isShrunk && <SiteHeading />}
-          {folded ? (
-            <SectorChips />
-          ) : (
-            <SectorTable shrunkTo={isShrunk ? typingIn : null} />
-          )}
+          {folded ? <SectorChips /> : <SectorTable shrunkTo={shrunkTo} />}
         </ScrollView>
       </PanelContent>
     </Panel>

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { useKeyboardOpen } from "../../hooks/useKeyboardOpen";
+import { useTypingIn } from "../../hooks/useTypingIn";
 import { useLandscape } from "../../hooks/useDevice";
 import { useEditor, useEditorState } from "../../providers/EditorProvider";
 import { TOUCH_SIZE } from "../../providers/theme";
@@ -20,10 +20,10 @@ const COLUMN_WIDTH = TOUCH_SIZE + CONTROL_GAP;
 /** Every control that floats over the map. Most give way to the keyboard, so that the map stays in view. */
 export function MapChrome() {
   const save = useSave();
-  const isKeyboardOpen = useKeyboardOpen();
+  const typingIn = useTypingIn();
+  const isKeyboardOpen = typingIn !== null;
   const isLandscape = useLandscape();
-  const isTypingInPanel =
-    useEditorState((state) => state.typingIn !== null) && isKeyboardOpen;
+  const isTypingInPanel = isKeyboardOpen && typingIn !== "search";
   return (
     <>
       <Cover

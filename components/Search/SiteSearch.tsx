@@ -29,6 +29,7 @@ export function SiteSearch() {
       placeholder="Coordinates"
       value={text}
       onChangeText={setText}
+      onFocus={() => editor.show({ lastFocus: "search" })}
       onSubmitEditing={search}
     />
   );

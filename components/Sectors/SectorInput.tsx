@@ -1,4 +1,4 @@
-import type { Ref } from "react";
+import { useState, type Ref } from "react";
 import {
   StyleSheet,
   TextInput,
@@ -7,7 +7,7 @@ import {
 } from "react-native";
 import { Text } from "react-native-paper";
 import { useDraftField } from "../../hooks/useDraftField";
-import { useEditor, useEditorState } from "../../providers/EditorProvider";
+import { useEditor } from "../../providers/EditorProvider";
 import { useSettings } from "../../providers/SettingsProvider";
 import { FONTS, RADIUS, TOUCH_SIZE, useAppTheme } from "../../providers/theme";
 import type { AimCell } from "../../utils/project/sectorAim";
@@ -34,7 +34,7 @@ export function SectorInput({ cell, ref, onNext }: SectorInputProps) {
   const { value, problem, onChangeText, onBlur } = useDraftField(
     `${cell.label}.${cell.field}`,
   );
-  const isFocused = useEditorState((state) => state.typingIn === cell);
+  const [isFocused, setFocused] = useState(false);
   const borderColor = problem
     ? colors.error
     : isFocused
@@ -49,13 +49,13 @@ export function SectorInput({ cell, ref, onNext }: SectorInputProps) {
         aria-label={cellName(cell)}
         value={value}
         onChangeText={onChangeText}
-        onFocus={() =>
-          editor.show({ typingIn: cell, selectedSector: cell.label })
-        }
+        onFocus={() => {
+          setFocused(true);
+          editor.show({ lastFocus: cell, selectedSector: cell.label });
+        }}
         onBlur={() => {
           onBlur();
-          if (editor.store.getState().typingIn === cell)
-            editor.show({ typingIn: null });
+          setFocused(false);
         }}
         onSubmitEditing={onNext}
         submitBehavior="submit"

@@ -1,1 +1,28 @@
+import "react-native-gesture-handler/jestSetup";
+import { forgetCatalogue } from "../../services/storage/catalogue";
+import { phoneStore } from "../support/phoneStore";
 import "../support/seed";
+
+// What only a phone provides. Each stand-in is beside this file.
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("../support/phoneStore"),
+);
+jest.mock("expo-network", () => jest.requireActual("./network"));
+jest.mock("react-native-webview", () => jest.requireActual("./webView"));
+jest.mock("react-native-worklets", () =>
+  jest.requireActual("react-native-worklets/src/mock"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("expo-constants", () => ({
+  ...jest.requireActual("expo-constants"),
+  __esModule: true,
+  default: { expoConfig: jest.requireActual("../../app.json").expo },
+}));
+
+beforeEach(() => {
+  phoneStore.reset();
+  forgetCatalogue();
+});
