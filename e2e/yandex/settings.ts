@@ -25,8 +25,10 @@ export type Mode =
 
 export interface Settings {
   mode: Mode;
-  /** Frames between `setCenter` and the paint that keeps its promise. */
+  /** Frames between `setCenter` and its paint. */
   lateFrames: number;
+  /** When the promise of `setCenter` is kept, which Yandex does not document. */
+  promiseKept: "onPaint" | "atOnce" | "afterPaint";
   /** Milliseconds that `setType` takes. */
   switchMs: Partial<Record<MapType, number>>;
   /** North of `SPARSE_LATITUDE`, photographs end at `SPARSE_ZOOM` instead. */
@@ -41,6 +43,7 @@ export const SPARSE_ZOOM = 14;
 export const DEFAULT_SETTINGS: Settings = {
   mode: "working",
   lateFrames: 0,
+  promiseKept: "onPaint",
   switchMs: {},
   deepestZoom: {
     "yandex#map": 21,

@@ -12,6 +12,7 @@ export function contentPolicy(scriptHash: string) {
     `connect-src ${hosts}`,
     "base-uri 'none'",
     "form-action 'none'",
+    "upgrade-insecure-requests",
   ].join("; ");
 }
 

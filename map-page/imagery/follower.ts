@@ -1,9 +1,12 @@
 import pTimeout from "p-timeout";
 import { centreOf, toScreen, type View } from "../camera/view";
 import type { Backdrop, Position } from "./backdrop";
+import { createPaintWatch } from "./paintWatch";
 import { PATIENCE_MS } from "./patience";
+import type { Progress } from "./status";
 
 const IN_STEP_PX = 1;
+const WORTH_MOVING_PX = 0.25;
 
 export const positionOf = (view: View): Position => ({
   centre: centreOf(view),
@@ -15,17 +18,10 @@ function offsetFrom(view: View, { centre }: Position) {
   return { x: x - view.width / 2, y: y - view.height / 2 };
 }
 
-function isAt(view: View, position: Position) {
+function isWithin(pixels: number, view: View, position: Position) {
   const { x, y } = offsetFrom(view, position);
-  return position.zoom === view.zoom && Math.hypot(x, y) <= IN_STEP_PX;
+  return position.zoom === view.zoom && Math.hypot(x, y) <= pixels;
 }
-
-const isSame = (a: View, b: View | null) =>
-  a.zoom === b?.zoom &&
-  a.left === b.left &&
-  a.top === b.top &&
-  a.width === b.width &&
-  a.height === b.height;
 
 export function sizeTo(sheet: HTMLElement, { width, height }: View) {
   sheet.style.width = `${width}px`;
@@ -42,11 +38,12 @@ export function createFollower(
   firstView: View,
   onChange: () => void,
 ) {
+  const paints = createPaintWatch(sheet);
   let view = firstView;
   let painted = backdrop.position();
-  let asked: View | null = null;
+  let step: Progress = "done";
+  let chance = 0;
   let isMoving = false;
-  let isInStep = true;
   let isStopped = false;
 
   function placeSheet() {
@@ -55,52 +52,72 @@ export function createFollower(
     sheet.style.transform = `translate(${x.toFixed(2)}px, ${y.toFixed(2)}px) scale(${scale})`;
   }
 
-  // In a pinch the backdrop stays at its whole zoom, and only the sheet moves.
-  const needsMove = () =>
-    !isStopped && Number.isInteger(view.zoom) && !isSame(view, asked);
-
-  async function move() {
-    const target = (asked = view);
-    // A move that fails or hangs shows in the position that is read back.
-    await pTimeout(backdrop.moveTo(positionOf(target)), {
-      milliseconds: PATIENCE_MS.move,
-    }).catch(() => {});
-    if (isStopped) return;
+  function takeUpPaint() {
     painted = backdrop.position();
     placeSheet();
-    if (isInStep === isAt(target, painted)) return;
-    isInStep = !isInStep;
-    onChange();
+  }
+
+  // In a pinch the backdrop stays at its whole zoom, and only the sheet moves.
+  const needsMove = () =>
+    !isStopped &&
+    Number.isInteger(view.zoom) &&
+    (step !== "done" || !isWithin(WORTH_MOVING_PX, view, painted));
+
+  async function move() {
+    const [target, targetChance] = [view, chance];
+    const moved = paints.untilPainted(
+      () => backdrop.moveTo(positionOf(target)),
+      takeUpPaint,
+    );
+    // A move that fails or hangs shows in the position that is read back.
+    await pTimeout(moved, { milliseconds: PATIENCE_MS.move }).catch(() => {});
+    if (isStopped) return;
+    takeUpPaint();
+    const before = step;
+    if (isWithin(IN_STEP_PX, target, painted)) step = "done";
+    else step = chance === targetChance ? "failed" : "waiting";
+    if (step !== before) onChange();
+    return target;
   }
 
   function catchUp() {
     if (isMoving || !needsMove()) return;
     isMoving = true;
-    // Between frames, so that a backdrop that paints at once has answered before the next is shown.
+    // Between frames, so that the backdrop's work does not hold up the overlays.
     setTimeout(async () => {
-      if (needsMove()) await move();
+      const target = needsMove() ? await move() : view;
       isMoving = false;
-      if (needsMove()) requestAnimationFrame(catchUp);
+      if (target !== view || step === "waiting") requestAnimationFrame(catchUp);
     });
   }
 
+  /** A backdrop may refuse one zoom or picture and still follow at another. */
+  function giveAnotherChance() {
+    chance++;
+    if (step === "failed") step = "waiting";
+    catchUp();
+  }
+
   function follow(next: View) {
-    const isResized = next.width !== view.width || next.height !== view.height;
+    const before = view;
     view = next;
-    if (isResized) {
+    if (view.width !== before.width || view.height !== before.height) {
       sizeTo(sheet, view);
       backdrop.refit();
     }
     placeSheet();
-    catchUp();
+    if (view.zoom === before.zoom) catchUp();
+    else giveAnotherChance();
   }
 
   follow(firstView);
   return {
     follow,
-    isInStep: () => isInStep,
+    giveAnotherChance,
+    step: () => step,
     stop() {
       isStopped = true;
+      paints.stop();
     },
   };
 }

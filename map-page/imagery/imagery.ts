@@ -104,6 +104,7 @@ export function createImagery(
         zoom: Math.round(resting.zoom),
         deepestZoom,
         isDepthAwaited: depth === null,
+        wasTooDeep: verdict?.status.state === "tooDeep",
       }),
     );
   }
@@ -150,7 +151,9 @@ export function createImagery(
   return {
     setLayer(layer) {
       // Yandex has no terrain map.
-      chosen = layer === "terrain" ? "street" : layer;
+      const next = layer === "terrain" ? "street" : layer;
+      if (next !== chosen) refused.delete(next);
+      chosen = next;
       update();
     },
     connect(next) {

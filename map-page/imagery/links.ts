@@ -15,13 +15,15 @@ export function linkNear(element: HTMLElement, at: ScreenPoint): string | null {
   let nearest: string | null = null;
   let reach = REACH_PX;
   for (const link of element.querySelectorAll("a")) {
-    if (link.protocol !== "https:") continue;
+    // On a phone the page's own scheme is http, which a link without a scheme would take.
+    const url = link.getAttribute("href")?.replace(/^\/\//, "https://");
+    if (!url?.startsWith("https://")) continue;
     if (getComputedStyle(link).visibility !== "visible") continue;
     for (const box of link.getClientRects()) {
       const distance = distanceTo(at, box);
       if (distance > reach) continue;
       reach = distance;
-      nearest = link.href;
+      nearest = url;
     }
   }
   return nearest;

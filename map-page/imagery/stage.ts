@@ -54,6 +54,7 @@ export function openStage(
     }
     shown = picture;
     isSwitching = isStuck = false;
+    follower.giveAnotherChance();
     void switchPicture();
     onChange();
   }
@@ -69,7 +70,7 @@ export function openStage(
       hasPicture: shown !== null,
       switching: isStuck ? "failed" : isSwitching ? "waiting" : "done",
       tiles: tiles.progress(),
-      isInStep: follower.isInStep(),
+      step: follower.step(),
     }),
     close() {
       isClosed = true;

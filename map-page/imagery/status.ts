@@ -8,7 +8,8 @@ export interface StageFacts {
   hasPicture: boolean;
   switching: Progress;
   tiles: Progress;
-  isInStep: boolean;
+  /** Whether the backdrop goes where it is sent. */
+  step: Progress;
 }
 
 export interface Facts {
@@ -23,6 +24,7 @@ export interface Facts {
   deepestZoom: number;
   /** While true, `deepestZoom` is the last place's. */
   isDepthAwaited: boolean;
+  wasTooDeep: boolean;
 }
 
 export interface Verdict {
@@ -40,13 +42,17 @@ function statusOf(facts: Facts): ImageryStatus {
   }
   if (!stage) return { state: "loading" };
   if (stage.switching === "failed") return { state: "unavailable" };
-  if (zoom > deepestZoom) return { state: "tooDeep", deepestZoom };
-  if (!stage.isInStep) {
-    // A backdrop that stopped short of our zoom may turn out to have nothing deeper.
-    return { state: facts.isDepthAwaited ? "loading" : "outOfStep" };
+  if (zoom > deepestZoom) {
+    const isGuess = facts.isDepthAwaited && !facts.wasTooDeep;
+    return isGuess ? { state: "loading" } : { state: "tooDeep", deepestZoom };
   }
+  // A backdrop that stopped short of our zoom may turn out to have nothing deeper.
+  const mayBeDepth = facts.isDepthAwaited || stage.switching === "waiting";
+  if (stage.step === "failed" && !mayBeDepth) return { state: "outOfStep" };
   if (stage.tiles === "failed") return { state: "unavailable" };
-  if (stage.switching === "waiting") return { state: "loading" };
+  const isSettled =
+    stage.hasPicture && stage.switching === "done" && stage.step === "done";
+  if (!isSettled) return { state: "loading" };
   if (facts.isLayerRefused) return { state: "layerRefused" };
   return { state: stage.tiles === "waiting" ? "loading" : "shown" };
 }
@@ -59,7 +65,7 @@ export function judge(facts: Facts): Verdict {
     facts.hasKey &&
     stage !== null &&
     stage.hasPicture &&
-    stage.isInStep &&
+    stage.step === "done" &&
     zoom <= deepestZoom;
   const isOverImagery = isVisible && status.state !== "unavailable";
   return {
