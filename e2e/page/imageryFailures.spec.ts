@@ -117,15 +117,21 @@ test("a script that keeps failing is given up on, until the app returns to the f
 
 test("a hung script is reported, and works when it arrives late", async ({
   open,
+  page,
 }) => {
   const map = await open({ mode: "scriptHangs", fakeClock: true });
   await map.connect();
   await map.expectState("loading", null);
-  await map.wait(PATIENCE_MS.script);
+  // Paused, so that no retry can be what succeeds.
+  await page.clock.pauseAt(
+    (await page.evaluate(() => Date.now())) + PATIENCE_MS.script,
+  );
   await map.expectState("unavailable", null);
   await map.yandex.setMode("working");
+  await page.locator(".imagery-sheet").waitFor({ state: "attached" });
+  await page.clock.resume();
   await map.expectState("shown", SATELLITE);
-  expect(map.yandex.scriptRequests()[0]?.search).not.toContain("attempt");
+  expect(map.yandex.scriptRequests()).toHaveLength(1);
 });
 
 test("a retry overtakes a hung script, which then never runs", async ({

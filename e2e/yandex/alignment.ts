@@ -31,7 +31,7 @@ export const siteOn = ([centre, ...ends]: LatLon[]): SiteOverlay => ({
   centre: centre!,
   sectors: ends.map((end, index) => ({
     label: SECTOR_LABELS[index]!,
-    azimuthDeg: bearingDeg(centre!, end),
+    azimuthDeg: bearingDeg(centre!, end)!,
     beamwidthDeg: null,
     lengthM: distanceM(centre!, end),
   })),
