@@ -145,3 +145,10 @@ test("a delete also removes what failed saves left, and nothing else", async () 
     Object.fromEntries(storedEntries(BYSTANDER)),
   );
 });
+
+test("a name stays taken when its failed save may still reach the disk", async () => {
+  install();
+  phoneStore.failWrite(5, "unflushed");
+  await expect(CHANGES.save()).rejects.toThrow("could not store");
+  expect((await saveProject("new", EDITED)).name).toBe("Edited (2)");
+});

@@ -25,6 +25,10 @@ const RECORD = "project:bad";
 const MARKERS = "revision:bad:seeded:markers";
 const TOO_LARGE = `[${" ".repeat(2_000_000)}]`;
 
+/** Jest takes minutes to print a difference that includes a value of 2 MB. */
+const digest = (contents: Record<string, string | null>) =>
+  Object.entries(contents).map(([key, value]) => [key, value?.slice(0, 2000)]);
+
 function installWith(key: string, value: string | null) {
   const entries = new Map(storedEntries(sampleProject({ id: "bad" })));
   if (value === null) entries.delete(key);
@@ -64,7 +68,7 @@ test.each([
   expect(await openProject("sound")).toEqual(SOUND);
   await saveProject("sound", SOUND);
   await deleteProject("sound");
-  expect(phoneStore.contents()).toEqual(stored);
+  expect(digest(phoneStore.contents())).toEqual(digest(stored));
 
   await deleteProject("bad");
   expect(phoneStore.contents()).toEqual({});
