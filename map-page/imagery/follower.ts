@@ -7,6 +7,9 @@ import type { Progress } from "./status";
 
 const IN_STEP_PX = 1;
 const WORTH_MOVING_PX = 0.25;
+const SMALL_LAG_PX = 48;
+/** Shifting the sheet is far cheaper than a move, so a pan moves the backdrop only every few frames. */
+const PAN_MOVE_INTERVAL_MS = 50;
 
 export const positionOf = (view: View): Position => ({
   centre: centreOf(view),
@@ -77,18 +80,21 @@ export function createFollower(
     if (isWithin(IN_STEP_PX, target, painted)) step = "done";
     else step = chance === targetChance ? "failed" : "waiting";
     if (step !== before) onChange();
-    return target;
+  }
+
+  async function moveOnce() {
+    const target = view;
+    if (needsMove()) await move();
+    isMoving = false;
+    if (target !== view || step === "waiting") requestAnimationFrame(catchUp);
   }
 
   function catchUp() {
     if (isMoving || !needsMove()) return;
     isMoving = true;
-    // Between frames, so that the backdrop's work does not hold up the overlays.
-    setTimeout(async () => {
-      const target = needsMove() ? await move() : view;
-      isMoving = false;
-      if (target !== view || step === "waiting") requestAnimationFrame(catchUp);
-    });
+    const isClose = isWithin(SMALL_LAG_PX, view, painted);
+    // Never within the frame, where the backdrop's work would hold up the overlays.
+    setTimeout(moveOnce, isClose ? PAN_MOVE_INTERVAL_MS : 0);
   }
 
   /** A backdrop may refuse one zoom or picture and still follow at another. */

@@ -11,7 +11,7 @@ const SKEW = 0.21;
 const CROPS = ["#55683c", "#6b7445", "#8a8356", "#485d38", "#94835f"];
 const ROOFS = ["#b9b5ac", "#8d6553", "#70757a", "#d5d3cc", "#9a8f80"];
 
-type Pen = CanvasRenderingContext2D;
+type Pen = OffscreenCanvasRenderingContext2D;
 type Dice = () => number;
 
 /** The same throws for a block, whichever tile it is painted on. */
@@ -108,8 +108,9 @@ export function paintGround(
   type: MapType,
   { x, y, zoom }: { x: number; y: number; zoom: number },
 ) {
-  canvas.width = canvas.height = TILE_PX * devicePixelRatio;
-  const pen = canvas.getContext("2d")!;
+  const side = TILE_PX * devicePixelRatio;
+  const easel = new OffscreenCanvas(side, side);
+  const pen = easel.getContext("2d")!;
   // From afar the same pattern stands for whole districts, or there would be millions of blocks.
   const scale = 2 ** (Math.max(zoom, 14) - PLAN_ZOOM);
   const [middleX, middleY] = [x, y].map((n) => ((n + 0.5) * TILE_PX) / scale);
@@ -119,7 +120,7 @@ export function paintGround(
   const blockAt = (distance: number) => Math.floor(distance / BLOCK);
 
   box(pen, type === "yandex#map" ? "#f3f1e9" : "#667150", 0, 0, 4096, 4096);
-  pen.translate(canvas.width / 2, canvas.height / 2);
+  pen.translate(side / 2, side / 2);
   pen.scale(scale * devicePixelRatio, scale * devicePixelRatio);
   pen.rotate(SKEW);
   for (let row = blockAt(v - reach); row <= blockAt(v + reach); row++) {
@@ -130,4 +131,8 @@ export function paintGround(
       pen.restore();
     }
   }
+  // Without a GPU, a 2D canvas on the page costs main-thread time in every frame.
+  canvas
+    .getContext("bitmaprenderer")!
+    .transferFromImageBitmap(easel.transferToImageBitmap());
 }

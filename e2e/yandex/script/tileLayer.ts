@@ -35,11 +35,13 @@ const span = (start: number, length: number) => {
 };
 
 export function createTileLayer(type: MapType) {
-  const element = styled("div", "position:absolute");
+  const element = styled("div", "position:absolute;will-change:transform");
   element.dataset.yandexType = type;
   const tiles = new Map<string, Tile>();
   const listeners: ((event: { get(name: string): unknown }) => void)[] = [];
   let frame: Frame | null = null;
+  /** Tiles are placed from here, since CSS lengths cannot hold world pixels exactly. */
+  let origin: Frame | null = null;
 
   const getTileStatus = () => ({
     readyTileNumber: [...tiles.values()].filter((tile) => tile.isReady).length,
@@ -52,8 +54,10 @@ export function createTileLayer(type: MapType) {
   }
 
   function request(column: number, row: number, zoom: number): Tile {
-    const size = `width:${TILE_PX}px;height:${TILE_PX}px`;
-    const canvas = styled("canvas", `position:absolute;${size}`);
+    const canvas = styled(
+      "canvas",
+      `position:absolute;width:${TILE_PX}px;height:${TILE_PX}px`,
+    );
     const tile = { canvas, isReady: false };
     const x = ((column % 2 ** zoom) + 2 ** zoom) % 2 ** zoom;
     const url = `https://core-sat.maps.yandex.net/tiles?l=${type.slice(7)}&x=${x}&y=${row}&z=${zoom}`;
@@ -82,18 +86,26 @@ export function createTileLayer(type: MapType) {
   function draw(next: Frame) {
     frame = next;
     const { left, top, width, height, zoom } = next;
+    if (
+      origin?.zoom !== zoom ||
+      Math.hypot(origin.left - left, origin.top - top) > 20_000
+    ) {
+      [...tiles.keys()].forEach(drop);
+      origin = next;
+    }
+    element.style.transform = `translate(${origin.left - left}px, ${origin.top - top}px)`;
     const stale = new Set(tiles.keys());
     let hasNew = false;
     for (const row of span(top, height)) {
       if (row < 0 || row >= 2 ** zoom) continue;
       for (const column of span(left, width)) {
         const key = `${zoom}/${column}/${row}`;
-        if (!stale.delete(key)) {
-          tiles.set(key, request(column, row, zoom));
-          hasNew = true;
-        }
-        tiles.get(key)!.canvas.style.transform =
-          `translate(${column * TILE_PX - left}px, ${row * TILE_PX - top}px)`;
+        if (stale.delete(key)) continue;
+        const tile = request(column, row, zoom);
+        tile.canvas.style.left = `${column * TILE_PX - origin.left}px`;
+        tile.canvas.style.top = `${row * TILE_PX - origin.top}px`;
+        tiles.set(key, tile);
+        hasNew = true;
       }
     }
     stale.forEach(drop);
