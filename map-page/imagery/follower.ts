@@ -110,6 +110,7 @@ export function createFollower(
     if (view.width !== before.width || view.height !== before.height) {
       sizeTo(sheet, view);
       backdrop.refit();
+      paints.disregardLatest();
     }
     placeSheet();
     if (view.zoom === before.zoom) catchUp();

@@ -37,6 +37,8 @@ export function createPaintWatch(sheet: HTMLElement) {
       }
       paintsElements = false;
     },
+    /** For changes that are known not to come from a move. */
+    disregardLatest: () => void observer.takeRecords(),
     stop: () => observer.disconnect(),
   };
 }
