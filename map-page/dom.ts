@@ -2,6 +2,8 @@ import type { ScreenPoint } from "./camera/view";
 
 type Attributes = Record<string, string | number>;
 
+const thousandths = (value: number) => Math.round(value * 1000) / 1000;
+
 export function addDiv(parent: Element, className: string) {
   const div = parent.appendChild(document.createElement("div"));
   div.className = className;
@@ -44,17 +46,18 @@ export const presence = (parent: Element, element: Element) =>
     isDrawn ? parent.append(element) : element.remove(),
   );
 
-/** Gives a function that puts an element's origin at a point, or takes the element away. */
+/**
+ * Gives a function that puts an element's origin at a point, or takes the element away.
+ * Keep CSS variables out of that element's inline style: with one there, each move restyles it in full.
+ */
 export function placer(parent: Element, element: HTMLElement | SVGElement) {
   const show = presence(parent, element);
   const move = onChange((to: string) => (element.style.transform = to));
   return (at: ScreenPoint | null) => {
     show(at !== null);
-    if (at) move(`translate(${at.x}px,${at.y}px)`);
+    if (at) move(`translate(${thousandths(at.x)}px,${thousandths(at.y)}px)`);
   };
 }
-
-const thousandths = (value: number) => Math.round(value * 1000) / 1000;
 
 /** Gives a function that runs a stroke and its casing through the same points, or takes them away. */
 export function tracer(...strokes: [parent: Element, shape: SVGElement][]) {

@@ -7,19 +7,17 @@ import type { Point } from "./fingers";
 type MapFrame = Page | Frame;
 
 /** The vertices of a polyline or polygon; empty if it is not drawn. */
-export async function drawnPoints(
-  frame: MapFrame,
-  selector: string,
-): Promise<Point[]> {
-  const text = await frame.evaluate(
-    (shape) => document.querySelector(shape)?.getAttribute("points"),
-    selector,
-  );
-  return (text?.split(" ") ?? []).map((pair) => {
-    const [x, y] = pair.split(",");
-    return { x: Number(x), y: Number(y) };
-  });
-}
+export const drawnPoints = (frame: MapFrame, selector: string) =>
+  frame.evaluate((wanted): Point[] => {
+    const shape = document.querySelector<SVGPolylineElement>(wanted);
+    // In mid-pan, shapes slide as a whole.
+    const slide = shape?.getScreenCTM();
+    if (!shape || !slide) return [];
+    return Array.from(shape.points, ({ x, y }) => ({
+      x: x + slide.e,
+      y: y + slide.f,
+    }));
+  }, selector);
 
 export const drawnLine = (frame: MapFrame, label: SectorLabel) =>
   drawnPoints(frame, `[data-sector-line="${label}"]`);

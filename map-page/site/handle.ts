@@ -32,11 +32,15 @@ export function handleSpot(
 
 export function createHandle(stage: Stage) {
   const handle = html("div", { class: "handle" });
-  handle.style.setProperty("--target", `${HANDLE_TARGET.width}px`);
-  const put = placer(stage.tags, handle);
+  Object.assign(handle.style, {
+    width: `${HANDLE_TARGET.width}px`,
+    height: `${HANDLE_TARGET.height}px`,
+    margin: `${-HANDLE_TARGET.height / 2}px ${-HANDLE_TARGET.width / 2}px`,
+  });
+  const put = placer(stage.sheet, handle);
   const belongTo = onChange((label: SectorLabel) => {
     handle.dataset.sectorHandle = label;
-    handle.style.setProperty("--sector", SECTOR_COLOURS[label]);
+    handle.style.color = SECTOR_COLOURS[label];
   });
   const setHeld = onChange((isHeld: boolean) =>
     handle.classList.toggle("held", isHeld),

@@ -17,7 +17,7 @@ import {
   type Room,
 } from "../plane/rects";
 
-/** Fixed, so that no text is ever measured. It holds "S3 359.9°". */
+/** It holds "S3 359.9°". */
 export const LABEL_SIZE = { width: 84, height: 26 };
 const GAP_TO_LINE = 8;
 const CLEAR_OF_LINES = 4;

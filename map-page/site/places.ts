@@ -1,27 +1,17 @@
 import type { LatLon } from "../../types/geo";
 import type { Overlays } from "../../types/overlays";
 import { circle } from "../../utils/geo/sectorShapes";
-import { toScreen, type View } from "../camera/view";
 import { placer, svg, tracer } from "../dom";
 import { clipOutline } from "../plane/clip";
 import type { Curve } from "../plane/curve";
-import { contains, grown } from "../plane/rects";
-import { isOnMap, lensOn, projected } from "./shapes";
+import { isOnMap, lensOn, markPoint, projected } from "./shapes";
+import type { Tracing } from "./sheet";
 import type { Stage } from "./stage";
 
 const FOUND_MARK =
   "M13 0A13 13 0 1 1-13 0A13 13 0 1 1 13 0M5 0H21M-5 0H-21M0 5V21M0-5V-21";
-const LARGEST_MARK_PX = 48;
 /** A vaguer fix says nothing, and its circle could wrap a pole. */
 const WIDEST_ACCURACY_M = 300_000;
-
-/** Where a mark goes, or null if none of it would show. */
-export function markPoint(view: View, place: LatLon | null) {
-  if (!place || !isOnMap(place)) return null;
-  const at = toScreen(view, place);
-  const screen = { x: 0, y: 0, width: view.width, height: view.height };
-  return contains(grown(screen, LARGEST_MARK_PX), at) ? at : null;
-}
 
 /** The phone's position with its accuracy, and the place that a search found. */
 export function createPlaces(stage: Stage) {
@@ -63,10 +53,12 @@ export function createPlaces(stage: Stage) {
           ? projected(fix, circle(fix, radiusM))
           : null;
     },
-    draw(view: View) {
-      putFix(markPoint(view, fix));
-      putFound(markPoint(view, found));
-      const lens = fix && lensOn(view, fix);
+    draw(tracing: Tracing) {
+      const lensFor = (place: LatLon | null) =>
+        place && isOnMap(place) ? lensOn(tracing, place) : null;
+      const lens = lensFor(fix);
+      putFix(markPoint(lens));
+      putFound(markPoint(lensFor(found)));
       traceAccuracy(
         lens && accuracy ? clipOutline(accuracy(lens), lens.window) : [],
       );

@@ -1,15 +1,14 @@
 import type { LatLon } from "../../types/geo";
-import type { SectorOverlay } from "../../types/overlays";
+import type { SectorOverlay, SiteOverlay } from "../../types/overlays";
 import type { SectorLabel } from "../../types/project";
-import { formatAzimuth } from "../../utils/geo/angles";
+import { MAX_ZOOM } from "../../utils/geo/mapLimits";
 import { SECTOR_COLOURS } from "../../utils/siteLook";
-import { html, onChange, placer, svg, tracer } from "../dom";
+import { onChange, svg, tracer } from "../dom";
 import { clipLine, clipOutline } from "../plane/clip";
 import type { Lens } from "../plane/curve";
 import { gapBetween, type Line } from "../plane/lines";
-import { clamp } from "../plane/rects";
-import { LABEL_SIZE } from "./labels";
-import { sectorShape, type SectorShape } from "./shapes";
+import { clamp, type Size } from "../plane/rects";
+import { sectorShape } from "./shapes";
 import type { Stage } from "./stage";
 
 const FULL_TINT = 0.22;
@@ -23,11 +22,30 @@ export interface SeenSector {
   sight: Line;
 }
 
+interface Sketch {
+  centre: LatLon;
+  given: SectorOverlay;
+  isSelected: boolean;
+  lens: Lens;
+  screenPx: number;
+}
+
 /** The fill goes as the wedge outgrows the screen, and as single roofs come into view. */
-function tintOf(lengthPx: number, { window, scale }: Lens) {
-  const screens = lengthPx / Math.max(window.width, window.height);
-  const strength = Math.min(1.5 - screens, (21 - Math.log2(scale)) / 2);
+function tintOf(screensLong: number, zoom: number) {
+  const strength = Math.min(1.5 - screensLong, (MAX_ZOOM - zoom) / 2);
   return Number((FULL_TINT * clamp(strength, 0, 1)).toFixed(2));
+}
+
+/** Works again only when the arguments' values change, so that an edit costs one sector. */
+function rememberLast<Args extends unknown[], Result>(
+  work: (...args: Args) => Result,
+) {
+  let last: { key: string; result: Result } | null = null;
+  return (...args: Args) => {
+    const key = JSON.stringify(args);
+    if (last?.key !== key) last = { key, result: work(...args) };
+    return last.result;
+  };
 }
 
 export function createSector(stage: Stage, label: SectorLabel) {
@@ -52,15 +70,6 @@ export function createSector(stage: Stage, label: SectorLabel) {
     "data-sector-sight": label,
   });
   const sightCasing = svg("polyline", { class: "sight-casing", ...dashes });
-  const tag = html("div", {
-    class: "tag sector-label",
-    "data-sector-label": label,
-  });
-  Object.assign(tag.style, {
-    width: `${LABEL_SIZE.width}px`,
-    height: `${LABEL_SIZE.height}px`,
-  });
-  tag.style.setProperty("--sector", color);
 
   const traceWedge = tracer(
     [stage.wedgeCasings, svg("polygon", { class: "wedge-casing" })],
@@ -78,56 +87,45 @@ export function createSector(stage: Stage, label: SectorLabel) {
     for (const dashed of [sight, sightCasing])
       dashed.setAttribute("stroke-dashoffset", String(offset));
   });
-  const setText = onChange((text: string) => (tag.textContent = text));
-  const setSelected = onChange((isSelected: boolean) =>
-    tag.classList.toggle("selected", isSelected),
-  );
 
-  let shape: SectorShape | null = null;
-  let shapeKey = "";
-  let isSelected = false;
+  const erased = { label, line: [], sight: [] };
+  const shapeOf = rememberLast(sectorShape);
 
-  function erase() {
-    for (const trace of [traceWedge, traceLine, traceSight]) trace([]);
-  }
+  const draw = rememberLast((sector: Sketch | null): SeenSector => {
+    if (!sector) {
+      for (const trace of [traceWedge, traceLine, traceSight]) trace([]);
+      return erased;
+    }
+    const { centre, given, isSelected, lens, screenPx } = sector;
+    const shape = shapeOf(centre, given);
+    const whole = shape.line(lens);
+    const end = whole.at(-1)!;
+    const seen = {
+      label,
+      line: clipLine(whole, lens.window),
+      sight: isSelected ? clipLine(shape.sight(lens), lens.window) : [],
+    };
+    traceWedge(clipOutline(shape.wedge(lens), lens.window));
+    setTint(
+      tintOf(gapBetween(lens.origin, end) / screenPx, Math.log2(lens.scale)),
+    );
+    traceLine(seen.line);
+    traceSight(seen.sight);
+    // Dashes are counted from the line's end, so that they keep to the ground.
+    const cutOff = gapBetween(end, seen.sight[0] ?? end);
+    slideDashes(Math.round(cutOff + DASH_PX) % DASH_PERIOD_PX);
+    return seen;
+  });
 
-  return {
-    label,
-    placeLabel: placer(stage.tags, tag),
-
-    set(centre: LatLon, sector: SectorOverlay, selected: boolean) {
-      isSelected = selected;
-      setSelected(selected);
-      const key = JSON.stringify([centre, sector]);
-      if (key === shapeKey) return;
-      shapeKey = key;
-      shape = sectorShape(centre, sector);
-      setText(`${label} ${formatAzimuth(sector.azimuthDeg)}`);
-    },
-
-    clear() {
-      shape = null;
-      shapeKey = "";
-      erase();
-    },
-
-    draw(lens: Lens): SeenSector {
-      if (!shape) return { label, line: [], sight: [] };
-      const whole = shape.line(lens);
-      const end = whole.at(-1)!;
-      const seen = {
-        label,
-        line: clipLine(whole, lens.window),
-        sight: isSelected ? clipLine(shape.sight(lens), lens.window) : [],
-      };
-      traceWedge(clipOutline(shape.wedge(lens), lens.window));
-      setTint(tintOf(gapBetween(lens.origin, end), lens));
-      traceLine(seen.line);
-      traceSight(seen.sight);
-      // Dashes are counted from the line's end, so that they keep to the ground in a pan.
-      const cutOff = gapBetween(end, seen.sight[0] ?? end);
-      slideDashes(Math.round(cutOff + DASH_PX) % DASH_PERIOD_PX);
-      return seen;
-    },
+  return (site: SiteOverlay | null, lens: Lens | null, screen: Size) => {
+    const given = site?.sectors.find((sector) => sector.label === label);
+    if (!site || !given || !lens) return draw(null);
+    return draw({
+      centre: site.centre,
+      given,
+      isSelected: site.selected === label,
+      lens,
+      screenPx: Math.max(screen.width, screen.height, 1),
+    });
   };
 }

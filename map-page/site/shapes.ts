@@ -9,11 +9,12 @@ import {
   wedgeOutline,
   type Track,
 } from "../../utils/geo/sectorShapes";
-import { toScreen, type View } from "../camera/view";
+import { toScreen } from "../camera/view";
 import { curveThrough, type Curve, type Lens } from "../plane/curve";
+import { contains, grown } from "../plane/rects";
+import type { Tracing } from "./sheet";
 
-/** Shapes run this far past the screen's edge, so that their cut ends never show. */
-const OVERDRAW_PX = 8;
+const LARGEST_MARK_PX = 48;
 
 export const isOnMap = ({ lat }: LatLon) => Math.abs(lat) <= MAX_MAP_LATITUDE;
 
@@ -26,16 +27,23 @@ export function projected(anchor: LatLon, track: Track): Curve {
 }
 
 /** Shows the curves that were projected from `anchor`. */
-export const lensOn = (view: View, anchor: LatLon): Lens => ({
+export const lensOn = (
+  { view, overdrawPx }: Tracing,
+  anchor: LatLon,
+): Lens => ({
   origin: toScreen(view, anchor),
   scale: 2 ** view.zoom,
-  window: {
-    x: -OVERDRAW_PX,
-    y: -OVERDRAW_PX,
-    width: view.width + 2 * OVERDRAW_PX,
-    height: view.height + 2 * OVERDRAW_PX,
-  },
+  window: grown(
+    { x: 0, y: 0, width: view.width, height: view.height },
+    overdrawPx,
+  ),
 });
+
+/** Where a mark at the lens's anchor goes, or null if none of it would show. */
+export const markPoint = (lens: Lens | null) =>
+  lens && contains(grown(lens.window, LARGEST_MARK_PX), lens.origin)
+    ? lens.origin
+    : null;
 
 export interface SectorShape {
   line: Curve;

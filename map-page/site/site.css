@@ -1,11 +1,16 @@
+.site-sheet {
+  height: 100%;
+  will-change: transform;
+}
+
 .ink {
   position: absolute;
   width: 100%;
   height: 100%;
+  overflow: visible;
   fill: none;
   stroke-linecap: round;
   stroke-linejoin: round;
-  will-change: transform;
 }
 
 .line {
@@ -76,7 +81,7 @@
   fill-opacity: 0.6;
 }
 
-.tag,
+.plate,
 .handle,
 .scale {
   position: absolute;
@@ -91,35 +96,26 @@
   will-change: transform;
 }
 
-.tag {
+.plate {
   contain: strict;
+  border: 1.5px solid;
   border-radius: 7px;
   background: var(--casing);
   font-size: 14px;
   font-weight: 700;
 }
 
-.sector-label {
-  border: 1.5px solid var(--sector);
-  color: var(--sector);
-}
-
-.sector-label.selected {
+.plate.selected {
   border-color: var(--casing);
-  background: var(--sector);
-  color: var(--casing);
+  background: currentColor;
 }
 
-.readout {
-  border: 1.5px solid #fff;
-  color: #fff;
+.plate.selected span {
+  color: var(--casing);
 }
 
 .handle {
   contain: strict;
-  width: var(--target);
-  height: var(--target);
-  margin: calc(var(--target) / -2);
   border-radius: 50%;
 }
 
@@ -129,12 +125,12 @@
   height: 14px;
   border: 5px solid #fff;
   border-radius: 50%;
-  background: var(--sector);
+  background: currentColor;
   box-shadow: 0 0 0 2px var(--casing);
 }
 
 .handle.held {
-  border: 2px solid var(--sector);
+  border: 2px solid currentColor;
   background: rgb(255 255 255 / 25%);
 }
 

@@ -3,14 +3,14 @@ import type { SectorLabel } from "../../types/project";
 import type { Send } from "../bridge";
 import type { CameraControls } from "../camera/camera";
 import type { Framing } from "../camera/moves";
-import type { ScreenPoint } from "../camera/view";
+import type { ScreenPoint, View } from "../camera/view";
 import type { Grip } from "../gestures/presses";
 import { distanceToLine } from "../plane/clip";
 import { gapBetween } from "../plane/lines";
 import { contains, grown, rectAround, type Room } from "../plane/rects";
 import { createScaleBar } from "../surround/scaleBar";
 import { BARE_SURROUND, roomIn, type Surround } from "../surround/surround";
-import { createDrawing } from "./drawing";
+import { createDrawing, type Drawn } from "./drawing";
 import { frameSite } from "./framing";
 import { createGrips } from "./grips";
 import { HANDLE_TARGET } from "./handle";
@@ -18,25 +18,31 @@ import { createHeldSite } from "./heldSite";
 import { pinTarget } from "./pin";
 import { createPlaces } from "./places";
 import { isOnMap } from "./shapes";
+import { createSheet, type Tracing } from "./sheet";
 import "./site.css";
 import { createStage } from "./stage";
+import { createTags, type Seen } from "./tags";
 
 const LINE_REACH_PX = 22;
 const LABEL_REACH_PX = 9;
 
-/** All that is redrawn in screen space on every frame, and so stays sharp and exact in a gesture. */
+/** The site, the fix and the found place. They are drawn in screen space, and so stay sharp and exact in a gesture. */
 export function createSiteLayer(
   element: HTMLElement,
   camera: CameraControls,
   send: Send,
 ) {
   const stage = createStage(element);
-  const scaleBar = createScaleBar(stage.tags);
+  const scaleBar = createScaleBar(element);
   const places = createPlaces(stage);
-  const drawing = createDrawing(stage);
+  const drawSite = createDrawing(stage);
+  const placeTags = createTags(stage);
+  const sheet = createSheet(stage.sheet, trace);
   const site = createHeldSite(redraw);
   const grips = createGrips(camera, site, send);
 
+  let drawn: Drawn;
+  let seen: Seen;
   let surround = BARE_SURROUND;
   let layout: { width: number; height: number; room: Room } | null = null;
 
@@ -51,24 +57,39 @@ export function createSiteLayer(
     return layout.room;
   }
 
-  function draw(view = camera.view()) {
-    scaleBar.draw(view, surround.units);
-    places.draw(view);
-    drawing.draw(view, currentRoom(), surround.covered);
+  function shownSite() {
+    const current = site.current();
+    return current && isOnMap(current.centre) ? current : null;
+  }
+
+  function trace(tracing: Tracing) {
+    scaleBar.draw(tracing.view, surround.units);
+    places.draw(tracing);
+    drawn = drawSite(shownSite(), site.hold()?.part === "pin", tracing);
+  }
+
+  function arrange(view: View, slide: ScreenPoint) {
+    seen = placeTags({
+      site: shownSite(),
+      hold: site.hold(),
+      room: currentRoom(),
+      covered: surround.covered,
+      view,
+      slide,
+      drawn,
+    });
   }
 
   function redraw() {
-    const current = site.current();
-    const shown = current && isOnMap(current.centre) ? current : null;
-    drawing.set(shown, site.hold());
-    draw();
+    const view = camera.view();
+    arrange(view, sheet.retrace(view));
   }
 
   function gripAt(at: ScreenPoint): Grip | null {
     const current = site.current();
     if (!current) return null;
     const { centre, sectors, selected, locked } = current;
-    const { tip, handle } = drawing.drawn();
+    const { tip, handle } = seen;
     const sector = sectors.find(({ label }) => label === selected);
     if (sector && handle && contains(rectAround(handle, HANDLE_TARGET), at))
       return grips.handle(centre, sector, handle);
@@ -77,7 +98,7 @@ export function createSiteLayer(
   }
 
   function sectorAt(at: ScreenPoint): SectorLabel | null {
-    const { sectors, labels, tip } = drawing.drawn();
+    const { sectors, labels, tip } = seen;
     const labelled = sectors.find(({ label }) => {
       const place = labels[label];
       return place && contains(grown(place.rect, LABEL_REACH_PX), at);
@@ -95,9 +116,10 @@ export function createSiteLayer(
     return nearest?.label ?? null;
   }
 
-  camera.onFrame(draw);
+  camera.onFrame((view) => arrange(view, sheet.follow(view)));
+  camera.onRest(redraw);
   camera.offerGrips(gripAt);
-  draw();
+  redraw();
 
   return {
     sectorAt,
@@ -109,7 +131,7 @@ export function createSiteLayer(
     setSurround(next: Surround) {
       surround = next;
       layout = null;
-      draw();
+      redraw();
     },
     framing: (): Framing => (deepestZoom) => {
       const current = site.current();

@@ -16,6 +16,7 @@ export function createStage(element: HTMLElement) {
     lines: svg("g"),
     tip: svg("g"),
   };
-  element.append(svg("svg", { class: "ink" }, ...Object.values(tiers)));
-  return { ...tiers, tags: addDiv(element, "layer") };
+  const sheet = addDiv(element, "site-sheet");
+  sheet.append(svg("svg", { class: "ink" }, ...Object.values(tiers)));
+  return { ...tiers, sheet };
 }

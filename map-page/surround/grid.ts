@@ -7,7 +7,7 @@ const CELL_PX = 64;
 /** The ground where there is no imagery. It is painted once, and only slid and stretched after. */
 export function createGrid(element: HTMLElement, camera: Camera) {
   const sheet = addDiv(element, "grid");
-  sheet.style.setProperty("--cell", `${CELL_PX}px`);
+  element.style.setProperty("--cell", `${CELL_PX}px`);
 
   function follow({ zoom, left, top }: View) {
     const scale = 2 ** (zoom % 1);

@@ -56,6 +56,9 @@ export const lookAt = (centre: LatLon, zoom: number): ToPage => ({
   exact: true,
 });
 
+export const FIT: ToPage = { type: "fitSite" };
+export const zoomBy = (levels: number): ToPage => ({ type: "zoomBy", levels });
+
 export const viewOf = async (map: MapPage) =>
   (await map.latest("viewChanged"))!.view;
 
