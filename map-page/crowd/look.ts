@@ -15,7 +15,7 @@ export const FOOTPRINT_LOOK = {
 } as const;
 
 export const LABEL_LOOK = {
-  font: "600 12px system-ui, sans-serif",
+  font: "600 12px system-ui, Roboto, sans-serif",
   height: 18,
   padding: 4,
   maxWidth: 160,
@@ -23,7 +23,8 @@ export const LABEL_LOOK = {
   ground: `${CASING_COLOUR}D9`,
 } as const;
 
-type Context = CanvasRenderingContext2D;
+export type Context =
+  CanvasRenderingContext2D | OffscreenCanvasRenderingContext2D;
 
 const onPixel = (position: number) =>
   Math.round(position * PIXEL_RATIO) / PIXEL_RATIO;

@@ -9,6 +9,7 @@ import {
   paintIcon,
   spriteOf,
   type Caption,
+  type Context,
 } from "./look";
 
 /** Something to paint, in world pixels at one whole zoom. */
@@ -17,7 +18,7 @@ export interface Shape {
   /** Higher layers cover lower ones. */
   layer: number;
   /** `frame` is the part of the world that the canvas shows. */
-  paint(context: CanvasRenderingContext2D, frame: Box): void;
+  paint(context: Context, frame: Box): void;
 }
 
 const LAYER = { footprint: 0, public: 1, saved: 2, label: 3, marker: 4 };

@@ -1,7 +1,8 @@
 import { worldSize, type View } from "../camera/view";
 import { boxAt, grown, overlap, type Box } from "./boxes";
 import type { Shape } from "./shapes";
-import { createTile, TILE_SIZE, type Tile } from "./tile";
+import { createTile, type Tile } from "./tile";
+import { TILE_SIZE } from "./tileCanvas";
 
 /** A tile is kept until it is this far out of view, so that a trembling finger repaints nothing. */
 const KEEP_MARGIN = 48;

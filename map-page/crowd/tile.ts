@@ -1,24 +1,9 @@
 import { boxAt, grown, overlap, shiftTowards, union, type Box } from "./boxes";
-import { PIXEL_RATIO } from "./look";
 import type { Shape } from "./shapes";
-
-export const TILE_SIZE = 256;
+import { repaint, returnCanvas, takeCanvas, TILE_SIZE } from "./tileCanvas";
 
 /** Antialiasing and snapping to pixels take paint this far past a shape's box. */
 const BLEED = 1;
-
-// Canvases are reused because iOS counts a dropped one against its limit until it is collected.
-const spareCanvases: HTMLCanvasElement[] = [];
-
-function takeCanvas() {
-  const spare = spareCanvases.pop();
-  if (spare) return spare;
-  const canvas = document.createElement("canvas");
-  canvas.width = canvas.height = TILE_SIZE * PIXEL_RATIO;
-  canvas.style.cssText = `position:absolute;width:${TILE_SIZE}px;height:${TILE_SIZE}px`;
-  canvas.getContext("2d")!.scale(PIXEL_RATIO, PIXEL_RATIO);
-  return canvas;
-}
 
 export type Tile = ReturnType<typeof createTile>;
 
@@ -51,30 +36,24 @@ export function createTile(
     stale = stale ? union(stale, area) : area;
   }
 
-  function paint(context: CanvasRenderingContext2D, area: Box) {
-    const { left, top } = area;
-    const width = area.right - left;
-    const height = area.bottom - top;
-    const inWorld = grown(
-      boxAt(frame.left + left, frame.top + top, width, height),
-      BLEED,
-    );
-    context.clearRect(left, top, width, height);
-    context.save();
-    context.beginPath();
-    context.rect(left, top, width, height);
-    context.clip();
-    [...shapes]
+  function paint(target: HTMLCanvasElement, area: Box) {
+    const inWorld = {
+      left: reach.left + area.left,
+      top: reach.top + area.top,
+      right: frame.left + area.right + BLEED,
+      bottom: frame.top + area.bottom + BLEED,
+    };
+    const touched = [...shapes]
       .filter(({ box }) => overlap(box, inWorld, worldWidth))
-      .sort((a, b) => a.layer - b.layer)
-      .forEach((shape) => shape.paint(context, frameFor(shape)));
-    context.restore();
+      .sort((a, b) => a.layer - b.layer);
+    repaint(target, area, (context) => {
+      for (const shape of touched) shape.paint(context, frameFor(shape));
+    });
   }
 
   function release() {
     if (!canvas) return;
-    canvas.remove();
-    spareCanvases.push(canvas);
+    returnCanvas(canvas);
     canvas = null;
   }
 
@@ -97,7 +76,7 @@ export function createTile(
         mount(canvas);
         stale = boxAt(0, 0, TILE_SIZE, TILE_SIZE);
       }
-      if (canvas && stale) paint(canvas.getContext("2d")!, stale);
+      if (canvas && stale) paint(canvas, stale);
       stale = null;
     },
   };

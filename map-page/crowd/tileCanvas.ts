@@ -1,0 +1,52 @@
+import type { Box } from "./boxes";
+import { PIXEL_RATIO, type Context } from "./look";
+
+export const TILE_SIZE = 256;
+const SIDE = TILE_SIZE * PIXEL_RATIO;
+
+// Tiles are painted here and shown as finished bitmaps. Chromium hands every 2D canvas in the
+// document to its compositor again on each frame, changed or not, which made any edit dearer in a crowd.
+const easel = new OffscreenCanvas(SIDE, SIDE).getContext("2d")!;
+easel.scale(PIXEL_RATIO, PIXEL_RATIO);
+
+// Canvases are reused because iOS counts a dropped one against its limit until it is collected.
+const spares: HTMLCanvasElement[] = [];
+
+export function takeCanvas() {
+  const spare = spares.pop();
+  if (spare) return spare;
+  const canvas = document.createElement("canvas");
+  canvas.width = canvas.height = SIDE;
+  canvas.style.cssText = `position:absolute;width:${TILE_SIZE}px;height:${TILE_SIZE}px`;
+  return canvas;
+}
+
+export function returnCanvas(canvas: HTMLCanvasElement) {
+  canvas.remove();
+  spares.push(canvas);
+}
+
+/** Replaces one area of a canvas with what `paint` draws there. */
+export function repaint(
+  canvas: HTMLCanvasElement,
+  area: Box,
+  paint: (context: Context) => void,
+) {
+  const width = area.right - area.left;
+  const height = area.bottom - area.top;
+  // Painting under a clip would smooth edges differently, and leave a seam round the area.
+  paint(easel);
+  if (width < TILE_SIZE || height < TILE_SIZE) {
+    easel.save();
+    easel.beginPath();
+    easel.rect(0, 0, TILE_SIZE, TILE_SIZE);
+    easel.rect(area.left, area.top, width, height);
+    easel.clip("evenodd");
+    easel.clearRect(0, 0, TILE_SIZE, TILE_SIZE);
+    easel.drawImage(canvas, 0, 0, TILE_SIZE, TILE_SIZE);
+    easel.restore();
+  }
+  canvas
+    .getContext("bitmaprenderer")!
+    .transferFromImageBitmap(easel.canvas.transferToImageBitmap());
+}
