@@ -9,7 +9,7 @@ export function useEditWithUndo() {
   const editor = useEditor();
   return (edit: Edit, describe: (before: Draft, after: Draft) => string) => {
     const before = editor.draft();
-    editor.edit(edit);
+    if (!editor.edit(edit)) return;
     const after = editor.draft();
     const undo =
       after === before ? undefined : { label: "Undo", onPress: editor.undo };

@@ -1,8 +1,10 @@
 import { useEffect, useEffectEvent, useRef } from "react";
 import { useMapLink, useMapState } from "../providers/mapLink";
 import type { FromPage, MessageOf, ToPage } from "../types/mapMessages";
-import type { Changes, Overlays } from "../types/overlays";
+import type { Changes, ItemRef, Overlays } from "../types/overlays";
 import { changesBetween } from "../utils/changesBetween";
+
+type ItemGroup = ItemRef["group"];
 
 export function useMapEvent<Type extends FromPage["type"]>(
   type: Type,
@@ -27,7 +29,7 @@ export function useMapMessage(message: ToPage | null) {
 }
 
 /** Draws a small overlay for as long as the caller is mounted. */
-export function useMapOverlay<Group extends "site" | "fix" | "found">(
+export function useMapOverlay<Group extends Exclude<keyof Overlays, ItemGroup>>(
   group: Group,
   overlay: Required<Overlays>[Group],
 ) {
@@ -44,7 +46,7 @@ type ItemOf<Group extends keyof Overlays> =
 
 /** Draws a many-item group, sending only the items that changed, and of those only what `toOverlay` keeps. */
 export function useMapItems<
-  Group extends "markers" | "footprints" | "towers",
+  Group extends ItemGroup,
   Item extends { id: string },
 >(
   group: Group,

@@ -3,7 +3,7 @@ import { useEditor } from "../providers/EditorProvider";
 import { useMapLink, useMapState, type MapLink } from "../providers/mapLink";
 import { loadLastView, saveLastView } from "../services/storage/lastView";
 import type { LatLon } from "../types/geo";
-import { SITE_ZOOM } from "../utils/geo/mapLimits";
+import { MIN_ZOOM, SITE_ZOOM } from "../utils/geo/mapLimits";
 import { useMapEvent } from "./useMapBridge";
 
 const FIRST_VIEW = { centre: { lat: 39, lon: -98 }, zoom: 3 };
@@ -32,10 +32,10 @@ export function useMapCamera() {
     else void loadLastView().then((view) => restore(view ?? FIRST_VIEW));
   }, [link, editor, pageStarts]);
 
-  // Losing the last view costs one pan, so a failed write is not worth a message.
-  useMapEvent(
-    "viewChanged",
-    ({ view: { centre, zoom } }) =>
-      void saveLastView({ centre, zoom }).catch(() => {}),
-  );
+  useMapEvent("viewChanged", ({ view: { centre, zoom } }) => {
+    // A page shows the whole world until it is told where to look.
+    if (zoom === MIN_ZOOM) return;
+    // Losing the last view costs one pan, so a failed write is not worth a message.
+    saveLastView({ centre, zoom }).catch(() => {});
+  });
 }

@@ -7,7 +7,7 @@ import {
   saveProject,
 } from "../services/storage/projects";
 import type { Site } from "../types/project";
-import { newDraft } from "../utils/project/newDraft";
+import { draftFrom, newDraft } from "../utils/project/newDraft";
 
 const LIST_KEY = ["projects"];
 
@@ -25,7 +25,7 @@ export function useOpenedProject(projectId: string) {
       const project = await openProject(projectId);
       return {
         projectId,
-        saved: project ? { ...project, invalid: {} } : newDraft(settings),
+        saved: project ? draftFrom(project) : newDraft(settings),
       };
     },
   });

@@ -1,6 +1,6 @@
 import { useEditor } from "../providers/EditorProvider";
 import { toasts } from "../services/toasts";
-import { firstProblem } from "../utils/project/draftFields";
+import { firstProblem, markerIdIn } from "../utils/project/draftFields";
 import { useSaveProject } from "./useProjects";
 
 export type SaveOutcome = "saved" | "needsName" | "notSaved";
@@ -20,9 +20,17 @@ export function useSaveSite() {
   return async (givenName?: string): Promise<SaveOutcome> => {
     const draft = editor.draft();
     const problem = firstProblem(draft);
-    if (problem) return refuse(problem);
+    if (problem) {
+      const id = markerIdIn(problem.key);
+      if (id) editor.switchTool({ kind: "editMarker", id });
+      return refuse(problem.message);
+    }
+    if (draft.outline.length > 0)
+      return refuse(
+        "Close the unfinished footprint first, or discard it with Done",
+      );
     if (!draft.centre) {
-      editor.show({ mode: { kind: "placeTower" } });
+      editor.switchTool({ kind: "placeTower" });
       return refuse("Tap the map to set the tower centre first");
     }
     const name = givenName ?? draft.name;
@@ -37,7 +45,7 @@ export function useSaveSite() {
       return "saved";
     } catch (error) {
       return refuse(
-        `Your changes are still here, so try again. ${error instanceof Error ? error.message : ""}`,
+        `Your changes are still here. ${error instanceof Error ? error.message : ""}`,
       );
     }
   };

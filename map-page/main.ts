@@ -10,6 +10,7 @@ import "./page.css";
 import { createSiteLayer } from "./site/siteLayer";
 import { createGrid } from "./surround/grid";
 import { BARE_SURROUND, creditsTop, type Surround } from "./surround/surround";
+import { createToolLayer } from "./tools/toolLayer";
 
 // From the bottom up.
 const gridLayer = addDiv(document.body, "layer");
@@ -17,6 +18,7 @@ const imageryLayer = addDiv(document.body, "layer");
 const overlayLayers = addDiv(document.body, "layer overlays");
 const crowdLayer = addDiv(overlayLayers, "layer");
 const siteLayer = addDiv(overlayLayers, "layer");
+const toolLayer = addDiv(overlayLayers, "layer");
 const camera = createCamera(addDiv(document.body, "layer"));
 
 createGrid(gridLayer, camera);
@@ -30,6 +32,8 @@ const imagery = createImagery(imageryLayer, camera, (message) => {
     onImagerySettled();
 });
 const crowd = createCrowd(crowdLayer, camera);
+// Before the site, so that a handle being edited wins over the pin beneath it.
+const tools = createToolLayer(toolLayer, camera, send);
 const site = createSiteLayer(siteLayer, camera, send);
 // A project is framed as it opens, before the imagery can say how deep it goes.
 const moves = createMoves(camera, (point) =>
@@ -56,7 +60,7 @@ camera.onTap((at) => {
     type: "mapTap",
     point: fromScreen(camera.view(), at),
     sector: site.sectorAt(at),
-    item: crowd.itemAt(at),
+    item: tools.itemAt(at) ?? crowd.itemAt(at),
   });
 });
 
@@ -74,6 +78,7 @@ receive((message) => {
       return moves.zoomBy(message.levels);
     case "setOverlays":
       crowd.update(message);
+      tools.update(message);
       return site.update(message);
     case "setLayer":
       return imagery.setLayer(message.layer);

@@ -1,11 +1,11 @@
 import { sampleSite } from "../e2e/support/sampleSites";
 import { DEFAULT_SETTINGS } from "../utils/project/settingsRules";
-import { newDraft } from "../utils/project/newDraft";
+import { draftFrom, newDraft } from "../utils/project/newDraft";
 import { drawnSectors } from "../utils/project/sectorAim";
 import { createEditor, hasUnsavedChanges, type Editor } from "./editorStore";
 
 const savedSite = () =>
-  createEditor({ projectId: "p", saved: { ...sampleSite(), invalid: {} } });
+  createEditor({ projectId: "p", saved: draftFrom(sampleSite()) });
 const newSite = () =>
   createEditor({ projectId: "p", saved: newDraft(DEFAULT_SETTINGS) });
 const azimuths = (editor: Editor) =>

@@ -1,4 +1,5 @@
 import { createStore } from "zustand";
+import { toasts } from "../services/toasts";
 import type { Draft } from "../types/draft";
 import type { Mode, Offer } from "../types/editor";
 import type { LatLon } from "../types/geo";
@@ -15,6 +16,8 @@ import {
   undo,
   type History,
 } from "../utils/project/history";
+import { firstMode, IDLE, modeAfter } from "../utils/project/modeFor";
+import { refusalOf } from "../utils/project/refusal";
 import type { AimCell } from "../utils/project/sectorAim";
 
 export interface OpenedProject {
@@ -26,6 +29,8 @@ export interface OpenedProject {
 export interface EditorState extends OpenedProject {
   history: History<Draft>;
   mode: Mode;
+  /** The tool that the user asked for while an outline was unfinished. */
+  awaitedTool: Mode | null;
   offer: Offer | null;
   selectedSector: SectorLabel | null;
   /** Stops fingers on the map from moving the pin and the lines. */
@@ -43,50 +48,76 @@ export const hasUnsavedChanges = (state: EditorState) =>
 const DRAG_STEP = "drag";
 
 export function createEditor({ projectId, saved }: OpenedProject) {
-  const isPlaced = saved.centre !== null;
   const store = createStore<EditorState>(() => ({
     projectId,
     saved,
     history: startHistory(saved),
-    mode: { kind: isPlaced ? "idle" : "placeTower" },
+    mode: firstMode(saved),
+    awaitedTool: null,
     offer: null,
     selectedSector: null,
-    locked: isPlaced,
+    locked: saved.centre !== null,
     pickingLayer: false,
     panelFolded: false,
     lastFocus: null,
   }));
+  const draft = () => draftOf(store.getState());
 
-  const changeHistory = (change: (history: History<Draft>) => History<Draft>) =>
-    store.setState(({ history }) => ({ history: change(history) }));
-
-  /** Successive edits that name one `step` undo together. */
-  const edit = (change: Edit, step?: string) =>
-    changeHistory((history) =>
-      record(history, applyEdit(history.present, change), step),
-    );
-
-  /** Undoing the first placement leaves no pin, and the way on is to place one. */
-  function travel(direction: typeof undo) {
+  function changeHistory(change: (history: History<Draft>) => History<Draft>) {
     store.setState((state) => {
-      const history = direction(state.history);
-      const wasPlaced = draftOf(state).centre !== null;
-      if (wasPlaced === (history.present.centre !== null)) return { history };
-      return { history, mode: { kind: wasPlaced ? "placeTower" : "idle" } };
+      const history = change(state.history);
+      return {
+        history,
+        mode: modeAfter(draftOf(state), history.present, state.mode),
+      };
     });
+  }
+
+  /** Successive edits that name one `step` undo together. False, with a message, if it is refused. */
+  function edit(change: Edit, step?: string): boolean {
+    const refusal = refusalOf(draft(), change);
+    if (refusal) toasts.warn(refusal);
+    else
+      changeHistory((history) =>
+        record(history, applyEdit(history.present, change), step),
+      );
+    return !refusal;
   }
 
   return {
     store,
-    draft: () => draftOf(store.getState()),
+    draft,
     edit,
     closeStep: () => changeHistory(closeStep),
-    undo: () => travel(undo),
-    redo: () => travel(redo),
+    undo: () => changeHistory(undo),
+    redo: () => changeHistory(redo),
+
+    /** Waits for the user's word if that would leave an outline unfinished. */
+    switchTool(mode: Mode) {
+      if (draft().outline.length > 0)
+        return store.setState({ awaitedTool: mode });
+      store.setState({
+        mode,
+        awaitedTool: null,
+        ...(mode.kind === "placeTower" && { locked: false }),
+      });
+    },
 
     placeTower(centre: LatLon) {
       edit({ type: "moveTower", centre });
-      store.setState({ mode: { kind: "idle" }, offer: null });
+      store.setState(({ mode }) => ({
+        offer: null,
+        mode: mode.kind === "placeTower" ? IDLE : mode,
+      }));
+    },
+
+    setMeasurePoint(point: LatLon) {
+      const { mode } = store.getState();
+      if (mode.kind === "measure")
+        store.setState({
+          offer: null,
+          mode: { ...mode, [mode.next]: point, next: "B" },
+        });
     },
 
     /** A whole drag is one step, and a cancelled one is none. */

@@ -4,7 +4,11 @@ import type { Sector, SectorLabel, Site } from "./project";
 export type SectorField = Exclude<keyof Sector, "visible">;
 
 /** Every field of a site that is typed in. */
-export type FieldKey = "name" | "notes" | `${SectorLabel}.${SectorField}`;
+export type FieldKey =
+  | "name"
+  | "notes"
+  | `${SectorLabel}.${SectorField}`
+  | `marker.${string}.${"label" | "note"}`;
 
 export interface InvalidEntry {
   text: string;
@@ -14,5 +18,7 @@ export interface InvalidEntry {
 /** A site being edited: it may still lack a name and a centre, and hold text that breaks a rule. */
 export interface Draft extends Omit<Site, "centre"> {
   centre: LatLon | null;
+  /** The corners of a footprint that is not closed yet. */
+  outline: LatLon[];
   invalid: Partial<Record<FieldKey, InvalidEntry>>;
 }

@@ -1,8 +1,26 @@
 import type { LatLon } from "./geo";
+import type { MarkerType } from "./project";
 
-/** What the next tap on the map will do. */
-export type Mode = { kind: "idle" } | { kind: "placeTower" };
+export interface MeasureMode {
+  kind: "measure";
+  /** Null follows the tower centre. */
+  A: LatLon | null;
+  B: LatLon | null;
+  next: "A" | "B";
+}
+
+/** The active tool, which decides what the next tap on the map will do. */
+export type Mode =
+  | { kind: "idle" }
+  | { kind: "placeTower" }
+  | MeasureMode
+  | { kind: "placeMarker"; markerType: MarkerType }
+  | { kind: "editMarker"; id: string }
+  | { kind: "drawFootprint" }
+  | { kind: "editFootprint"; id: string };
 
 /** A place that the editor offers as the tower centre. */
 export type Offer =
-  { kind: "place"; point: LatLon; title: string } | { kind: "fix" };
+  | { kind: "place"; point: LatLon; title: string }
+  | { kind: "tower"; id: string }
+  | { kind: "fix" };

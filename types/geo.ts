@@ -16,3 +16,7 @@ export interface Bounds {
 export interface Fix extends LatLon {
   accuracyM: number | null;
 }
+
+export interface Place extends LatLon {
+  label: string;
+}

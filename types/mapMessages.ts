@@ -69,6 +69,11 @@ const imageryStatus = v.variant("state", [
 /** A drag that gives way to a second finger is cancelled, and reports the value it began with. */
 const dragPhase = v.picklist(["move", "end", "cancel"]);
 
+const corner = {
+  id: v.string(),
+  index: v.pipe(v.number(), v.integer(), v.minValue(0)),
+};
+
 const mapView = v.object({
   centre: latLon,
   zoom: finite,
@@ -98,6 +103,10 @@ const fromPage = v.variant("type", [
     azimuthDeg: azimuth,
   }),
   message("lockedDrag", {}),
+  /** The page draws these drags by itself, and reports only where they end. */
+  message("markerDrag", { id: v.string(), point: latLon }),
+  message("cornerDrag", { ...corner, point: latLon }),
+  message("cornerLongPress", corner),
   message("imageryChanged", { status: imageryStatus }),
   message("hostBlocked", { host: v.string() }),
   message("openLink", { url: v.string() }),

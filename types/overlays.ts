@@ -66,6 +66,14 @@ export const overlayEntries = {
   ),
   /** The place that a search found. */
   found: v.exactOptional(v.nullable(latLon)),
+  measure: v.exactOptional(
+    v.nullable(v.object({ from: v.nullable(latLon), to: v.nullable(latLon) })),
+  ),
+  /** The corners of a footprint that is still being drawn. */
+  outline: v.exactOptional(v.nullable(v.array(latLon))),
+  /** The item being edited is taken out of its group, and drawn with handles. */
+  heldMarker: v.exactOptional(v.nullable(marker)),
+  heldFootprint: v.exactOptional(v.nullable(footprint)),
   markers: v.exactOptional(changesTo(marker)),
   footprints: v.exactOptional(changesTo(footprint)),
   towers: v.exactOptional(changesTo(tower)),

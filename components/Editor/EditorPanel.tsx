@@ -1,9 +1,17 @@
 import { ScrollView, StyleSheet } from "react-native";
+import { useBackButton } from "../../hooks/useBackButton";
 import { useLandscape } from "../../hooks/useDevice";
+import { usePanelFolded } from "../../hooks/usePanelFolded";
 import { useTypingIn } from "../../hooks/useTypingIn";
-import { useEditor, useEditorState } from "../../providers/EditorProvider";
+import {
+  useDraft,
+  useEditor,
+  useEditorState,
+} from "../../providers/EditorProvider";
+import { IDLE } from "../../utils/project/modeFor";
 import { SectorChips } from "../Sectors/SectorChips";
 import { SectorTable } from "../Sectors/SectorTable";
+import { ActiveTool } from "../Tools/ActiveTool";
 import { Panel, PanelContent } from "../ui/Panel";
 import { SiteHeading } from "./SiteHeading";
 import { Toolbar } from "./Toolbar";
@@ -11,28 +19,49 @@ import { Toolbar } from "./Toolbar";
 export function EditorPanel() {
   const editor = useEditor();
   const isLandscape = useLandscape();
-  const folded = useEditorState((state) => state.panelFolded) && !isLandscape;
+  const folded = usePanelFolded();
   const typingIn = useTypingIn();
+  const mode = useEditorState((state) => state.mode);
+  const isPlaced = useDraft((draft) => draft.centre !== null);
+  const tool = mode.kind === "idle" || mode.kind === "placeTower" ? null : mode;
+  useBackButton(tool !== null || (mode.kind === "placeTower" && isPlaced), () =>
+    editor.switchTool(IDLE),
+  );
+
+  const isShrunk = typingIn !== null && typingIn !== "search";
   const fold = {
     folded,
     onChange: (panelFolded: boolean) => editor.show({ panelFolded }),
   };
-
-  // The keyboard and the sheet together would leave no map to search on.
-  if (typingIn === "search" && !isLandscape) return null;
-  const shrunkTo = typeof typingIn === "object" ? typingIn : null;
-  const isShrunk = shrunkTo !== null;
-
   return (
-    <Panel fold={isShrunk ? undefined : fold}>
+    // The keyboard and the sheet together would leave no map to search on.
+    <Panel
+      fold={isShrunk ? undefined : fold}
+      hidden={typingIn === "search" && !isLandscape}
+    >
       {!isShrunk && <Toolbar />}
-      <PanelContent key={String(folded)}>
+      <PanelContent key={tool?.kind ?? String(folded)}>
         <ScrollView
           keyboardShouldPersistTaps="always"
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[
+            styles.content,
+            !isShrunk && !folded && styles.open,
+          ]}
         >
-          {!isShrunk && <SiteHeading />}
-          {folded ? <SectorChips /> : <SectorTable shrunkTo={shrunkTo} />}
+          {tool ? (
+            <ActiveTool mode={tool} />
+          ) : (
+            <>
+              {!isShrunk && <SiteHeading />}
+              {folded ? (
+                <SectorChips />
+              ) : (
+                <SectorTable
+                  shrunkTo={typeof typingIn === "object" ? typingIn : null}
+                />
+              )}
+            </>
+          )}
         </ScrollView>
       </PanelContent>
     </Panel>
@@ -41,4 +70,6 @@ export function EditorPanel() {
 
 const styles = StyleSheet.create({
   content: { gap: 2, paddingHorizontal: 8, paddingBottom: 8 },
+  // One height for every tool, so that the map never shifts between two taps.
+  open: { minHeight: 240 },
 });

@@ -1,24 +1,62 @@
-import { Keyboard, StyleSheet, View } from "react-native";
-import { useBackButton } from "../../hooks/useBackButton";
+import { router } from "expo-router";
+import { StyleSheet, View } from "react-native";
 import {
   useDraft,
   useEditor,
   useEditorState,
 } from "../../providers/EditorProvider";
 import { useAppTheme } from "../../providers/theme";
+import type { Mode } from "../../types/editor";
+import { IDLE } from "../../utils/project/modeFor";
+import type { IconName } from "../ui/Icon";
 import { ToolButton } from "../ui/ToolButton";
+
+interface Tool {
+  label: string;
+  icon: IconName;
+  start(isPlaced: boolean): Mode;
+}
+
+const TOOLS: Tool[] = [
+  { label: "Tower", icon: "map-marker", start: () => ({ kind: "placeTower" }) },
+  {
+    label: "Measure",
+    icon: "ruler",
+    start: (isPlaced) => ({
+      kind: "measure",
+      A: null,
+      B: null,
+      next: isPlaced ? "B" : "A",
+    }),
+  },
+  {
+    label: "Marker",
+    icon: "map-marker-plus-outline",
+    start: () => ({ kind: "placeMarker", markerType: "shelter" }),
+  },
+  {
+    label: "Footprint",
+    icon: "vector-square",
+    start: () => ({ kind: "drawFootprint" }),
+  },
+];
+
+const SCREENS = [
+  { label: "Compass", icon: "compass-outline", path: "compass" },
+  { label: "Camera", icon: "camera-outline", path: "camera" },
+  { label: "Details", icon: "text-box-outline", path: "details" },
+] as const;
 
 export function Toolbar() {
   const editor = useEditor();
   const { colors } = useAppTheme();
-  const isPlacing = useEditorState((state) => state.mode.kind === "placeTower");
+  const projectId = useEditorState((state) => state.projectId);
+  const activeKind = useEditorState((state) => state.mode.kind);
   const isPlaced = useDraft((draft) => draft.centre !== null);
-  const stop = () => editor.show({ mode: { kind: "idle" } });
-  useBackButton(isPlacing && isPlaced, stop);
 
-  function place() {
-    Keyboard.dismiss();
-    editor.show({ mode: { kind: "placeTower" }, locked: false });
+  function toggle(tool: Tool) {
+    const mode = tool.start(isPlaced);
+    editor.switchTool(mode.kind === activeKind && isPlaced ? IDLE : mode);
   }
 
   return (
@@ -26,12 +64,25 @@ export function Toolbar() {
       role="toolbar"
       style={[styles.toolbar, { borderColor: colors.outlineVariant }]}
     >
-      <ToolButton
-        icon="map-marker"
-        label="Tower"
-        active={isPlacing}
-        onPress={isPlacing && isPlaced ? stop : place}
-      />
+      {TOOLS.map((tool) => (
+        <ToolButton
+          key={tool.label}
+          icon={tool.icon}
+          label={tool.label}
+          active={tool.start(isPlaced).kind === activeKind}
+          style={styles.button}
+          onPress={() => toggle(tool)}
+        />
+      ))}
+      {SCREENS.map(({ label, icon, path }) => (
+        <ToolButton
+          key={label}
+          icon={icon}
+          label={label}
+          style={styles.button}
+          onPress={() => router.navigate(`/project/${projectId}/${path}`)}
+        />
+      ))}
     </View>
   );
 }
@@ -39,8 +90,10 @@ export function Toolbar() {
 const styles = StyleSheet.create({
   toolbar: {
     flexDirection: "row",
-    marginHorizontal: 8,
+    paddingHorizontal: 2,
     paddingBottom: 4,
     borderBottomWidth: 1,
   },
+  // Seven have to fit in 320 points.
+  button: { flexGrow: 1, flexShrink: 1, minWidth: 44, paddingHorizontal: 0 },
 });

@@ -1,7 +1,6 @@
 import { Children, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { TOUCH_SIZE } from "../../providers/theme";
-import { CONTROL_GAP, Cover } from "./MapSurround";
+import { COLUMN_WIDTH, CONTROL_GAP, Cover } from "./MapSurround";
 
 type ButtonColumnsProps = { height: number; children: ReactNode };
 
@@ -10,7 +9,7 @@ export function ButtonColumns({ height, children }: ButtonColumnsProps) {
   const buttons = Children.toArray(children);
   const perColumn = Math.max(
     1,
-    Math.floor((height + CONTROL_GAP) / (TOUCH_SIZE + CONTROL_GAP)),
+    Math.floor((height + CONTROL_GAP) / COLUMN_WIDTH),
   );
   const starts = buttons
     .map((_, index) => index)

@@ -10,7 +10,6 @@ import type { Offer } from "../../types/editor";
 import type { Fix } from "../../types/geo";
 import { formatCoordinates } from "../../utils/geo/formatCoordinates";
 import { formatAccuracy } from "../../utils/geo/units";
-import { ActionButton } from "../ui/ActionButton";
 import { Dialog } from "../ui/Dialog";
 import { PlaceCallout } from "./PlaceCallout";
 
@@ -29,6 +28,13 @@ const WITHOUT_FIX = {
   refused: {
     title: "GPS centring needs location",
     detail: "Permission was refused. You can still place the tower by hand.",
+    actions: [
+      {
+        label: "Open settings",
+        emphasis: "tonal" as const,
+        onPress: openSystemSettings,
+      },
+    ],
   },
 };
 
@@ -50,17 +56,7 @@ export function FixCallout({ request }: { request: Offer }) {
   }, [link, fix, request]);
 
   if (position.state !== "fixed") {
-    return (
-      <PlaceCallout {...WITHOUT_FIX[position.state]}>
-        {position.state === "refused" && (
-          <ActionButton
-            label="Open settings"
-            emphasis="tonal"
-            onPress={openSystemSettings}
-          />
-        )}
-      </PlaceCallout>
-    );
+    return <PlaceCallout {...WITHOUT_FIX[position.state]} />;
   }
 
   const current = position.fix;
@@ -72,15 +68,15 @@ export function FixCallout({ request }: { request: Offer }) {
       <PlaceCallout
         title={`Your position, ${formatAccuracy(current.accuracyM, units)}`}
         detail={formatCoordinates(current)}
-      >
-        <ActionButton
-          label="Set as tower centre"
-          emphasis="main"
-          onPress={() =>
-            isSharp ? editor.placeTower(current) : setDoubtful(current)
-          }
-        />
-      </PlaceCallout>
+        actions={[
+          {
+            label: "Set as tower centre",
+            emphasis: "main",
+            onPress: () =>
+              isSharp ? editor.placeTower(current) : setDoubtful(current),
+          },
+        ]}
+      />
       {doubtful && (
         <Dialog
           title="Use this rough fix?"

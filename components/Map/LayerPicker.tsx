@@ -1,19 +1,23 @@
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { useBackButton } from "../../hooks/useBackButton";
 import { useDraft, useEditor } from "../../providers/EditorProvider";
+import { useSettings } from "../../providers/SettingsProvider";
 import { useAppTheme } from "../../providers/theme";
+import { buildSettings } from "../../services/buildSettings";
 import { MAP_LAYERS, type MapLayer } from "../../types/project";
-import { Card } from "../ui/Card";
+import { SwitchRow } from "../form/SwitchRow";
 import { Icon } from "../ui/Icon";
 import { Touchable } from "../ui/Touchable";
 import { LAYER_LOOK } from "./layerLook";
+import { Popover } from "./Popover";
 
 export function LayerPicker() {
   const editor = useEditor();
   const chosen = useDraft((draft) => draft.mapLayer);
   const close = () => editor.show({ pickingLayer: false });
-  useBackButton(true, close);
+  const showsTowers = useDraft((draft) => draft.showPublicTowers);
+  const hasTowers =
+    useSettings().settings.showPublicTowers && buildSettings.towersUrl !== null;
 
   function choose(layer: MapLayer) {
     editor.edit({ type: "chooseLayer", layer });
@@ -21,23 +25,26 @@ export function LayerPicker() {
   }
 
   return (
-    <Card style={styles.card}>
-      <ScrollView
-        keyboardShouldPersistTaps="always"
-        contentContainerStyle={styles.content}
-      >
-        <View role="radiogroup">
-          {MAP_LAYERS.map((layer) => (
-            <LayerChoice
-              key={layer}
-              layer={layer}
-              checked={layer === chosen}
-              onPress={() => choose(layer)}
-            />
-          ))}
-        </View>
-      </ScrollView>
-    </Card>
+    <Popover onClose={close}>
+      <View role="radiogroup">
+        {MAP_LAYERS.map((layer) => (
+          <LayerChoice
+            key={layer}
+            layer={layer}
+            checked={layer === chosen}
+            onPress={() => choose(layer)}
+          />
+        ))}
+      </View>
+      {hasTowers && (
+        <SwitchRow
+          label="Public towers"
+          value={showsTowers}
+          style={styles.towers}
+          onChange={(shown) => editor.edit({ type: "showPublicTowers", shown })}
+        />
+      )}
+    </Popover>
   );
 }
 
@@ -76,8 +83,7 @@ function LayerChoice({ layer, checked, onPress }: LayerChoiceProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexShrink: 1 },
-  content: { padding: 6 },
+  towers: { paddingLeft: 10 },
   choice: {
     flexDirection: "row",
     alignItems: "center",

@@ -1,103 +1,67 @@
 import { router } from "expo-router";
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { useTypingIn } from "../../hooks/useTypingIn";
 import { useLandscape } from "../../hooks/useDevice";
+import { showAtSiteScale } from "../../hooks/useMapCamera";
+import { usePlaceSearch } from "../../hooks/usePlaceSearch";
+import { useTypingIn } from "../../hooks/useTypingIn";
 import { useEditor, useEditorState } from "../../providers/EditorProvider";
-import { TOUCH_SIZE } from "../../providers/theme";
+import { useMapLink } from "../../providers/mapLink";
+import type { Place } from "../../types/geo";
 import { useSave } from "../Editor/SaveFlow";
+import { SearchResults } from "../Search/SearchResults";
 import { SiteSearch } from "../Search/SiteSearch";
-import { ButtonColumns } from "./ButtonColumns";
 import { LayerPicker } from "./LayerPicker";
 import { MapButton } from "./MapButton";
-import { MapNotices } from "./MapNotices";
-import { CONTROL_GAP, Cover } from "./MapSurround";
+import { MapSides } from "./MapSides";
+import { COLUMN_WIDTH, CONTROL_GAP, Cover } from "./MapSurround";
 import { OfferCallout } from "./OfferCallout";
-import { FitSiteButton, LocateButton, ZoomButton } from "./ViewButtons";
-
-const COLUMN_WIDTH = TOUCH_SIZE + CONTROL_GAP;
 
 /** Every control that floats over the map. Most give way to the keyboard, so that the map stays in view. */
 export function MapChrome() {
+  const editor = useEditor();
+  const link = useMapLink();
   const save = useSave();
   const typingIn = useTypingIn();
-  const isKeyboardOpen = typingIn !== null;
-  const isLandscape = useLandscape();
-  const isTypingInPanel = isKeyboardOpen && typingIn !== "search";
+  const hasNoRoom =
+    useLandscape() && typingIn !== null && typingIn !== "search";
+  const pickingLayer = useEditorState((state) => state.pickingLayer);
+  const { outcome, search, clear } = usePlaceSearch((point) =>
+    offer({ ...point, label: "Coordinates" }),
+  );
+
+  function offer({ label, ...point }: Place) {
+    clear();
+    showAtSiteScale(link, point);
+    editor.show({ offer: { kind: "place", title: label, point } });
+  }
+
   return (
     <>
-      <Cover
-        style={[styles.row, isTypingInPanel && isLandscape && styles.hidden]}
-      >
+      <Cover style={[styles.row, hasNoRoom && styles.hidden]}>
         <MapButton
           icon="arrow-left"
           label="Back"
           onPress={() => router.back()}
         />
         <View style={styles.fill}>
-          <SiteSearch />
+          <SiteSearch onSearch={(text) => void search(text)} onChange={clear} />
         </View>
         <MapButton icon="content-save" label="Save" filled onPress={save} />
       </Cover>
-      <View style={[styles.fill, isKeyboardOpen && styles.hidden]}>
-        <Sides />
+      <View style={[styles.fill, typingIn !== null && styles.hidden]}>
+        <MapSides />
         <Cover style={styles.callout}>
           <OfferCallout />
         </Cover>
+        {pickingLayer ? (
+          <LayerPicker />
+        ) : (
+          outcome && (
+            <SearchResults {...outcome} onPick={offer} onClose={clear} />
+          )
+        )}
       </View>
     </>
-  );
-}
-
-function Sides() {
-  const editor = useEditor();
-  const canUndo = useEditorState((state) => state.history.past.length > 0);
-  const canRedo = useEditorState((state) => state.history.future.length > 0);
-  const pickingLayer = useEditorState((state) => state.pickingLayer);
-  const [height, setHeight] = useState(Infinity);
-  return (
-    <View
-      style={[styles.row, styles.fill]}
-      onLayout={({ nativeEvent: { layout } }) =>
-        layout.height > 0 && setHeight(layout.height)
-      }
-    >
-      <ButtonColumns height={Infinity}>
-        <MapButton
-          icon="undo"
-          label="Undo"
-          disabled={!canUndo}
-          onPress={editor.undo}
-        />
-        <MapButton
-          icon="redo"
-          label="Redo"
-          disabled={!canRedo}
-          onPress={editor.redo}
-        />
-      </ButtonColumns>
-      <View style={styles.fill}>
-        <Cover style={styles.notices}>{!pickingLayer && <MapNotices />}</Cover>
-      </View>
-      <ButtonColumns height={height}>
-        <MapButton
-          icon="layers"
-          label="Map layers"
-          filled={pickingLayer}
-          aria-expanded={pickingLayer}
-          onPress={() => editor.show({ pickingLayer: !pickingLayer })}
-        />
-        <LocateButton />
-        <FitSiteButton />
-        <ZoomButton levels={1} />
-        <ZoomButton levels={-1} />
-      </ButtonColumns>
-      {pickingLayer && (
-        <View style={styles.picker}>
-          <LayerPicker />
-        </View>
-      )}
-    </View>
   );
 }
 
@@ -105,12 +69,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: CONTROL_GAP },
   fill: { flex: 1, pointerEvents: "box-none" },
   hidden: { display: "none" },
-  notices: { gap: 6, pointerEvents: "box-none" },
-  picker: {
-    ...StyleSheet.absoluteFill,
-    left: COLUMN_WIDTH,
-    right: COLUMN_WIDTH,
-    pointerEvents: "box-none",
-  },
   callout: { position: "absolute", left: 0, right: COLUMN_WIDTH, bottom: 4 },
 });

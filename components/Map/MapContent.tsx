@@ -1,22 +1,14 @@
+import { useMemo } from "react";
 import { useImagery } from "../../hooks/useImagery";
-import { useMapGestures } from "../../hooks/useMapGestures";
 import { useMapItems, useMapOverlay } from "../../hooks/useMapBridge";
+import { useMapTaps } from "../../hooks/useMapTaps";
+import { useSiteDrags } from "../../hooks/useSiteDrags";
 import { useDraft, useEditorState } from "../../providers/EditorProvider";
-import type { Footprint, Marker } from "../../types/project";
+import {
+  footprintOverlay,
+  markerOverlay,
+} from "../../utils/project/itemOverlays";
 import { drawnSectors } from "../../utils/project/sectorAim";
-
-const markerOverlay = ({ id, lat, lon, type, label }: Marker) => ({
-  id,
-  lat,
-  lon,
-  type,
-  label,
-});
-const footprintOverlay = ({ id, highlighted, corners }: Footprint) => ({
-  id,
-  highlighted,
-  corners,
-});
 
 /** Keeps the page drawing the draft, and the draft following the finger. It renders nothing itself. */
 export function MapContent() {
@@ -34,8 +26,31 @@ export function MapContent() {
       locked,
     },
   );
-  useMapItems("markers", draft.markers, markerOverlay);
-  useMapItems("footprints", draft.footprints, footprintOverlay);
-  useMapGestures();
+  useMapItems(
+    "markers",
+    useAllButHeld(draft.markers, "editMarker"),
+    markerOverlay,
+  );
+  useMapItems(
+    "footprints",
+    useAllButHeld(draft.footprints, "editFootprint"),
+    footprintOverlay,
+  );
+  useMapTaps();
+  useSiteDrags();
   return null;
+}
+
+/** The item being edited is drawn by its tool. */
+function useAllButHeld<Item extends { id: string }>(
+  items: Item[],
+  tool: "editMarker" | "editFootprint",
+) {
+  const heldId = useEditorState(({ mode }) =>
+    mode.kind === tool ? mode.id : null,
+  );
+  return useMemo(
+    () => items.filter(({ id }) => id !== heldId),
+    [items, heldId],
+  );
 }

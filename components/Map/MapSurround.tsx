@@ -13,11 +13,12 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLandscape } from "../../hooks/useDevice";
 import { useMapMessage } from "../../hooks/useMapBridge";
 import { useSettings } from "../../providers/SettingsProvider";
-import { useAppTheme } from "../../providers/theme";
+import { TOUCH_SIZE, useAppTheme } from "../../providers/theme";
 import type { ScreenRect } from "../../types/mapMessages";
 import { CREDIT_STRIP_HEIGHT } from "../../utils/geo/mapLimits";
 
 export const CONTROL_GAP = 8;
+export const COLUMN_WIDTH = TOUCH_SIZE + CONTROL_GAP;
 
 type HostView = ComponentRef<typeof View>;
 

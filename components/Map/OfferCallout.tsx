@@ -1,31 +1,66 @@
 import { useMapOverlay } from "../../hooks/useMapBridge";
+import { useProjectList } from "../../hooks/useProjects";
+import { useCachedTower } from "../../hooks/usePublicTowers";
 import { useEditor, useEditorState } from "../../providers/EditorProvider";
 import type { LatLon } from "../../types/geo";
 import { formatCoordinates } from "../../utils/geo/formatCoordinates";
-import { ActionButton } from "../ui/ActionButton";
 import { FixCallout } from "./FixCallout";
 import { PlaceCallout } from "./PlaceCallout";
 
 export function OfferCallout() {
   const offer = useEditorState((state) => state.offer);
-  if (!offer) return null;
-  return offer.kind === "fix" ? (
-    <FixCallout request={offer} />
-  ) : (
-    <FoundCallout {...offer} />
+  switch (offer?.kind) {
+    case "fix":
+      return <FixCallout request={offer} />;
+    case "tower":
+      return <TowerCallout id={offer.id} />;
+    case "place":
+      return <FoundCallout {...offer} />;
+    default:
+      return null;
+  }
+}
+
+function TowerCallout({ id }: { id: string }) {
+  const project = useProjectList().data?.projects.find(
+    (each) => each.id === id,
   );
+  const tower = useCachedTower(id);
+  if (project)
+    return (
+      <FoundCallout
+        title={`${project.name} · saved project`}
+        point={project.centre}
+      />
+    );
+  if (!tower) return null;
+  const { operator, radio, source, lat, lon } = tower;
+  const known = [operator ?? "Operator unknown", radio, source].filter(Boolean);
+  return <FoundCallout title={known.join(" · ")} point={{ lat, lon }} />;
 }
 
 function FoundCallout({ title, point }: { title: string; point: LatLon }) {
   const editor = useEditor();
+  const measurePoint = useEditorState(({ mode }) =>
+    mode.kind === "measure" ? mode.next : null,
+  );
   useMapOverlay("found", point);
   return (
-    <PlaceCallout title={title} detail={formatCoordinates(point)}>
-      <ActionButton
-        label="Set as tower centre"
-        emphasis="main"
-        onPress={() => editor.placeTower(point)}
-      />
-    </PlaceCallout>
+    <PlaceCallout
+      title={title}
+      detail={formatCoordinates(point)}
+      actions={[
+        measurePoint && {
+          label: `Set as point ${measurePoint}`,
+          emphasis: "main",
+          onPress: () => editor.setMeasurePoint(point),
+        },
+        {
+          label: "Set as tower centre",
+          emphasis: measurePoint ? "tonal" : "main",
+          onPress: () => editor.placeTower(point),
+        },
+      ]}
+    />
   );
 }

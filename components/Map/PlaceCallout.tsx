@@ -1,21 +1,24 @@
-import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { useBackButton } from "../../hooks/useBackButton";
 import { useEditor } from "../../providers/EditorProvider";
 import { useAppTheme } from "../../providers/theme";
+import { ActionButton, type ActionButtonProps } from "../ui/ActionButton";
 import { Card } from "../ui/Card";
 import { IconButton } from "../ui/IconButton";
 
 type PlaceCalloutProps = {
   title: string;
   detail: string;
-  /** Its buttons. */
-  children?: ReactNode;
+  actions?: (ActionButtonProps | null)[];
 };
 
 /** The card for a place that is on offer. */
-export function PlaceCallout({ title, detail, children }: PlaceCalloutProps) {
+export function PlaceCallout({
+  title,
+  detail,
+  actions = [],
+}: PlaceCalloutProps) {
   const editor = useEditor();
   const { colors } = useAppTheme();
   const close = () => editor.show({ offer: null });
@@ -37,7 +40,18 @@ export function PlaceCallout({ title, detail, children }: PlaceCalloutProps) {
         </View>
         <IconButton icon="close" label="Close" onPress={close} />
       </View>
-      {children && <View style={styles.buttons}>{children}</View>}
+      <View style={styles.buttons}>
+        {actions.map(
+          (action) =>
+            action && (
+              <ActionButton
+                key={action.label}
+                {...action}
+                style={styles.button}
+              />
+            ),
+        )}
+      </View>
     </Card>
   );
 }
@@ -46,5 +60,11 @@ const styles = StyleSheet.create({
   card: { paddingTop: 2, paddingBottom: 4 },
   row: { flexDirection: "row", alignItems: "center" },
   words: { flex: 1, paddingLeft: 12, paddingVertical: 4 },
-  buttons: { gap: 6, paddingHorizontal: 8, paddingBottom: 4 },
+  button: { flex: 1, paddingHorizontal: 6 },
+  buttons: {
+    flexDirection: "row",
+    gap: 6,
+    paddingHorizontal: 8,
+    paddingBottom: 4,
+  },
 });

@@ -1,36 +1,27 @@
 import { useState } from "react";
-import { showAtSiteScale } from "../../hooks/useMapCamera";
 import { useEditor } from "../../providers/EditorProvider";
-import { useMapLink } from "../../providers/mapLink";
-import { toasts } from "../../services/toasts";
-import { readCoordinates } from "../../utils/geo/coordinateText";
 import { SearchField } from "../ui/SearchField";
 
-export function SiteSearch() {
+type SiteSearchProps = {
+  onSearch: (text: string) => void;
+  /** Called as the text changes, since the last outcome no longer answers it. */
+  onChange: () => void;
+};
+
+export function SiteSearch({ onSearch, onChange }: SiteSearchProps) {
   const editor = useEditor();
-  const link = useMapLink();
   const [text, setText] = useState("");
-
-  function search() {
-    const reading = readCoordinates(text);
-    if (reading.kind !== "point") {
-      return toasts.warn(
-        `Invalid coordinates. ${reading.kind === "invalid" ? reading.reason : "Type them as “lat, lon”."}`,
-      );
-    }
-    const point = { lat: reading.lat, lon: reading.lon };
-    showAtSiteScale(link, point);
-    editor.show({ offer: { kind: "place", title: "Coordinates", point } });
-  }
-
   return (
     <SearchField
       label="Search"
-      placeholder="Coordinates"
+      placeholder="Address or coordinates"
       value={text}
-      onChangeText={setText}
-      onFocus={() => editor.show({ lastFocus: "search" })}
-      onSubmitEditing={search}
+      onChangeText={(typed) => {
+        setText(typed);
+        onChange();
+      }}
+      onFocus={() => editor.show({ lastFocus: "search", pickingLayer: false })}
+      onSubmitEditing={() => onSearch(text)}
     />
   );
 }

@@ -23,14 +23,14 @@ export function PanelLayout({ children }: { children: ReactNode }) {
   );
 }
 
-/** A bottom sheet in portrait and a side panel in landscape. Only the sheet can fold. */
-export function Panel({
-  fold,
-  children,
-}: {
+type PanelProps = {
   fold?: Fold | undefined;
+  hidden?: boolean;
   children: ReactNode;
-}) {
+};
+
+/** A bottom sheet in portrait and a side panel in landscape. Only the sheet can fold. */
+export function Panel({ fold, hidden = false, children }: PanelProps) {
   const { colors } = useAppTheme();
   const { top, right, bottom } = useSafeAreaInsets();
   const isLandscape = useLandscape();
@@ -49,6 +49,7 @@ export function Panel({
               },
             ]
           : styles.sheet,
+        hidden && styles.hidden,
       ]}
     >
       {fold && !isLandscape && <Grip {...fold} />}
@@ -101,6 +102,7 @@ const styles = StyleSheet.create({
   layout: { flex: 1 },
   sideBySide: { flexDirection: "row" },
   panel: { boxShadow: SHADOW },
+  hidden: { display: "none" },
   sheet: { maxHeight: "50%" },
   side: { maxWidth: "52%" },
   content: { flexShrink: 1 },

@@ -10,10 +10,10 @@ import {
   Dimensions,
   Platform,
 } from "react-native";
-import { forgetCatalogue } from "../../services/storage/catalogue";
 import type { FromPage, MessageOf, ToPage } from "../../types/mapMessages";
 import type { Overlays } from "../../types/overlays";
 import type { Project } from "../../types/project";
+import { restartApp } from "../support/appLife";
 import { phoneStore } from "../support/phoneStore";
 import { storedEntries } from "../support/sampleSites";
 import { reportNetwork } from "./network";
@@ -145,7 +145,6 @@ export async function startIn(project: Project, ...others: Project[]) {
 export async function restart() {
   await screen.unmount();
   jest.mocked(AppState.addEventListener).mockClear();
-  phoneStore.restart();
-  forgetCatalogue();
+  restartApp();
   await launch();
 }

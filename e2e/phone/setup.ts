@@ -1,6 +1,5 @@
 import "react-native-gesture-handler/jestSetup";
-import { forgetCatalogue } from "../../services/storage/catalogue";
-import { phoneStore } from "../support/phoneStore";
+import { reinstallApp } from "../support/appLife";
 import "../support/seed";
 
 // What only a phone provides. Each stand-in is beside this file.
@@ -16,13 +15,13 @@ jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
+jest.mock("expo/config-plugins", () => ({
+  withGradleProperties: (config: object) => config,
+}));
 jest.mock("expo-constants", () => ({
   ...jest.requireActual("expo-constants"),
   __esModule: true,
-  default: { expoConfig: jest.requireActual("../../app.json").expo },
+  default: { expoConfig: jest.requireActual("../../app.config").default },
 }));
 
-beforeEach(() => {
-  phoneStore.reset();
-  forgetCatalogue();
-});
+beforeEach(reinstallApp);

@@ -6,8 +6,10 @@ import type { Project } from "../../types/project";
 import { serveYandexStandIn, type YandexStandIn } from "../yandex/standIn";
 import { pinTip } from "./drawnSite";
 import { fingersOn, type Fingers, type Point } from "./fingers";
+import { middleOf } from "./middleOf";
 import { test as base } from "./network";
 import { storedEntries } from "./sampleSites";
+import { serveTowers, type TowerServer } from "./towerServer";
 
 /** The browser logs each request that a test fails on purpose, and Yandex's blocked telemetry. */
 const EXPECTED_LOG =
@@ -36,6 +38,8 @@ export function appOn(page: Page, url: string) {
     page.getByRole("button", { name, exact: true });
   const field = (name: string) =>
     page.getByRole("textbox", { name, exact: true });
+  const radio = (name: string) =>
+    page.getByRole("radio", { name, exact: true });
   const tap = (name: string) => button(name).tap();
 
   async function map(): Promise<Frame> {
@@ -56,7 +60,7 @@ export function appOn(page: Page, url: string) {
       tip = await pinTip(frame);
       expect(tip).not.toBeNull();
       expect(tip).toEqual(earlier);
-    }).toPass();
+    }).toPass({ timeout: 20_000 });
     return tip!;
   }
 
@@ -101,6 +105,8 @@ export function appOn(page: Page, url: string) {
     search,
     start,
     open,
+    mapMiddle: () => middleOf(page.getByTitle("Site map")),
+    radio,
     restart: () => page.goto(url),
     text: (text: string | RegExp) =>
       page.getByText(text).filter({ visible: true }),
@@ -117,7 +123,7 @@ export function appOn(page: Page, url: string) {
     },
     async chooseLayer(name: string) {
       await tap("Map layers");
-      await page.getByRole("radio", { name }).tap();
+      await radio(name).tap();
     },
     /** Give a name for a project's first save. */
     async save(name?: string) {
@@ -133,7 +139,7 @@ export function appOn(page: Page, url: string) {
 }
 
 export const test = base.extend<
-  { app: App; yandex: YandexStandIn; fingers: Fingers },
+  { app: App; yandex: YandexStandIn; towers: TowerServer; fingers: Fingers },
   { exportUrl: string }
 >({
   exportUrl: [
@@ -147,6 +153,10 @@ export const test = base.extend<
   ],
   yandex: [
     async ({ context }, use) => use(await serveYandexStandIn(context)),
+    { auto: true },
+  ],
+  towers: [
+    async ({ context }, use) => use(await serveTowers(context)),
     { auto: true },
   ],
   fingers: async ({ page }, use) => use(await fingersOn(page)),

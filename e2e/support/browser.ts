@@ -1,4 +1,4 @@
-import type { LaunchOptions } from "@playwright/test";
+import { chromium, type LaunchOptions } from "@playwright/test";
 import { findChromium } from "../../scripts/findChromium";
 
 export const PORTRAIT = { width: 390, height: 844 };
@@ -12,7 +12,7 @@ export const PHONE = {
 };
 
 export const launchOptions: LaunchOptions = {
-  executablePath: findChromium(),
+  executablePath: findChromium() ?? chromium.executablePath(),
   args: [
     // Whatever slips past the tests' routes still resolves no name.
     "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1",

@@ -1,4 +1,5 @@
 import type { MessageOf, ScreenRect } from "../../types/mapMessages";
+import { CREDIT_STRIP_HEIGHT } from "../../utils/geo/mapLimits";
 import { grown, type Room, type Size } from "../plane/rects";
 
 export type Surround = Omit<MessageOf<"setSurround">, "type">;
@@ -10,12 +11,10 @@ export const BARE_SURROUND: Surround = {
   insets: { top: 0, right: 0, bottom: 0, left: 0 },
 };
 
-/** The imagery's logo, copyright and links, which nothing may cover. */
-const CREDITS_HEIGHT = 36;
 const CLEARANCE = 4;
 
 export const creditsTop = ({ insets }: Surround) =>
-  insets.bottom + CREDITS_HEIGHT;
+  insets.bottom + CREDIT_STRIP_HEIGHT;
 
 /** The part of the map that is clear of the phone's edges, the app's controls and the credits. */
 export function roomIn({ width, height }: Size, surround: Surround): Room {

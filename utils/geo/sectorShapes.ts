@@ -1,6 +1,6 @@
 import type { LatLon } from "../../types/geo";
 import type { SectorOverlay } from "../../types/overlays";
-import { destination, distanceM } from "./geodesy";
+import { bearingDeg, destination, distanceM } from "./geodesy";
 
 /** A path on the ground, as the point at each share of its length from 0 to 1. */
 export type Track = (share: number) => LatLon;
@@ -20,6 +20,9 @@ const arc =
 
 export const circle = (centre: LatLon, radiusM: number) =>
   arc(centre, radiusM, 0, 360);
+
+export const pathBetween = (from: LatLon, to: LatLon) =>
+  ray(from, bearingDeg(from, to) ?? 0, 0, distanceM(from, to));
 
 export const centreLine = (centre: LatLon, sector: SectorOverlay) =>
   ray(centre, sector.azimuthDeg, 0, sector.lengthM);

@@ -17,6 +17,8 @@ import {
   ensure,
 } from "./checkedValues";
 import {
+  countCorners,
+  LIMIT_MESSAGES,
   lineLengthRule,
   markerRules,
   MAX_CORNERS,
@@ -63,10 +65,7 @@ function checkedMarker(value: unknown): Marker {
 function checkedFootprint(value: unknown): Footprint {
   const footprint = asFields(value);
   const corners = asList(footprint.corners).map(checkedPoint);
-  ensure(
-    corners.length >= MIN_CORNERS,
-    `A footprint needs at least ${MIN_CORNERS} corners`,
-  );
+  ensure(corners.length >= MIN_CORNERS, LIMIT_MESSAGES.footprint);
   return {
     id: asId(footprint.id),
     highlighted: asFlag(footprint.highlighted),
@@ -79,16 +78,9 @@ export function checkedSite(value: unknown): Site {
   const site = asFields(value);
   const sectors = asFields(site.sectors);
   const markers = asList(site.markers);
-  ensure(
-    markers.length <= MAX_MARKERS,
-    `A project can have at most ${MAX_MARKERS} markers`,
-  );
+  ensure(markers.length <= MAX_MARKERS, LIMIT_MESSAGES.markers);
   const footprints = asList(site.footprints).map(checkedFootprint);
-  ensure(
-    footprints.reduce((sum, { corners }) => sum + corners.length, 0) <=
-      MAX_CORNERS,
-    `A project can have at most ${MAX_CORNERS.toLocaleString("en-US")} footprint corners`,
-  );
+  ensure(countCorners(footprints) <= MAX_CORNERS, LIMIT_MESSAGES.corners);
   return {
     name: byRule(nameRule, site.name),
     centre: checkedPoint(site.centre),

@@ -1,12 +1,17 @@
-import type {
-  Draft,
-  FieldKey,
-  InvalidEntry,
-  SectorField,
-} from "../../types/draft";
-import type { Sector, SectorLabel } from "../../types/project";
+import type { Draft, FieldKey, SectorField } from "../../types/draft";
+import {
+  SECTOR_LABELS,
+  type Sector,
+  type SectorLabel,
+} from "../../types/project";
 import type { Units } from "../../types/settings";
-import { sectorFormats, siteFormats, type FieldFormat } from "./fieldFormats";
+import {
+  markerFormats,
+  sectorFormats,
+  siteFormats,
+  type FieldFormat,
+} from "./fieldFormats";
+import { withMarker } from "./markerEdits";
 
 type FieldValue = string | number | null;
 
@@ -28,7 +33,20 @@ export const withSector = (
   },
 });
 
+/** The marker that a field belongs to, if it is a marker's. */
+export const markerIdIn = (key: string) => /^marker\.(.*)\.\w+$/.exec(key)?.[1];
+
 function fieldAt(key: FieldKey): DraftField {
+  const id = markerIdIn(key);
+  if (id !== undefined) {
+    const part = key.endsWith(".label") ? "label" : "note";
+    return {
+      format: markerFormats[part],
+      get: (draft) =>
+        draft.markers.find((marker) => marker.id === id)?.[part] ?? "",
+      set: (draft, value) => withMarker(draft, id, { [part]: value }),
+    };
+  }
   if (key === "name" || key === "notes") {
     return {
       format: siteFormats[key],
@@ -80,10 +98,12 @@ export function fieldText(draft: Draft, key: FieldKey, units: Units): string {
   );
 }
 
-/** The first broken rule, with its sector: "S2: Azimuth must be 0 to 360°". */
-export function firstProblem(draft: Draft): string | null {
-  const [first] = Object.entries<InvalidEntry>(draft.invalid);
-  if (!first) return null;
-  const [key, { problem }] = first;
-  return key.includes(".") ? `${key.split(".")[0]}: ${problem}` : problem;
+/** The first broken rule, with its sector if it has one: "S2: Azimuth must be 0 to 360°". */
+export function firstProblem(
+  draft: Draft,
+): { key: string; message: string } | null {
+  const [key, entry] = Object.entries(draft.invalid)[0] ?? [];
+  if (!key || !entry) return null;
+  const label = SECTOR_LABELS.find((each) => key.startsWith(each));
+  return { key, message: label ? `${label}: ${entry.problem}` : entry.problem };
 }

@@ -4,6 +4,8 @@ import type { MapLayer, SectorLabel } from "../../types/project";
 import type { Units } from "../../types/settings";
 import { roundAzimuth } from "../geo/angles";
 import { enterText, setField, withSector } from "./draftFields";
+import { applyFootprintEdit, type FootprintEdit } from "./footprintEdits";
+import { applyMarkerEdit, type MarkerEdit } from "./markerEdits";
 import { aimOf } from "./sectorAim";
 
 export type Edit =
@@ -12,7 +14,10 @@ export type Edit =
   | { type: "aimSector"; label: SectorLabel; azimuthDeg: number }
   | { type: "toggleSector"; label: SectorLabel }
   | { type: "spaceEvenly" }
-  | { type: "chooseLayer"; layer: MapLayer };
+  | { type: "chooseLayer"; layer: MapLayer }
+  | { type: "showPublicTowers"; shown: boolean }
+  | MarkerEdit
+  | FootprintEdit;
 
 const aim = (draft: Draft, label: SectorLabel, azimuthDeg: number) =>
   setField(draft, `${label}.azimuthDeg`, roundAzimuth(azimuthDeg));
@@ -49,5 +54,14 @@ export function applyEdit(draft: Draft, edit: Edit): Draft {
       return edit.layer === draft.mapLayer
         ? draft
         : { ...draft, mapLayer: edit.layer };
+    case "showPublicTowers":
+      return { ...draft, showPublicTowers: edit.shown };
+    case "addMarker":
+    case "moveMarker":
+    case "retypeMarker":
+    case "deleteMarker":
+      return applyMarkerEdit(draft, edit);
+    default:
+      return applyFootprintEdit(draft, edit);
   }
 }

@@ -7,6 +7,7 @@ import { isAmbiguousLength, readDegrees, readMetres } from "./numberText";
 import {
   LINE_LENGTH_M,
   lineLengthRule,
+  markerRules,
   nameRule,
   notesRule,
   sectorRules,
@@ -91,6 +92,11 @@ export const siteFormats = {
     read: (text: string) => check(nameRule, text.trim()),
   },
   notes: textFormat(notesRule),
+};
+
+export const markerFormats = {
+  label: textFormat(markerRules.label),
+  note: textFormat(markerRules.note),
 };
 
 export const sectorFormats = {

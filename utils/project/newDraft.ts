@@ -1,5 +1,5 @@
 import type { Draft } from "../../types/draft";
-import type { Sector } from "../../types/project";
+import type { Sector, Site } from "../../types/project";
 import type { Settings } from "../../types/settings";
 
 const BLANK_SECTOR: Sector = {
@@ -26,5 +26,12 @@ export const newDraft = ({
   sectors: { S1: BLANK_SECTOR, S2: BLANK_SECTOR, S3: BLANK_SECTOR },
   markers: [],
   footprints: [],
+  outline: [],
+  invalid: {},
+});
+
+export const draftFrom = (site: Site): Draft => ({
+  ...site,
+  outline: [],
   invalid: {},
 });

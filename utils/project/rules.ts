@@ -1,4 +1,5 @@
 import { number, string } from "yup";
+import type { Footprint } from "../../types/project";
 
 // Each rule serves the forms, the edits and the check of stored data.
 
@@ -7,6 +8,15 @@ export const MAX_MARKERS = 500;
 export const MAX_CORNERS = 10_000;
 export const MIN_CORNERS = 3;
 export const LINE_LENGTH_M = { min: 10, max: 20_000 } as const;
+
+export const LIMIT_MESSAGES = {
+  markers: `A project can have at most ${MAX_MARKERS} markers`,
+  corners: `A project can have at most ${MAX_CORNERS.toLocaleString("en-US")} footprint corners`,
+  footprint: `A footprint needs at least ${MIN_CORNERS} corners`,
+};
+
+export const countCorners = (footprints: Footprint[]) =>
+  footprints.reduce((sum, { corners }) => sum + corners.length, 0);
 
 /** Counts code points, so that an emoji is not two characters. */
 export const characterCount = (text: string) => Array.from(text).length;

@@ -1,0 +1,69 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useEditor, useEditorState } from "../../providers/EditorProvider";
+import { NearbyTowers } from "../Towers/NearbyTowers";
+import { ButtonColumns } from "./ButtonColumns";
+import { MapButton } from "./MapButton";
+import { MapNotices } from "./MapNotices";
+import { CONTROL_GAP, Cover } from "./MapSurround";
+import { FitSiteButton, LocateButton, ZoomButton } from "./ViewButtons";
+
+/** Edits on the left, the view on the right, and notices between them. */
+export function MapSides() {
+  const editor = useEditor();
+  const canUndo = useEditorState((state) => state.history.past.length > 0);
+  const canRedo = useEditorState((state) => state.history.future.length > 0);
+  const pickingLayer = useEditorState((state) => state.pickingLayer);
+  const [height, setHeight] = useState(Infinity);
+  return (
+    <View
+      style={styles.sides}
+      onLayout={({ nativeEvent: { layout } }) =>
+        layout.height > 0 && setHeight(layout.height)
+      }
+    >
+      <ButtonColumns height={Infinity}>
+        <MapButton
+          icon="undo"
+          label="Undo"
+          disabled={!canUndo}
+          onPress={editor.undo}
+        />
+        <MapButton
+          icon="redo"
+          label="Redo"
+          disabled={!canRedo}
+          onPress={editor.redo}
+        />
+      </ButtonColumns>
+      <Cover style={styles.notices}>
+        <MapNotices />
+        <NearbyTowers />
+      </Cover>
+      <ButtonColumns height={height}>
+        <MapButton
+          icon="layers"
+          label="Map layers"
+          filled={pickingLayer}
+          aria-expanded={pickingLayer}
+          onPress={() => editor.show({ pickingLayer: !pickingLayer })}
+        />
+        <LocateButton />
+        <FitSiteButton />
+        <ZoomButton levels={1} />
+        <ZoomButton levels={-1} />
+      </ButtonColumns>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sides: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "flex-start",
+    gap: CONTROL_GAP,
+    pointerEvents: "box-none",
+  },
+  notices: { flex: 1, gap: 6, pointerEvents: "box-none" },
+});

@@ -1,0 +1,41 @@
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useBackButton } from "../../hooks/useBackButton";
+import { useMapEvent } from "../../hooks/useMapBridge";
+import { Card } from "../ui/Card";
+import { COLUMN_WIDTH } from "./MapSurround";
+
+/** A card under the search field. A tap on the map, or Android's Back, closes it. */
+export function Popover({
+  onClose,
+  children,
+}: {
+  onClose: () => void;
+  children: ReactNode;
+}) {
+  useBackButton(true, onClose);
+  useMapEvent("mapTap", onClose);
+  return (
+    <View style={styles.area}>
+      <Card style={styles.card}>
+        <ScrollView
+          keyboardShouldPersistTaps="always"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: {
+    ...StyleSheet.absoluteFill,
+    left: COLUMN_WIDTH,
+    right: COLUMN_WIDTH,
+    pointerEvents: "box-none",
+  },
+  card: { flexShrink: 1 },
+  content: { padding: 6 },
+});

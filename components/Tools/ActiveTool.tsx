@@ -1,0 +1,21 @@
+import type { Mode } from "../../types/editor";
+import { DrawFootprintTool, EditFootprintTool } from "./FootprintTool";
+import { EditMarkerTool, PlaceMarkerTool } from "./MarkerTool";
+import { MeasureTool } from "./MeasureTool";
+
+export type ToolMode = Exclude<Mode, { kind: "idle" | "placeTower" }>;
+
+export function ActiveTool({ mode }: { mode: ToolMode }) {
+  switch (mode.kind) {
+    case "measure":
+      return <MeasureTool mode={mode} />;
+    case "placeMarker":
+      return <PlaceMarkerTool markerType={mode.markerType} />;
+    case "editMarker":
+      return <EditMarkerTool key={mode.id} id={mode.id} />;
+    case "drawFootprint":
+      return <DrawFootprintTool />;
+    case "editFootprint":
+      return <EditFootprintTool key={mode.id} id={mode.id} />;
+  }
+}

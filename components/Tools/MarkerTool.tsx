@@ -1,0 +1,125 @@
+import { StyleSheet, View } from "react-native";
+import { useDraftField } from "../../hooks/useDraftField";
+import { useEditWithUndo } from "../../hooks/useEditWithUndo";
+import { useMapEvent, useMapOverlay } from "../../hooks/useMapBridge";
+import { useTypingIn } from "../../hooks/useTypingIn";
+import { useDraft, useEditor } from "../../providers/EditorProvider";
+import type { FieldKey } from "../../types/draft";
+import { MARKER_TYPES, type MarkerType } from "../../types/project";
+import { MARKER_LOOK } from "../../utils/markerLook";
+import { markerOverlay } from "../../utils/project/itemOverlays";
+import { TextField } from "../form/TextField";
+import { IconButton } from "../ui/IconButton";
+import { ToolButton } from "../ui/ToolButton";
+import { ToolPanel } from "./ToolPanel";
+
+export function PlaceMarkerTool({ markerType }: { markerType: MarkerType }) {
+  const editor = useEditor();
+  return (
+    <ToolPanel
+      hint={`Tap the map to place a marker: ${MARKER_LOOK[markerType].name}`}
+    >
+      <TypePicker
+        chosen={markerType}
+        onChoose={(chosen) =>
+          editor.show({ mode: { kind: "placeMarker", markerType: chosen } })
+        }
+      />
+    </ToolPanel>
+  );
+}
+
+export function EditMarkerTool({ id }: { id: string }) {
+  const editor = useEditor();
+  const editWithUndo = useEditWithUndo();
+  const isTyping = useTypingIn() === "toolField";
+  const marker = useDraft((draft) =>
+    draft.markers.find((each) => each.id === id),
+  );
+  useMapOverlay("heldMarker", marker ? markerOverlay(marker) : null);
+  useMapEvent("markerDrag", ({ id: dragged, point }) =>
+    editor.edit({ type: "moveMarker", id: dragged, point }),
+  );
+  if (!marker) return null;
+
+  const remove = () =>
+    editWithUndo({ type: "deleteMarker", id }, () => "Marker deleted");
+  return (
+    <ToolPanel
+      hint="Drag the marker to move it"
+      action={
+        <IconButton
+          icon="delete-outline"
+          label="Delete marker"
+          onPress={remove}
+        />
+      }
+    >
+      {!isTyping && (
+        <TypePicker
+          chosen={marker.type}
+          onChoose={(markerType) =>
+            editor.edit({ type: "retypeMarker", id, markerType })
+          }
+        />
+      )}
+      <MarkerField field={`marker.${id}.label`} label="Label" />
+      <MarkerField field={`marker.${id}.note`} label="Note" multiline />
+    </ToolPanel>
+  );
+}
+
+function MarkerField({
+  field,
+  label,
+  multiline = false,
+}: {
+  field: FieldKey;
+  label: string;
+  multiline?: boolean;
+}) {
+  const editor = useEditor();
+  return (
+    <TextField
+      {...useDraftField(field)}
+      label={label}
+      dense
+      multiline={multiline}
+      enterKeyHint="done"
+      submitBehavior="blurAndSubmit"
+      onFocus={() => editor.show({ lastFocus: "toolField" })}
+      style={styles.field}
+    />
+  );
+}
+
+function TypePicker({
+  chosen,
+  onChoose,
+}: {
+  chosen: MarkerType;
+  onChoose: (type: MarkerType) => void;
+}) {
+  return (
+    <View role="radiogroup" aria-label="Marker type" style={styles.types}>
+      {MARKER_TYPES.map((type) => (
+        <ToolButton
+          key={type}
+          role="radio"
+          aria-checked={type === chosen}
+          icon={MARKER_LOOK[type].glyph}
+          label={MARKER_LOOK[type].name}
+          active={type === chosen}
+          style={styles.type}
+          onPress={() => type !== chosen && onChoose(type)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  types: { flexDirection: "row" },
+  type: { flexGrow: 1 },
+  field: { minHeight: 48 },
+});

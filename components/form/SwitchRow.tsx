@@ -1,0 +1,66 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { Text } from "react-native-paper";
+import { useAppTheme } from "../../providers/theme";
+import { Icon } from "../ui/Icon";
+import { Touchable } from "../ui/Touchable";
+
+type SwitchRowProps = {
+  label: string;
+  note?: string | undefined;
+  value: boolean;
+  disabled?: boolean;
+  onChange: (value: boolean) => void;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** The whole row is the switch, since the knob alone is too small for a glove. */
+export function SwitchRow({
+  label,
+  note,
+  value,
+  disabled = false,
+  onChange,
+  style,
+}: SwitchRowProps) {
+  const { colors } = useAppTheme();
+  const knobColor = disabled
+    ? colors.onSurfaceDisabled
+    : value
+      ? colors.primary
+      : colors.outline;
+  return (
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      accessibilityHint={note}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={[styles.row, style]}
+    >
+      <View style={styles.words}>
+        <Text variant="bodyLarge">{label}</Text>
+        {note && (
+          <Text variant="bodySmall" style={{ color: colors.onSurfaceVariant }}>
+            {note}
+          </Text>
+        )}
+      </View>
+      <Icon
+        name={value ? "toggle-switch" : "toggle-switch-off-outline"}
+        size={46}
+        color={knobColor}
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+    paddingHorizontal: 2,
+  },
+  words: { flex: 1 },
+});
