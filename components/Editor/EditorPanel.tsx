@@ -71,5 +71,5 @@ export function EditorPanel() {
 const styles = StyleSheet.create({
   content: { gap: 2, paddingHorizontal: 8, paddingBottom: 8 },
   // One height for every tool, so that the map never shifts between two taps.
-  open: { minHeight: 240 },
+  open: { minHeight: 244 },
 });

@@ -15,6 +15,7 @@ import { MapButton } from "./MapButton";
 import { MapSides } from "./MapSides";
 import { COLUMN_WIDTH, CONTROL_GAP, Cover } from "./MapSurround";
 import { OfferCallout } from "./OfferCallout";
+import { TOWER_CREDIT_HEIGHT } from "./TowerCredit";
 
 /** Every control that floats over the map. Most give way to the keyboard, so that the map stays in view. */
 export function MapChrome() {
@@ -69,5 +70,10 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: CONTROL_GAP },
   fill: { flex: 1, pointerEvents: "box-none" },
   hidden: { display: "none" },
-  callout: { position: "absolute", left: 0, right: COLUMN_WIDTH, bottom: 4 },
+  callout: {
+    position: "absolute",
+    left: 0,
+    right: COLUMN_WIDTH,
+    bottom: TOWER_CREDIT_HEIGHT + 2,
+  },
 });

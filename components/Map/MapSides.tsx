@@ -1,11 +1,13 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { useNearbyTowers } from "../../hooks/useNearbyTowers";
 import { useEditor, useEditorState } from "../../providers/EditorProvider";
-import { NearbyTowers } from "../Towers/NearbyTowers";
+import { Notice } from "../ui/Notice";
 import { ButtonColumns } from "./ButtonColumns";
 import { MapButton } from "./MapButton";
 import { MapNotices } from "./MapNotices";
 import { CONTROL_GAP, Cover } from "./MapSurround";
+import { TowerCredit } from "./TowerCredit";
 import { FitSiteButton, LocateButton, ZoomButton } from "./ViewButtons";
 
 /** Edits on the left, the view on the right, and notices between them. */
@@ -14,6 +16,7 @@ export function MapSides() {
   const canUndo = useEditorState((state) => state.history.past.length > 0);
   const canRedo = useEditorState((state) => state.history.future.length > 0);
   const pickingLayer = useEditorState((state) => state.pickingLayer);
+  const { showsPublicTowers, mayBeOutdated } = useNearbyTowers();
   const [height, setHeight] = useState(Infinity);
   return (
     <View
@@ -38,7 +41,12 @@ export function MapSides() {
       </ButtonColumns>
       <Cover style={styles.notices}>
         <MapNotices />
-        <NearbyTowers />
+        {mayBeOutdated && (
+          <Notice
+            icon="clock-alert-outline"
+            text="Tower data may be outdated"
+          />
+        )}
       </Cover>
       <ButtonColumns height={height}>
         <MapButton
@@ -53,6 +61,7 @@ export function MapSides() {
         <ZoomButton levels={1} />
         <ZoomButton levels={-1} />
       </ButtonColumns>
+      {showsPublicTowers && <TowerCredit />}
     </View>
   );
 }

@@ -49,8 +49,7 @@ export function DrawFootprintTool() {
       }
     >
       <Text variant="bodyMedium" style={styles.words}>
-        Corners so far: {outline.length}. Close finishes the shape once it has{" "}
-        {MIN_CORNERS}, and Undo takes a corner back.
+        {`Corners so far: ${outline.length}. Close finishes the shape from ${MIN_CORNERS} on, and Undo takes a corner back.`}
       </Text>
       {awaitedTool && (
         <Dialog

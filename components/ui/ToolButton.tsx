@@ -1,8 +1,10 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { Text } from "react-native-paper";
 import { useAppTheme } from "../../providers/theme";
 import { Icon, type IconName } from "./Icon";
 import { Touchable, type TouchableProps } from "./Touchable";
+
+const NARROW_WIDTH = 350;
 
 type ToolButtonProps = Omit<TouchableProps, "children"> & {
   icon: IconName;
@@ -19,6 +21,7 @@ export function ToolButton({
   ...props
 }: ToolButtonProps) {
   const { colors } = useAppTheme();
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
   const color = active ? colors.onPrimary : colors.onSurface;
   return (
     <Touchable
@@ -36,7 +39,7 @@ export function ToolButton({
         variant="labelSmall"
         numberOfLines={1}
         maxFontSizeMultiplier={1.2}
-        style={{ color }}
+        style={[{ color }, isNarrow && styles.small]}
       >
         {label}
       </Text>
@@ -45,5 +48,6 @@ export function ToolButton({
 }
 
 const styles = StyleSheet.create({
+  small: { fontSize: 10 },
   button: { alignItems: "center", paddingHorizontal: 2 },
 });
