@@ -24,9 +24,11 @@ export interface OpenedProject {
   projectId: string;
   /** As stored, or blank for a new project. */
   saved: Draft;
+  /** Changes that were still unsaved when the app last closed. */
+  recovered?: Partial<Draft> | undefined;
 }
 
-export interface EditorState extends OpenedProject {
+export interface EditorState extends Omit<OpenedProject, "recovered"> {
   history: History<Draft>;
   mode: Mode;
   /** The tool that the user asked for while an outline was unfinished. */
@@ -47,16 +49,17 @@ export const hasUnsavedChanges = (state: EditorState) =>
 
 const DRAG_STEP = "drag";
 
-export function createEditor({ projectId, saved }: OpenedProject) {
+export function createEditor({ projectId, saved, recovered }: OpenedProject) {
+  const first = recovered ? { ...saved, ...recovered } : saved;
   const store = createStore<EditorState>(() => ({
     projectId,
     saved,
-    history: startHistory(saved),
-    mode: firstMode(saved),
+    history: record(startHistory(saved), first),
+    mode: firstMode(first),
     awaitedTool: null,
     offer: null,
     selectedSector: null,
-    locked: saved.centre !== null,
+    locked: first.centre !== null,
     pickingLayer: false,
     panelFolded: false,
     lastFocus: null,

@@ -11,6 +11,10 @@ export default function TabsLayout() {
         name="index"
         options={tabOptions("Projects", "radio-tower")}
       />
+      <Tabs.Screen
+        name="settings"
+        options={tabOptions("Settings", "cog-outline")}
+      />
     </Tabs>
   );
 }

@@ -1,7 +1,8 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { useOpenedProject } from "../../hooks/useProjects";
 import { EditorProvider } from "../../providers/EditorProvider";
+import { toasts } from "../../services/toasts";
 import { ActionButton } from "../ui/ActionButton";
 import { EmptyState } from "../ui/EmptyState";
 import { SaveFlow } from "./SaveFlow";
@@ -14,6 +15,10 @@ export function OpenProject({
   children: ReactNode;
 }) {
   const { data: opened, error } = useOpenedProject(projectId);
+  useEffect(() => {
+    if (opened?.recovered) toasts.tell("Unsaved changes restored");
+  }, [opened]);
+
   if (error) {
     return (
       <EmptyState

@@ -2,6 +2,7 @@ import { usePreventRemove } from "expo-router";
 import { createContext, use, useEffect, useState, type ReactNode } from "react";
 import { Keyboard } from "react-native";
 import { useSaveSite } from "../../hooks/useSaveSite";
+import { useWorkBackup } from "../../hooks/useWorkBackup";
 import { useEditor, useEditorState } from "../../providers/EditorProvider";
 import { hasUnsavedChanges } from "../../providers/editorStore";
 import { toasts } from "../../services/toasts";
@@ -21,6 +22,7 @@ export const useSave = () => use(SaveContext);
 export function SaveFlow({ children }: { children: ReactNode }) {
   const editor = useEditor();
   const saveSite = useSaveSite();
+  const backUp = useWorkBackup();
   const [question, setQuestion] = useState<Question | null>(null);
   const dismiss = () => setQuestion(null);
 
@@ -32,6 +34,8 @@ export function SaveFlow({ children }: { children: ReactNode }) {
 
   async function save(leave?: () => void, name?: string) {
     Keyboard.dismiss();
+    // A kill just after the save must not leave older changes to be offered over it.
+    backUp();
     const outcome = await saveSite(name);
     if (outcome === "needsName") return setQuestion({ kind: "name", leave });
     // After a failed write the name dialog stays, with what was typed.

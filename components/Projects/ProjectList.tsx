@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { useMemo, useRef, useState } from "react";
 import {
   FlatList,
   StyleSheet,
@@ -6,11 +7,15 @@ import {
   type ViewStyle,
 } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
+import { useKeyboardOpen } from "../../hooks/useKeyboardOpen";
 import { useProjectList } from "../../hooks/useProjects";
 import { SHADOW } from "../../providers/theme";
+import { searchByName } from "../../utils/project/nameSearch";
 import { newId } from "../../utils/project/newId";
 import { ActionButton } from "../ui/ActionButton";
 import { EmptyState } from "../ui/EmptyState";
+import type { Listed } from "./listed";
+import { ProjectActions } from "./ProjectActions";
 import { ProjectCard } from "./ProjectCard";
 
 function NewProjectButton({ style }: { style?: StyleProp<ViewStyle> }) {
@@ -25,8 +30,20 @@ function NewProjectButton({ style }: { style?: StyleProp<ViewStyle> }) {
   );
 }
 
-export function ProjectList() {
+type ProjectListProps = { query: string; onShowAll: () => void };
+
+export function ProjectList({ query, onShowAll }: ProjectListProps) {
   const { data, error, refetch } = useProjectList();
+  const [chosen, setChosen] = useState<Listed | null>(null);
+  const isTyping = useKeyboardOpen();
+  const list = useRef<FlatList<Listed>>(null);
+  const found = useMemo(
+    () =>
+      data &&
+      searchByName<Listed>([...data.projects, ...data.unreadable], query),
+    [data, query],
+  );
+
   if (error) {
     return (
       <EmptyState
@@ -42,8 +59,8 @@ export function ProjectList() {
       </EmptyState>
     );
   }
-  if (!data) return null;
-  if (data.projects.length === 0) {
+  if (!data || !found) return null;
+  if (data.projects.length + data.unreadable.length === 0) {
     return (
       <EmptyState
         icon="radio-tower"
@@ -56,19 +73,41 @@ export function ProjectList() {
   }
   return (
     <SafeAreaView edges={["left", "right"]} style={styles.fill}>
-      <FlatList
-        data={data.projects}
-        renderItem={({ item }) => <ProjectCard project={item} />}
-        contentContainerStyle={styles.list}
-      />
-      <NewProjectButton style={styles.floating} />
+      {found.length > 0 ? (
+        <FlatList
+          ref={list}
+          data={found}
+          renderItem={({ item }) => (
+            <ProjectCard project={item} onActions={setChosen} />
+          )}
+          windowSize={5}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.list}
+        />
+      ) : (
+        <EmptyState
+          icon="magnify"
+          title="No matching projects"
+          text="Check the spelling, or try part of the name."
+        >
+          <ActionButton label="Show all" emphasis="tonal" onPress={onShowAll} />
+        </EmptyState>
+      )}
+      {!isTyping && <NewProjectButton style={styles.floating} />}
+      {chosen && (
+        <ProjectActions
+          project={chosen}
+          onWritten={() => list.current?.scrollToOffset({ offset: 0 })}
+          onClose={() => setChosen(null)}
+        />
+      )}
     </SafeAreaView>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  list: { gap: 10, padding: 14, paddingBottom: 88 },
+  list: { padding: 14, paddingBottom: 78 },
   create: { minHeight: 56, paddingHorizontal: 22, boxShadow: SHADOW },
   floating: {
     alignSelf: "flex-end",

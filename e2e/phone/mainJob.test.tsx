@@ -17,6 +17,7 @@ import {
   start,
   startIn,
   type,
+  wait,
 } from "./phone";
 
 const TOWER = { lat: 55.78, lon: 37.55 };
@@ -100,6 +101,7 @@ test.each([
 test("a failed write says so and keeps the draft, which then saves", async () => {
   await startIn(sampleProject());
   await type("S1 azimuth", "33");
+  await wait(1000);
   phoneStore.failWrite(1);
   await press("Save");
   expect(screen.getByText(/Not saved.*could not store/)).toBeOnTheScreen();

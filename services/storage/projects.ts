@@ -1,5 +1,4 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import pLimit from "p-limit";
 import type { Project, ProjectSummary, Site } from "../../types/project";
 import { checkedSite } from "../../utils/project/checkedSite";
 import { newId } from "../../utils/project/newId";
@@ -11,10 +10,13 @@ import {
 } from "../../utils/project/storedFormat";
 import {
   idOfPartKey,
+  idOfWorkKey,
   recordKey,
   revisionKeys,
+  workKey,
 } from "../../utils/project/storedKeys";
 import { currentCatalogue, forgetCatalogue, surveyStore } from "./catalogue";
+import { inTurn } from "./inTurn";
 import { readValues } from "./readValues";
 
 export type { UnreadableProject };
@@ -34,9 +36,6 @@ const WHY_UNREADABLE = {
   newer:
     "This project was saved by a newer version. Update the app to open it.",
 };
-
-/** Reads wait their turn too: a save removes the revision that a read may be about to fetch. */
-const inTurn = pLimit(1);
 
 async function readStored(id: string): Promise<Stored | null> {
   const text = (await readValues([recordKey(id)])).get(recordKey(id));
@@ -147,15 +146,19 @@ export const duplicateProject = (id: string): Promise<Project> =>
     return store(newId(), { ...project, markers, footprints }, null);
   });
 
-/** Removes a project whether or not it can be read. */
+/** Removes a project and its unsaved work, whether or not they can be read. */
 export const deleteProject = (id: string): Promise<void> =>
   inTurn(async () => {
     const catalogue = await currentCatalogue();
     const keys = await AsyncStorage.getAllKeys();
-    await commit(
-      () => AsyncStorage.removeItem(recordKey(id)),
-      "The phone could not delete the project. Try again.",
-    );
+    await commit(async () => {
+      // First, so that changes never outlive the project that they change.
+      if (keys.includes(workKey(id)))
+        await AsyncStorage.removeItem(workKey(id));
+      await AsyncStorage.removeItem(recordKey(id));
+    }, "The phone could not delete the project. Try again.");
     catalogue.names.release(id);
-    await sweep(keys.filter((key) => idOfPartKey(key) === id));
+    await sweep(
+      keys.filter((key) => (idOfPartKey(key) ?? idOfWorkKey(key)) === id),
+    );
   });

@@ -14,7 +14,9 @@ import {
   asList,
   asPoint,
   byRule,
+  checkedFields,
   ensure,
+  type Checks,
 } from "./checkedValues";
 import {
   countCorners,
@@ -29,7 +31,7 @@ import {
   sectorRules,
 } from "./rules";
 
-function checkedPoint(value: unknown) {
+export function checkedPoint(value: unknown) {
   const { lat, lon } = asFields(value);
   return asPoint(lat, lon);
 }
@@ -73,27 +75,34 @@ function checkedFootprint(value: unknown): Footprint {
   };
 }
 
+/** One check for each field of a site. Each gives a clean copy, or throws the first rule that is broken. */
+export const SITE_CHECKS = {
+  name: (value) => byRule(nameRule, value),
+  centre: checkedPoint,
+  notes: (value) => byRule(notesRule, value),
+  mapLayer: (value) => asChoice(MAP_LAYERS, value),
+  showPublicTowers: asFlag,
+  lineLengthM: (value) => byRule(lineLengthRule, value),
+  sectors(value) {
+    const { S1, S2, S3 } = asFields(value);
+    return {
+      S1: checkedSector(S1),
+      S2: checkedSector(S2),
+      S3: checkedSector(S3),
+    };
+  },
+  markers(value) {
+    const markers = asList(value);
+    ensure(markers.length <= MAX_MARKERS, LIMIT_MESSAGES.markers);
+    return markers.map(checkedMarker);
+  },
+  footprints(value) {
+    const footprints = asList(value).map(checkedFootprint);
+    ensure(countCorners(footprints) <= MAX_CORNERS, LIMIT_MESSAGES.corners);
+    return footprints;
+  },
+} satisfies Checks<Site>;
+
 /** A copy that holds a site's fields and no others. Throws the first rule that is broken. */
-export function checkedSite(value: unknown): Site {
-  const site = asFields(value);
-  const sectors = asFields(site.sectors);
-  const markers = asList(site.markers);
-  ensure(markers.length <= MAX_MARKERS, LIMIT_MESSAGES.markers);
-  const footprints = asList(site.footprints).map(checkedFootprint);
-  ensure(countCorners(footprints) <= MAX_CORNERS, LIMIT_MESSAGES.corners);
-  return {
-    name: byRule(nameRule, site.name),
-    centre: checkedPoint(site.centre),
-    notes: byRule(notesRule, site.notes),
-    mapLayer: asChoice(MAP_LAYERS, site.mapLayer),
-    showPublicTowers: asFlag(site.showPublicTowers),
-    lineLengthM: byRule(lineLengthRule, site.lineLengthM),
-    sectors: {
-      S1: checkedSector(sectors.S1),
-      S2: checkedSector(sectors.S2),
-      S3: checkedSector(sectors.S3),
-    },
-    markers: markers.map(checkedMarker),
-    footprints,
-  };
-}
+export const checkedSite = (value: unknown) =>
+  checkedFields<Site>(SITE_CHECKS, value);

@@ -19,6 +19,17 @@ export function asFields(value: unknown): Record<string, unknown> {
   return value as Record<string, unknown>;
 }
 
+export type Checks<Shape> = {
+  [Field in keyof Shape]: (value: unknown) => Shape[Field];
+};
+
+export function checkedFields<Shape>(checks: Checks<Shape>, value: unknown) {
+  const fields = asFields(value);
+  const checked = {} as Shape;
+  for (const field in checks) checked[field] = checks[field](fields[field]);
+  return checked;
+}
+
 export function asList(value: unknown): unknown[] {
   ensure(Array.isArray(value), "A list is missing");
   return value;

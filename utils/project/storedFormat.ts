@@ -1,4 +1,4 @@
-import type { Project, ProjectSummary } from "../../types/project";
+import type { Footprint, Project, ProjectSummary } from "../../types/project";
 import { checkedSite } from "./checkedSite";
 import {
   asFields,
@@ -36,15 +36,27 @@ const fitsInStore = (text: string) =>
   text.length * 3 <= MAX_VALUE_BYTES ||
   new TextEncoder().encode(text).length <= MAX_VALUE_BYTES;
 
+/** Throws if the value is too large to read back. */
+export function encodePart(part: string, value: unknown) {
+  const text = JSON.stringify(value);
+  ensure(fitsInStore(text), `The project's ${part} are too large to store`);
+  return text;
+}
+
+export const packFootprints = (footprints: Footprint[]) =>
+  footprints.map((footprint) => ({
+    ...footprint,
+    corners: footprint.corners.map(({ lat, lon }) => [lat, lon]),
+  }));
+
 /** Takes a project that has passed `checkedSite`. Throws if a part is too large to read back. */
 export function encodeProject(project: Project, revision: string) {
   const { id, name, centre, createdAt, updatedAt } = project;
   const { notes, mapLayer, showPublicTowers, lineLengthM } = project;
-  const entry = (part: Part, value: unknown): Entry => {
-    const text = JSON.stringify(value);
-    ensure(fitsInStore(text), `The project's ${part} are too large to store`);
-    return [partKey(id, revision, part), text];
-  };
+  const entry = (part: Part, value: unknown): Entry => [
+    partKey(id, revision, part),
+    encodePart(part, value),
+  ];
   const record: Entry = [
     recordKey(asId(id)),
     JSON.stringify({
@@ -61,13 +73,7 @@ export function encodeProject(project: Project, revision: string) {
     entry("details", { notes, mapLayer, showPublicTowers, lineLengthM }),
     entry("sectors", project.sectors),
     entry("markers", project.markers),
-    entry(
-      "footprints",
-      project.footprints.map((footprint) => ({
-        ...footprint,
-        corners: footprint.corners.map(({ lat, lon }) => [lat, lon]),
-      })),
-    ),
+    entry("footprints", packFootprints(project.footprints)),
   ];
   return { record, parts };
 }
@@ -96,7 +102,7 @@ export function decodeRecord(
   }
 }
 
-function decodeFootprint(value: unknown) {
+function unpackFootprint(value: unknown) {
   const footprint = asFields(value);
   const corners = asList(footprint.corners).map((corner) => {
     const pair = asList(corner);
@@ -105,6 +111,9 @@ function decodeFootprint(value: unknown) {
   });
   return { ...footprint, corners };
 }
+
+export const unpackFootprints = (value: unknown) =>
+  asList(value).map(unpackFootprint);
 
 /** A part that is missing is damage, never an empty list. */
 export function decodeProject(
@@ -120,7 +129,7 @@ export function decodeProject(
       centre,
       sectors: read("sectors"),
       markers: read("markers"),
-      footprints: asList(read("footprints")).map(decodeFootprint),
+      footprints: unpackFootprints(read("footprints")),
     });
     return { ...site, id, createdAt, updatedAt };
   } catch {

@@ -24,3 +24,14 @@ export const idOfPartKey = (key: string) =>
   key.startsWith(PART_PREFIX)
     ? key.slice(PART_PREFIX.length, key.indexOf(":", PART_PREFIX.length))
     : null;
+
+const WORK_PREFIX = "unsaved:";
+
+export const workKey = (id: string) => WORK_PREFIX + id;
+
+export const workPartKey = (id: string, revision: string, field: string) =>
+  `${workKey(id)}:${revision}:${field}`;
+
+/** The project whose unsaved work this key holds a record or a part of, or null for any other key. */
+export const idOfWorkKey = (key: string) =>
+  key.startsWith(WORK_PREFIX) ? (key.split(":")[1] ?? null) : null;

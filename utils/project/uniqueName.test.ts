@@ -10,6 +10,8 @@ test.each([
   [["Hill"], " Vale ", "Vale"],
   [["Hill"], " hill ", "hill (2)"],
   [["Hill", "hill (2)", "Hill (4)"], "Hill", "Hill (3)"],
+  [["Hill", "Hill (2)"], "Hill (2)", "Hill (3)"],
+  [["Hill (9)"], "Hill (9)", "Hill (10)"],
   [["Straße"], "STRASSE", "STRASSE (2)"],
   [["Caf\u00e9"], "Cafe\u0301", "Cafe\u0301 (2)"],
   [["Café"], "Cafe", "Cafe"],

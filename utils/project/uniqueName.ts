@@ -4,6 +4,9 @@ import { MAX_NAME_LENGTH } from "./rules";
 const comparable = (name: string) =>
   name.trim().toUpperCase().toLowerCase().normalize("NFC");
 
+/** Four digits are more likely a year or a site number than a copy's. */
+const COPY_SUFFIX = / \(([2-9]|[1-9]\d\d?)\)$/;
+
 /** Which project has which name. No call costs more because there are more projects. */
 export class TakenNames {
   private readonly nameById = new Map<string, string>();
@@ -25,8 +28,9 @@ export class TakenNames {
   /** The wanted name, trimmed, with the first of " (2)", " (3)", ... that no other project has. */
   uniqueFor(id: string, wanted: string) {
     let name = wanted.trim();
-    const characters = Array.from(name);
-    for (let copy = 2; !this.isFreeFor(id, name); copy++) {
+    const characters = Array.from(name.replace(COPY_SUFFIX, ""));
+    const firstCopy = Number(COPY_SUFFIX.exec(name)?.[1] ?? 2);
+    for (let copy = firstCopy; !this.isFreeFor(id, name); copy++) {
       const suffix = ` (${copy})`;
       const stem = characters.slice(0, MAX_NAME_LENGTH - suffix.length);
       name = stem.join("").trimEnd() + suffix;
