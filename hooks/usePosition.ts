@@ -15,7 +15,7 @@ const SEARCHING: Position = { state: "searching" };
 /** The location permission, read again on each return from the system's settings. */
 export function useLocationAccess() {
   const client = useQueryClient();
-  const { data: access = "unasked" } = useQuery({
+  const { data: access = "unasked", isPending } = useQuery({
     queryKey: ACCESS_KEY,
     queryFn: readLocationAccess,
     refetchOnWindowFocus: "always",
@@ -23,14 +23,21 @@ export function useLocationAccess() {
   const ask = useCallback(async () => {
     client.setQueryData(ACCESS_KEY, await askLocationAccess());
   }, [client]);
-  return { access, ask };
+  return { access, isPending, ask };
 }
 
-/** Runs the GPS while the screen is in front and has permission. It never asks for that. */
-export function usePosition(): Position | { state: "refused" } {
-  const { access } = useLocationAccess();
+/** Whether this screen is the one shown, in an app that is on screen. */
+export function useInFront() {
   const isFocused = useIsFocused();
-  const isWatching = useForeground() && isFocused && access === "granted";
+  return useForeground() && isFocused;
+}
+
+export type PositionState = Position | { state: "refused" };
+
+/** Runs the GPS while the screen is in front and has permission. It never asks for that. */
+export function usePosition(): PositionState {
+  const { access } = useLocationAccess();
+  const isWatching = useInFront() && access === "granted";
   const [position, setPosition] = useState(SEARCHING);
 
   useEffect(() => {

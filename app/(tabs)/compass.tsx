@@ -1,0 +1,5 @@
+import { StandaloneCompass } from "../../components/Compass/StandaloneCompass";
+
+export default function CompassTab() {
+  return <StandaloneCompass />;
+}

@@ -1,0 +1,4 @@
+import { Camera } from "expo-camera";
+
+export const readCameraAccess = () => Camera.getCameraPermissionsAsync();
+export const askCameraAccess = () => Camera.requestCameraPermissionsAsync();
