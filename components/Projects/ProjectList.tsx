@@ -75,6 +75,8 @@ export function ProjectList({ query, onShowAll }: ProjectListProps) {
     <SafeAreaView edges={["left", "right"]} style={styles.fill}>
       {found.length > 0 ? (
         <FlatList
+          // Each search starts at its first result, with no row positions left from the last.
+          key={query}
           ref={list}
           data={found}
           renderItem={({ item }) => (

@@ -37,6 +37,22 @@ test("a long press duplicates, renames and deletes, and search finds by plain le
   await expect(app.text("No matching projects")).toBeVisible();
 });
 
+test("a search shows its first result however far the list was scrolled", async ({
+  app,
+  fingers,
+}) => {
+  await app.start(
+    ...Array.from({ length: 40 }, (_, n) =>
+      sampleProject({ id: `p${99 - n}`, name: `Mast ${n}` }),
+    ),
+  );
+  await expect(app.button("Actions for Mast 20")).toBeAttached();
+  await fingers.drag({ x: 100, y: 700 }, { x: 100, y: 200 });
+  await expect(app.text("Mast 0")).not.toBeInViewport();
+  await app.type("Search by name", "mast");
+  await expect(app.text("Mast 0")).toBeInViewport();
+});
+
 test("details typed above a keyboard survive a restart unsaved, then save", async ({
   app,
   page,
