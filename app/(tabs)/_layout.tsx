@@ -12,6 +12,10 @@ export default function TabsLayout() {
         options={tabOptions("Projects", "radio-tower")}
       />
       <Tabs.Screen
+        name="compass"
+        options={tabOptions("Compass", "compass-outline")}
+      />
+      <Tabs.Screen
         name="settings"
         options={tabOptions("Settings", "cog-outline")}
       />
