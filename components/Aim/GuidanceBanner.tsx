@@ -18,8 +18,14 @@ const ARROWS = {
   none: "check-bold",
 } as const;
 
+type GuidanceBannerProps = {
+  aim: Aim;
+  /** The size of the guidance's letters. */
+  fontSize?: number;
+};
+
 /** Which way to turn, or why that cannot be said, and every warning in force. */
-export function GuidanceBanner({ aim }: { aim: Aim }) {
+export function GuidanceBanner({ aim, fontSize = 28 }: GuidanceBannerProps) {
   const { colors } = useAppTheme();
   const { alignToleranceDeg } = useSettings().settings;
   const { state } = useAimingPosition();
@@ -52,14 +58,14 @@ export function GuidanceBanner({ aim }: { aim: Aim }) {
         {turn && (
           <Icon
             name={turn === "none" && caution ? "alert" : ARROWS[turn]}
-            size={28}
+            size={fontSize}
             color={ink}
           />
         )}
         <Text
           variant={turn ? "headlineMedium" : "titleMedium"}
           maxFontSizeMultiplier={1.2}
-          style={[styles.title, { color: ink }]}
+          style={[styles.title, { color: ink }, turn && { fontSize }]}
         >
           {title}
         </Text>

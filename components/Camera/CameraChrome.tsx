@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { useLandscape } from "../../hooks/useDevice";
 import { TOUCH_SIZE } from "../../providers/theme";
@@ -13,6 +13,7 @@ import { StatusBarShade } from "../Map/StatusBarShade";
 import { Card } from "../ui/Card";
 
 const GAP = 8;
+const EDGES = ["top", "right", "bottom", "left"] as const;
 
 type CameraChromeProps = {
   aim: Aim;
@@ -31,10 +32,17 @@ export function CameraChrome({
 }: CameraChromeProps) {
   const isLandscape = useLandscape();
   const inCorners = isLandscape && !isMenuOpen;
+  const menuEdge = isMenuOpen && (isLandscape ? "right" : "bottom");
+  // "Turn right 170°" must stay on one line between the two buttons.
+  const { width, height } = useWindowDimensions();
+  const fontSize = Math.min(28, Math.min(width, height) / 16);
   return (
     <>
       <StatusBarShade />
-      <SafeAreaView style={[StyleSheet.absoluteFill, styles.through]}>
+      <SafeAreaView
+        edges={EDGES.filter((edge) => edge !== menuEdge)}
+        style={[StyleSheet.absoluteFill, styles.through]}
+      >
         <View style={[styles.fill, styles.through]}>
           <View style={[styles.top, styles.through]}>
             <MapButton
@@ -43,7 +51,7 @@ export function CameraChrome({
               onPress={() => router.back()}
             />
             <View style={inCorners ? styles.corner : styles.fill}>
-              <GuidanceBanner aim={aim} />
+              <GuidanceBanner aim={aim} fontSize={fontSize} />
             </View>
             {inCorners && <View style={[styles.fill, styles.through]} />}
             <MapButton

@@ -66,6 +66,9 @@ export async function hold(
   }
 }
 
+export const expectText = (text: string | RegExp) =>
+  expect(screen.getByText(text)).toBeOnTheScreen();
+
 export const styleOf = (testID: string) =>
   StyleSheet.flatten(
     screen.getByTestId(testID, { includeHiddenElements: true }).props.style,

@@ -3,6 +3,7 @@ import { Dimensions, Platform } from "react-native";
 import { lightTheme } from "../../providers/theme";
 import {
   bannerColour,
+  expectText,
   findNorth,
   hold,
   ORIENTATIONS,
@@ -24,8 +25,6 @@ import { sensors } from "./sensors";
 
 const UPRIGHT = { pitchDeg: 90 };
 
-const expectText = (text: string | RegExp) =>
-  expect(screen.getByText(text)).toBeOnTheScreen();
 const feed = () => screen.queryByTestId("camera");
 
 function pinOffset() {

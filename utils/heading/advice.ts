@@ -33,7 +33,7 @@ const GAPS: Record<HeadingGap, [title: string, hint: string | null]> = {
 const CAUTIONS: Record<Warning, string> = {
   interference: "Interference: move away from metal",
   calibrate: "Calibrate: move the phone in a figure-eight",
-  unstable: "Unstable: hold the phone still",
+  unstable: "Unstable: hold still",
   oldDeclination: "No GPS fix yet: declination may be old",
 };
 
