@@ -21,6 +21,10 @@
       #root {
         display: flex;
       }
+      /* A pinch belongs to the map or the camera, never to the page. */
+      * {
+        touch-action: pan-x pan-y;
+      }
     </style>
   </head>
   <body>

@@ -10,7 +10,7 @@ const { outputFiles } = buildSync({
   minify: true,
   write: false,
   // The oldest WebViews that the Expo SDK supports.
-  target: ["safari16", "chrome90"],
+  target: ["safari16.4", "chrome90"],
   // Leaflet's stylesheet names icons for controls that the page does not use.
   loader: { ".png": "empty" },
 });

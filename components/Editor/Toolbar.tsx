@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import {
   useDraft,
@@ -47,7 +48,7 @@ const SCREENS = [
   { label: "Details", icon: "text-box-outline", path: "details" },
 ] as const;
 
-export function Toolbar() {
+export const Toolbar = memo(function Toolbar() {
   const editor = useEditor();
   const { colors } = useAppTheme();
   const projectId = useEditorState((state) => state.projectId);
@@ -85,7 +86,7 @@ export function Toolbar() {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   toolbar: {

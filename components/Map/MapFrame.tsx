@@ -11,13 +11,14 @@ const appId =
     : Constants.expoConfig?.android?.package;
 
 // Yandex asks mobile apps for this Referer. The source is constant, since iOS reloads on any change.
-const SOURCE = { html, baseUrl: `http://${appId}.ymapapp/`.toLowerCase() };
+const ORIGIN = `http://${appId}.ymapapp`.toLowerCase();
+const SOURCE = { html, baseUrl: `${ORIGIN}/` };
 
 // A URL outside the list would skip our handler and be opened by the system.
 const EVERY_ORIGIN = ["*"];
 
 const isOwnPage = ({ url }: { url: string }) =>
-  url === SOURCE.baseUrl || url === "about:blank";
+  [ORIGIN, SOURCE.baseUrl, "about:blank"].includes(url);
 
 /** Hosts the map page on a phone. */
 export function MapFrame() {

@@ -3,6 +3,7 @@ import { StatusBar } from "expo-status-bar";
 import { useMemo, type ReactNode } from "react";
 import {
   KeyboardAvoidingView,
+  Platform,
   StyleSheet,
   useColorScheme,
   View,
@@ -26,6 +27,9 @@ const PAPER_SETTINGS = {
     size: number;
   }) => <Icon name={name as IconName} color={color} size={size} />,
 };
+
+/** A phone set to a right-to-left language would mirror the screens, and with them "turn left". */
+const LEFT_TO_RIGHT = Platform.OS !== "web" && ({ direction: "ltr" } as const);
 
 /** The whole window ends at the keyboard, so no screen or dialog has to avoid it by itself. */
 export function ThemedWindow({ children }: { children: ReactNode }) {
@@ -58,7 +62,11 @@ export function ThemedWindow({ children }: { children: ReactNode }) {
     <KeyboardAvoidingView
       testID="window"
       behavior="padding"
-      style={[styles.fill, { backgroundColor: theme.colors.surface }]}
+      style={[
+        styles.fill,
+        LEFT_TO_RIGHT,
+        { backgroundColor: theme.colors.surface },
+      ]}
     >
       <StatusBar style={theme.dark ? "light" : "dark"} />
       {/* Inside, so that the home bar's inset goes when the keyboard covers it. */}

@@ -4,7 +4,7 @@ import { useEditWithUndo } from "../../hooks/useEditWithUndo";
 import { useMapEvent, useMapOverlay } from "../../hooks/useMapBridge";
 import { useTypingIn } from "../../hooks/useTypingIn";
 import { useDraft, useEditor } from "../../providers/EditorProvider";
-import type { FieldKey } from "../../types/draft";
+import type { Draft, FieldKey } from "../../types/draft";
 import { MARKER_TYPES, type MarkerType } from "../../types/project";
 import { MARKER_LOOK } from "../../utils/markerLook";
 import { markerOverlay } from "../../utils/project/itemOverlays";
@@ -29,43 +29,57 @@ export function PlaceMarkerTool({ markerType }: { markerType: MarkerType }) {
   );
 }
 
+const findMarker = (draft: Draft, id: string) =>
+  draft.markers.find((marker) => marker.id === id);
+
+/** Apart from the panel, which need not redraw for each letter of the label. */
+function HeldMarker({ id }: { id: string }) {
+  const editor = useEditor();
+  const marker = useDraft((draft) => findMarker(draft, id));
+  useMapOverlay("heldMarker", marker ? markerOverlay(marker) : null);
+  useMapEvent(
+    "markerDrag",
+    (drag) =>
+      drag.id === id &&
+      editor.edit({ type: "moveMarker", id, point: drag.point }),
+  );
+  return null;
+}
+
 export function EditMarkerTool({ id }: { id: string }) {
   const editor = useEditor();
   const editWithUndo = useEditWithUndo();
   const isTyping = useTypingIn() === "toolField";
-  const marker = useDraft((draft) =>
-    draft.markers.find((each) => each.id === id),
-  );
-  useMapOverlay("heldMarker", marker ? markerOverlay(marker) : null);
-  useMapEvent("markerDrag", ({ id: dragged, point }) =>
-    editor.edit({ type: "moveMarker", id: dragged, point }),
-  );
-  if (!marker) return null;
+  const type = useDraft((draft) => findMarker(draft, id)?.type);
+  if (!type) return null;
 
   const remove = () =>
     editWithUndo({ type: "deleteMarker", id }, () => "Marker deleted");
   return (
-    <ToolPanel
-      hint="Drag the marker to move it"
-      action={
-        <IconButton
-          icon="delete-outline"
-          label="Delete marker"
-          onPress={remove}
-        />
-      }
-    >
-      {!isTyping && (
-        <TypePicker
-          chosen={marker.type}
-          onChoose={(markerType) =>
-            editor.edit({ type: "retypeMarker", id, markerType })
-          }
-        />
-      )}
-      <MarkerField field={`marker.${id}.label`} label="Label" />
-      <MarkerField field={`marker.${id}.note`} label="Note" multiline />
-    </ToolPanel>
+    <>
+      <HeldMarker id={id} />
+      <ToolPanel
+        hint="Drag the marker to move it"
+        action={
+          <IconButton
+            icon="delete-outline"
+            label="Delete marker"
+            onPress={remove}
+          />
+        }
+      >
+        {!isTyping && (
+          <TypePicker
+            chosen={type}
+            onChoose={(markerType) =>
+              editor.edit({ type: "retypeMarker", id, markerType })
+            }
+          />
+        )}
+        <MarkerField field={`marker.${id}.label`} label="Label" />
+        <MarkerField field={`marker.${id}.note`} label="Note" multiline />
+      </ToolPanel>
+    </>
   );
 }
 

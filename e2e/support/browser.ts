@@ -17,5 +17,8 @@ export const launchOptions: LaunchOptions = {
     // Whatever slips past the tests' routes still resolves no name.
     "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1",
     "--use-fake-device-for-media-stream",
+    // The map's frame stays in the app's process. Across two, Chromium drops simulated taps
+    // that come in quick succession, and a benchmark would count only one of them.
+    "--disable-site-isolation-trials",
   ],
 };

@@ -6,6 +6,7 @@ import { createServer } from "node:http";
 import { html } from "../../assets/generated/mapPage.json";
 import type { FromPage, ToPage } from "../../types/mapMessages";
 import { SECTOR_LABELS } from "../../types/project";
+import { destination } from "../../utils/geo/geodesy";
 import { screenDirection } from "../support/drawnSite";
 import type { Point } from "../support/fingers";
 import { worldPixels } from "../support/mercator";
@@ -97,6 +98,31 @@ async function checkPage(webKit: WebKit) {
     const moved = { x: to.x - from.x, y: to.y - from.y };
     expect(Math.hypot(moved.x + 120, moved.y + 80)).toBeLessThan(1);
     await expectLinesFrom({ x: panned.x + moved.x, y: panned.y + moved.y });
+  });
+
+  const gate = {
+    id: "gate",
+    type: "gate",
+    label: "Gate",
+    ...destination(TOWER, 200, 60),
+  } as const;
+  await send({ type: "setOverlays", markers: { put: [gate], remove: [] } });
+  await step("paints the crowd", async () => {
+    const hasInk = `return [...document.querySelectorAll(".crowd canvas")].some((tile) => {
+      const copy = new OffscreenCanvas(tile.width, tile.height).getContext("2d");
+      copy.drawImage(tile, 0, 0);
+      return copy.getImageData(0, 0, tile.width, tile.height).data.some(Boolean);
+    })`;
+    expect(await webKit.run(hasInk)).toBe(true);
+  });
+
+  await send({ type: "setOverlays", heldMarker: { ...gate, ...TOWER } });
+  await webKit.drag(panned, { x: 50, y: 0 });
+  await step("drags a marker", async () => {
+    const drag = (await sentToApp()).find((m) => m.type === "markerDrag");
+    expect(
+      worldPixels(drag!.point, ZOOM).x - worldPixels(TOWER, ZOOM).x,
+    ).toBeCloseTo(50, 0);
   });
 
   await step("throws nothing and requests nothing", async () => {

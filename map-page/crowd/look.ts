@@ -15,7 +15,7 @@ export const FOOTPRINT_LOOK = {
 } as const;
 
 export const LABEL_LOOK = {
-  font: "600 12px system-ui, Roboto, sans-serif",
+  font: "600 12px -apple-system, Roboto, Arial, sans-serif",
   height: 18,
   padding: 4,
   maxWidth: 160,

@@ -40,6 +40,7 @@ export function createOverpassClient({
             },
             timeout: timeoutMs,
             retry: 0,
+            credentials: "omit",
           })
           .json();
         return readTowerReply(reply, new Date().toISOString());
