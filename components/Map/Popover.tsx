@@ -1,7 +1,9 @@
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useBackButton } from "../../hooks/useBackButton";
 import { useMapEvent } from "../../hooks/useMapBridge";
+import { RADIUS } from "../../providers/theme";
+import { toasts } from "../../services/toasts";
 import { Card } from "../ui/Card";
 import { COLUMN_WIDTH } from "./MapSurround";
 
@@ -15,6 +17,8 @@ export function Popover({
 }) {
   useBackButton(true, onClose);
   useMapEvent("mapTap", onClose);
+  // A toast shows in the same place, and one with a button would take the taps.
+  useEffect(() => toasts.withdrawAction(), []);
   return (
     <View style={styles.area}>
       <Card style={styles.card}>
@@ -36,6 +40,6 @@ const styles = StyleSheet.create({
     right: COLUMN_WIDTH,
     pointerEvents: "box-none",
   },
-  card: { flexShrink: 1 },
+  card: { flexShrink: 1, borderRadius: RADIUS.control },
   content: { padding: 6 },
 });

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { useNarrow } from "../../hooks/useDevice";
 import { useEditor } from "../../providers/EditorProvider";
 import { SearchField } from "../ui/SearchField";
 
@@ -10,11 +11,12 @@ type SiteSearchProps = {
 
 export function SiteSearch({ onSearch, onChange }: SiteSearchProps) {
   const editor = useEditor();
+  const isNarrow = useNarrow();
   const [text, setText] = useState("");
   return (
     <SearchField
       label="Search"
-      placeholder="Address or coordinates"
+      placeholder={isNarrow ? "Address or lat, lon" : "Address or coordinates"}
       value={text}
       onChangeText={(typed) => {
         setText(typed);

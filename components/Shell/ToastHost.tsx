@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { Text, ThemeProvider } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfigParams } from "react-native-toast-message";
+import { useLandscape } from "../../hooks/useDevice";
 import {
   RADIUS,
   SHADOW,
@@ -56,10 +57,17 @@ const MESSAGES = { info: renderMessage, error: renderMessage };
 
 /** Outside Paper's provider, so that a toast shows above a dialog. */
 export function ToastHost({ theme }: { theme: AppTheme }) {
-  const { top } = useSafeAreaInsets();
+  const { top, left } = useSafeAreaInsets();
+  const isLandscape = useLandscape();
   return (
     <ThemeProvider theme={theme}>
-      <View style={[styles.area, { top }]}>
+      <View
+        style={[
+          styles.area,
+          { top, left: left + CLEARANCE },
+          isLandscape && styles.besidePanel,
+        ]}
+      >
         <Toast config={MESSAGES} topOffset={CLEARANCE} />
       </View>
     </ThemeProvider>
@@ -69,11 +77,11 @@ export function ToastHost({ theme }: { theme: AppTheme }) {
 const styles = StyleSheet.create({
   area: {
     position: "absolute",
-    left: CLEARANCE,
     right: CLEARANCE,
     bottom: 0,
     pointerEvents: "box-none",
   },
+  besidePanel: { right: "52%" },
   toast: {
     flexDirection: "row",
     alignItems: "center",

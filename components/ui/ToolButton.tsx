@@ -1,10 +1,9 @@
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
+import { useNarrow } from "../../hooks/useDevice";
 import { useAppTheme } from "../../providers/theme";
 import { Icon, type IconName } from "./Icon";
 import { Touchable, type TouchableProps } from "./Touchable";
-
-const NARROW_WIDTH = 350;
 
 type ToolButtonProps = Omit<TouchableProps, "children"> & {
   icon: IconName;
@@ -21,7 +20,7 @@ export function ToolButton({
   ...props
 }: ToolButtonProps) {
   const { colors } = useAppTheme();
-  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const isNarrow = useNarrow();
   const color = active ? colors.onPrimary : colors.onSurface;
   return (
     <Touchable

@@ -12,8 +12,6 @@ export function contentPolicy(scriptHash: string) {
     `connect-src ${hosts}`,
     "base-uri 'none'",
     "form-action 'none'",
-    // On a phone the page's own address is http, which a link with no scheme would inherit.
-    "upgrade-insecure-requests",
     "upgrade-insecure-requests",
   ].join("; ");
 }
