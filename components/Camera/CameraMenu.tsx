@@ -4,7 +4,7 @@ import { useAimedSector } from "../../hooks/useAimedSector";
 import { useDraft } from "../../providers/EditorProvider";
 import { markerName } from "../../utils/heading/targets";
 import { MARKER_LOOK } from "../../utils/markerLook";
-import { ChoiceRow } from "../Aim/ChoiceRow";
+import { ListChoice } from "../Aim/ListChoice";
 import { SectorPicker } from "../Aim/SectorPicker";
 import { CameraOptions } from "../Settings/CameraOptions";
 import { IconButton } from "../ui/IconButton";
@@ -53,7 +53,7 @@ export function CameraMenu({ markerId, onMarker, onClose }: CameraMenuProps) {
             </View>
           }
           renderItem={({ item }) => (
-            <ChoiceRow
+            <ListChoice
               icon={MARKER_LOOK[item.type].glyph}
               label={markerName(item)}
               checked={item.id === markerId}

@@ -7,7 +7,7 @@ import { useSavedSite } from "../../hooks/useSavedSite";
 import { useAppTheme } from "../../providers/theme";
 import type { SectorLabel } from "../../types/project";
 import { firstSector, noAim, sectorAim } from "../../utils/heading/targets";
-import { ChoiceRow } from "../Aim/ChoiceRow";
+import { ListChoice } from "../Aim/ListChoice";
 import { SectorPicker } from "../Aim/SectorPicker";
 import { ActionButton } from "../ui/ActionButton";
 import { Dialog } from "../ui/Dialog";
@@ -68,7 +68,7 @@ export function StandaloneCompass() {
           actions={[{ label: "Cancel", onPress: close }]}
         >
           {projects.map(({ id, name }) => (
-            <ChoiceRow
+            <ListChoice
               key={id}
               icon="radio-tower"
               label={name}

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
 import { useDraft, useEditor } from "../../providers/EditorProvider";
 import { useSettings } from "../../providers/SettingsProvider";
 import { useAppTheme } from "../../providers/theme";
@@ -7,6 +6,7 @@ import { buildSettings } from "../../services/buildSettings";
 import { MAP_LAYERS, type MapLayer } from "../../types/project";
 import { SwitchRow } from "../form/SwitchRow";
 import { Icon } from "../ui/Icon";
+import { LabelWithNote } from "../ui/LabelWithNote";
 import { Touchable } from "../ui/Touchable";
 import { LAYER_LOOK } from "./layerLook";
 import { Popover } from "./Popover";
@@ -68,16 +68,7 @@ function LayerChoice({ layer, checked, onPress }: LayerChoiceProps) {
       style={[styles.choice, checked && { backgroundColor: colors.primary }]}
     >
       <Icon name={icon} color={color} />
-      <View style={styles.words}>
-        <Text variant="bodyLarge" style={{ color }}>
-          {name}
-        </Text>
-        {note && (
-          <Text variant="bodySmall" style={{ color }}>
-            {note}
-          </Text>
-        )}
-      </View>
+      <LabelWithNote label={name} note={note} color={color} />
     </Touchable>
   );
 }
@@ -91,5 +82,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     paddingVertical: 4,
   },
-  words: { flex: 1 },
 });

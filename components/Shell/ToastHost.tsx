@@ -68,7 +68,7 @@ export function ToastHost({ theme }: { theme: AppTheme }) {
           isLandscape && styles.besidePanel,
         ]}
       >
-        <Toast config={MESSAGES} topOffset={CLEARANCE} />
+        <Toast type="info" config={MESSAGES} topOffset={CLEARANCE} />
       </View>
     </ThemeProvider>
   );

@@ -1,7 +1,7 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
-import { Text } from "react-native-paper";
+import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import { useAppTheme } from "../../providers/theme";
 import { Icon } from "../ui/Icon";
+import { LabelWithNote } from "../ui/LabelWithNote";
 import { Touchable } from "../ui/Touchable";
 
 type SwitchRowProps = {
@@ -38,14 +38,7 @@ export function SwitchRow({
       onPress={() => onChange(!value)}
       style={[styles.row, style]}
     >
-      <View style={styles.words}>
-        <Text variant="bodyLarge">{label}</Text>
-        {note && (
-          <Text variant="bodySmall" style={{ color: colors.onSurfaceVariant }}>
-            {note}
-          </Text>
-        )}
-      </View>
+      <LabelWithNote label={label} note={note} />
       <Icon
         name={value ? "toggle-switch" : "toggle-switch-off-outline"}
         size={46}
@@ -62,5 +55,4 @@ const styles = StyleSheet.create({
     gap: 8,
     paddingHorizontal: 2,
   },
-  words: { flex: 1 },
 });

@@ -90,6 +90,7 @@ export function appOn(page: Page, url: string) {
   }
 
   async function open(name: string) {
+    await button("New project").waitFor();
     await page.getByText(name, { exact: true }).tap();
     await pin();
   }

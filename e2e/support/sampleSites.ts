@@ -8,17 +8,13 @@ import {
   type Sector,
   type Site,
 } from "../../types/project";
+import { BLANK_SECTOR } from "../../utils/project/newDraft";
 import { encodeProject, type Entry } from "../../utils/project/storedFormat";
 
 const sectorAt = (azimuthDeg: number): Sector => ({
+  ...BLANK_SECTOR,
   azimuthDeg,
   beamwidthDeg: 65,
-  lineLengthM: null,
-  visible: true,
-  antennaModel: "",
-  band: "",
-  mechTiltDeg: null,
-  elecTiltDeg: null,
 });
 
 export const sampleSite = (overrides: Partial<Site> = {}): Site => ({

@@ -1,4 +1,3 @@
-import { beforeEach, expect, jest, test } from "@jest/globals";
 import { RETRY_DELAYS_MS } from "./patience";
 import { createRetries } from "./retries";
 

@@ -1,4 +1,3 @@
-import { expect, test } from "@jest/globals";
 import * as fc from "fast-check";
 import { MAX_ZOOM } from "../../utils/geo/mapLimits";
 import { judge, type Facts, type Progress, type StageFacts } from "./status";

@@ -1,4 +1,3 @@
-import { beforeEach, expect, jest, test } from "@jest/globals";
 import { PATIENCE_MS } from "./patience";
 import { createTileWatch } from "./tileWatch";
 

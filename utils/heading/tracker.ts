@@ -27,8 +27,6 @@ const UNKNOWN_NORTH: NorthReport = {
   topEdgeDeg: null,
 };
 
-export type HeadingTracker = ReturnType<typeof createHeadingTracker>;
-
 /** Turns sensor events into readings. Every `nowMs` is on one steady clock. */
 export function createHeadingTracker(sight: Sight, startedMs: number) {
   let up: Smoothed | null = null;

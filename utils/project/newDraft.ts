@@ -2,7 +2,7 @@ import type { Draft } from "../../types/draft";
 import type { Sector, Site } from "../../types/project";
 import type { Settings } from "../../types/settings";
 
-const BLANK_SECTOR: Sector = {
+export const BLANK_SECTOR: Sector = {
   azimuthDeg: null,
   beamwidthDeg: null,
   lineLengthM: null,

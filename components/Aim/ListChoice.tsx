@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 import { ActionButton, type ActionButtonProps } from "../ui/ActionButton";
 
 /** One of a list, of which one is chosen. */
-export function ChoiceRow({
+export function ListChoice({
   checked,
   ...props
 }: ActionButtonProps & { checked: boolean }) {
