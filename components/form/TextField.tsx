@@ -8,6 +8,9 @@ export type TextFieldProps = TextInputProps & {
   problem?: string | undefined;
 };
 
+/** Paper restarts its label's animation on every keystroke, which costs more than the edit. */
+const STILL = { animation: { scale: 0 } };
+
 /** A Paper field with its error beside it. */
 export function TextField({ problem, style, ...input }: TextFieldProps) {
   const { colors } = useAppTheme();
@@ -15,6 +18,7 @@ export function TextField({ problem, style, ...input }: TextFieldProps) {
     <View style={styles.field}>
       <TextInput
         mode="outlined"
+        theme={STILL}
         aria-label={input.label}
         disableFullscreenUI
         error={problem !== undefined}

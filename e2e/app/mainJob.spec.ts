@@ -117,7 +117,7 @@ test("a new site is named on its first save, listed first, and reopens in view",
   await expect(app.text("Saved as “ridge road (2)”")).toBeVisible();
   await app.tap("Back");
 
-  const cards = page.getByRole("button", { name: /ridge road/i });
+  const cards = page.getByRole("button", { name: /^ridge road/i });
   await expect(cards).toHaveText([
     /ridge road \(2\).*Today.*55\.780000° N, 37\.550000° E/,
     /^Ridge Road/,
