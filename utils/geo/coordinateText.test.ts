@@ -127,3 +127,15 @@ test("takes a huge paste for text, but not a pair in much blank space", () => {
     pointNear(1.5, 2.5),
   );
 });
+
+test("a spreadsheet's bracketed negative is not read as east", () => {
+  expect(readCoordinates("39.74215\t(104.98763)")).toEqual({
+    kind: "invalid",
+    reason: expect.stringContaining("minus"),
+  });
+  expect(readCoordinates("(39.74215) N, (104.98763) W")).toEqual({
+    kind: "point",
+    lat: 39.74215,
+    lon: -104.98763,
+  });
+});

@@ -27,6 +27,10 @@ function withoutGeoUri(text: string) {
   return query?.replace(/%2c/gi, ",").replace(/%20/g, " ") ?? position;
 }
 
+/** A spreadsheet can print −104.9 as (104.9). A hemisphere letter settles it. */
+const hasBracketedValue = (text: string) =>
+  /\(\d+\.\d+\)/.test(text) && !/\b[nsew]\b|\d[nsew]/i.test(text);
+
 const withDecimalPoints = (text: string) => text.replace(/(\d),(?=\d)/g, "$1.");
 
 /** Each spelling in which one comma between digits parts the pair, and the others are decimal. */
@@ -64,6 +68,11 @@ export function readCoordinates(typed: string): CoordinateReading {
       : withOneSeparatingComma(text).flatMap(readingsOf);
   if (others.length > 0) {
     return invalid("It is unclear where the first value ends.");
+  }
+  if (reading?.kind === "point" && hasBracketedValue(trimmed)) {
+    return invalid(
+      "Brackets around one value may mean a minus. Type its sign.",
+    );
   }
   if (reading) return reading;
   return tokenise(text) && looksLikeAttempt(text)
