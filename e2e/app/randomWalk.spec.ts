@@ -12,7 +12,7 @@ import { recordKey } from "../../utils/project/storedKeys";
 import { test, type App } from "../support/app";
 import { PORTRAIT } from "../support/browser";
 import { drawnAzimuth } from "../support/drawnSite";
-import { failWrites, monkeyOn } from "../support/monkey";
+import { barWaysOut, failWrites, monkeyOn } from "../support/monkey";
 import { sampleProject } from "../support/sampleSites";
 
 const ACTIONS = 2000;
@@ -89,6 +89,7 @@ test("after 2,000 random actions, with rotation, failed writes and lost network,
   // A stray tap on one of Yandex's links would put the app in a background tab.
   await page.addInitScript("window.open = () => null");
   await app.startIn(SITE);
+  await barWaysOut(page);
   const map = await app.map();
   const act = monkeyOn(page, fingers, ACTIONS);
 

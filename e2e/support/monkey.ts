@@ -45,6 +45,16 @@ const reachable = (page: Page, selector: string) =>
     [selector, WAYS_OUT] as const,
   );
 
+/** A tap aimed just before the panel moves can land on a way out. */
+export const barWaysOut = (page: Page) =>
+  page.evaluate((waysOut) => {
+    const bar = (event: Event) => {
+      const name = (event.target as Element).closest("button")?.ariaLabel;
+      if (new RegExp(waysOut).test(name ?? "")) event.stopPropagation();
+    };
+    addEventListener("click", bar, { capture: true });
+  }, WAYS_OUT);
+
 export const failWrites = (page: Page, failing: boolean) =>
   page.evaluate(`
     window.realSetItem ??= Storage.prototype.setItem;
