@@ -159,7 +159,7 @@ test("leaving with unsaved changes asks first", async ({ app }) => {
 
   await app.type("S1 azimuth", "25");
   await app.tap("Back");
-  await app.tap("Save");
+  await app.answer("Save");
   await expect(app.button("New project")).toBeVisible();
   await app.open("Ridge Road");
   await expect(app.field("S1 azimuth")).toHaveValue("25.0");

@@ -42,6 +42,10 @@ export function appOn(page: Page, url: string) {
     page.getByRole("radio", { name, exact: true });
   const tap = (name: string) => button(name).tap();
 
+  /** The screen behind a dialog that is still opening may have a button of the same name. */
+  const answer = (name: string) =>
+    page.getByRole("dialog").getByRole("button", { name, exact: true }).tap();
+
   async function map(): Promise<Frame> {
     const frame = await (await page
       .getByTitle("Site map")
@@ -100,6 +104,7 @@ export function appOn(page: Page, url: string) {
     button,
     field,
     tap,
+    answer,
     map,
     pin,
     type,
@@ -131,7 +136,7 @@ export function appOn(page: Page, url: string) {
       await tap("Save");
       if (name !== undefined) {
         await field("Project name").fill(name);
-        await tap("Save");
+        await answer("Save");
       }
       await expect(page.getByText(/^Saved/)).toBeVisible();
       await expect(page.getByText("unsaved")).toHaveCount(0);
