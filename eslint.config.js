@@ -7,26 +7,26 @@ const { defineConfig } = require("eslint/config");
 const LAYERS = [
   ["app"],
   ["components"],
-  ["providers", "hooks"],
+  ["hooks"],
+  ["providers"],
   ["services"],
   ["utils"],
   ["types"],
 ];
 const APP_FOLDERS = LAYERS.flat();
 const PURE_FOLDERS = ["utils", "types"];
-const TEST_FILES = ["**/*.test.{ts,tsx}", "e2e/**", "bench/**"];
 
 const importZones = [
   ...LAYERS.slice(1).map((target, index) => ({
     target,
     from: LAYERS.slice(0, index + 1).flat(),
   })),
-  { target: APP_FOLDERS, from: ["map-page", "e2e", "bench", "scripts"] },
+  { target: APP_FOLDERS, from: ["map-page", "tests", "bench", "scripts"] },
   {
     target: "map-page",
     from: [
       ...APP_FOLDERS.filter((folder) => !PURE_FOLDERS.includes(folder)),
-      "e2e",
+      "tests",
       "bench",
     ],
   },
@@ -50,7 +50,6 @@ module.exports = defineConfig([
   },
   {
     files: [...APP_FOLDERS, "map-page"].map((folder) => `${folder}/**`),
-    ignores: TEST_FILES,
     rules: {
       "no-console": "error",
       "import/no-restricted-paths": [
@@ -71,7 +70,7 @@ module.exports = defineConfig([
   },
   {
     // Playwright's fixtures call a function named `use`, which is not React's.
-    files: ["e2e/support/**"],
+    files: ["tests/browser/support/**"],
     rules: { "react-hooks/rules-of-hooks": "off" },
   },
 ]);

@@ -15,12 +15,8 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   // Without this resolver, Reanimated silently loads as an empty object.
   resolver: "react-native-reanimated/jest/resolver",
-  // These use real sockets or processes, which the phone presets replace.
-  testPathIgnorePatterns: ["/node_modules/", "\\.node\\.test\\.ts$"],
-  setupFilesAfterEnv: ["<rootDir>/e2e/phone/setup.ts"],
-  testMatch: [
-    "<rootDir>/{components,hooks,providers,services,e2e/phone}/**/*.test.{ts,tsx}",
-  ],
+  setupFilesAfterEnv: ["<rootDir>/tests/phone/support/setup.ts"],
+  testMatch: ["<rootDir>/tests/phone/**/*.test.{ts,tsx}"],
 });
 
 module.exports = {
@@ -29,12 +25,9 @@ module.exports = {
   projects: [
     {
       ...common,
-      displayName: "pure",
-      setupFiles: ["<rootDir>/e2e/support/seed.ts"],
-      testMatch: [
-        "<rootDir>/{utils,types,map-page,scripts}/**/*.test.ts",
-        "<rootDir>/**/*.node.test.ts",
-      ],
+      displayName: "node",
+      setupFiles: ["<rootDir>/tests/support/seed.ts"],
+      testMatch: ["<rootDir>/tests/node/**/*.test.ts"],
     },
     phone("ios"),
     phone("android"),

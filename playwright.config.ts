@@ -1,5 +1,5 @@
 import { defineConfig } from "@playwright/test";
-import { launchOptions, PHONE } from "./e2e/support/browser";
+import { launchOptions, PHONE } from "./tests/browser/support/browser";
 
 export default defineConfig({
   testMatch: "*.spec.ts",
@@ -12,7 +12,8 @@ export default defineConfig({
   reporter: "list",
   use: { ...PHONE, launchOptions, screenshot: "only-on-failure" },
   projects: [
-    { name: "page", testDir: "e2e/page" },
-    { name: "app", testDir: "e2e/app" },
+    { name: "page", testDir: "tests/browser/page" },
+    { name: "app", testDir: "tests/browser/app" },
+    { name: "walk", testDir: "tests/browser/walk" },
   ],
 });

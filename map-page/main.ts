@@ -40,11 +40,11 @@ const moves = createMoves(camera, (point) =>
   imagerySettled.then(() => imagery.deepestZoomAt(point)),
 );
 
-function setSurround(surround: Surround) {
+function setLayout(surround: Surround) {
   document.body.classList.toggle("dark", surround.dark);
   overlayLayers.style.setProperty("--credits", `${creditsTop(surround)}px`);
   imagery.setInsets(surround.insets);
-  site.setSurround(surround);
+  site.setLayout(surround);
 }
 
 function reportView(view: View) {
@@ -84,10 +84,10 @@ receive((message) => {
       return imagery.setLayer(message.layer);
     case "connectImagery":
       return imagery.connect(message);
-    case "setSurround":
-      return setSurround(message);
+    case "setLayout":
+      return setLayout(message);
   }
 });
 
-setSurround(BARE_SURROUND);
+setLayout(BARE_SURROUND);
 send({ type: "ready" });

@@ -1,11 +1,11 @@
 import { createStore } from "zustand";
 import { toasts } from "../services/toasts";
 import type { Draft } from "../types/draft";
-import type { Mode, Offer } from "../types/editor";
+import type { Mode, Callout } from "../types/editor";
 import type { LatLon } from "../types/geo";
 import type { DragPhase } from "../types/mapMessages";
 import type { SectorLabel } from "../types/project";
-import { applyEdit, type Edit } from "../utils/project/edits";
+import { applyEdit, type Edit } from "../utils/editing/edits";
 import {
   cancelStep,
   closeStep,
@@ -15,10 +15,10 @@ import {
   startHistory,
   undo,
   type History,
-} from "../utils/project/history";
-import { firstMode, IDLE, modeAfter } from "../utils/project/modeFor";
-import { refusalOf } from "../utils/project/refusal";
-import type { AimCell } from "../utils/project/sectorAim";
+} from "../utils/editing/history";
+import { firstMode, IDLE, modeAfter } from "../utils/editing/modeFor";
+import { refusalOf } from "../utils/editing/refusal";
+import type { AimCell } from "../utils/editing/sectorAim";
 
 export interface OpenedProject {
   projectId: string;
@@ -33,7 +33,7 @@ export interface EditorState extends Omit<OpenedProject, "recovered"> {
   mode: Mode;
   /** The tool that the user asked for while an outline was unfinished. */
   awaitedTool: Mode | null;
-  offer: Offer | null;
+  callout: Callout | null;
   selectedSector: SectorLabel | null;
   /** Stops fingers on the map from moving the pin and the lines. */
   locked: boolean;
@@ -57,7 +57,7 @@ export function createEditor({ projectId, saved, recovered }: OpenedProject) {
     history: record(startHistory(saved), first),
     mode: firstMode(first),
     awaitedTool: null,
-    offer: null,
+    callout: null,
     selectedSector: null,
     locked: first.centre !== null,
     pickingLayer: false,
@@ -109,7 +109,7 @@ export function createEditor({ projectId, saved, recovered }: OpenedProject) {
     placeTower(centre: LatLon) {
       edit({ type: "moveTower", centre });
       store.setState(({ mode }) => ({
-        offer: null,
+        callout: null,
         mode: mode.kind === "placeTower" ? IDLE : mode,
       }));
     },
@@ -118,7 +118,7 @@ export function createEditor({ projectId, saved, recovered }: OpenedProject) {
       const { mode } = store.getState();
       if (mode.kind === "measure")
         store.setState({
-          offer: null,
+          callout: null,
           mode: { ...mode, [mode.next]: point, next: "B" },
         });
     },

@@ -18,6 +18,8 @@ export type Position =
   /** `lost` follows a fix that has grown old; `off` is the phone's location switch. */
   | { state: "searching" | "lost" | "off" };
 
+export type PositionState = Position | { state: "refused" };
+
 const ACCESS: Record<PermissionStatus, LocationAccess> = {
   [PermissionStatus.GRANTED]: "granted",
   [PermissionStatus.UNDETERMINED]: "unasked",

@@ -19,8 +19,8 @@ export type Mode =
   | { kind: "drawFootprint" }
   | { kind: "editFootprint"; id: string };
 
-/** A place that the editor offers as the tower centre. */
-export type Offer =
+/** The place whose card is open over the map. */
+export type Callout =
   | { kind: "place"; point: LatLon; title: string }
   | { kind: "tower"; id: string }
   | { kind: "fix" };

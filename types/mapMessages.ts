@@ -33,7 +33,7 @@ const toPage = v.variant("type", [
   message("setLayer", { layer: v.picklist(MAP_LAYERS) }),
   message("setOverlays", overlayEntries),
   /** What surrounds the map: `covered` lies under the app's controls, `insets` under the phone's. */
-  message("setSurround", {
+  message("setLayout", {
     dark: v.boolean(),
     units: v.picklist(UNITS),
     covered: v.array(screenRect),

@@ -72,8 +72,8 @@ export const overlayEntries = {
   /** The corners of a footprint that is still being drawn. */
   outline: v.exactOptional(v.nullable(v.array(latLon))),
   /** The item being edited is taken out of its group, and drawn with handles. */
-  heldMarker: v.exactOptional(v.nullable(marker)),
-  heldFootprint: v.exactOptional(v.nullable(footprint)),
+  selectedMarker: v.exactOptional(v.nullable(marker)),
+  selectedFootprint: v.exactOptional(v.nullable(footprint)),
   markers: v.exactOptional(changesTo(marker)),
   footprints: v.exactOptional(changesTo(footprint)),
   towers: v.exactOptional(changesTo(tower)),

@@ -1,7 +1,7 @@
 import { useIsFocused } from "expo-router";
 import { useState } from "react";
 import { ProjectList } from "../../components/Projects/ProjectList";
-import { UnsavedWorkOffer } from "../../components/Projects/UnsavedWorkOffer";
+import { RecoveryPrompt } from "../../components/Projects/RecoveryPrompt";
 import { ScreenHeader } from "../../components/ui/ScreenHeader";
 import { SearchField } from "../../components/ui/SearchField";
 
@@ -18,7 +18,7 @@ export default function ProjectsScreen() {
         />
       </ScreenHeader>
       <ProjectList query={query} onShowAll={() => setQuery("")} />
-      {useIsFocused() && <UnsavedWorkOffer />}
+      {useIsFocused() && <RecoveryPrompt />}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { useReading } from "../../providers/HeadingProvider";
-import { RADIUS, useAppTheme } from "../../providers/theme";
+import { useReading } from "../../providers/aimingContext";
+import { RADIUS, useAppTheme } from "../ui/theme";
 import type { CompassReading } from "../../types/heading";
 import { formatAzimuth } from "../../utils/geo/angles";
 

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { useShallow } from "zustand/react/shallow";
-import { useAimingPosition, useReading } from "../../providers/HeadingProvider";
+import { useAimingPosition, useReading } from "../../providers/aimingContext";
 import { useSettings } from "../../providers/SettingsProvider";
-import { RADIUS, useAppTheme } from "../../providers/theme";
+import { RADIUS, useAppTheme } from "../ui/theme";
 import { openSystemSettings } from "../../services/links";
 import type { Aim } from "../../types/heading";
 import { formatAzimuth } from "../../utils/geo/angles";

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { SECTOR_LABELS, type SectorLabel } from "../../types/project";
 import { formatAzimuth } from "../../utils/geo/angles";
 import type { AimedSite } from "../../utils/heading/targets";
-import { aimOf } from "../../utils/project/sectorAim";
+import { aimOf } from "../../utils/editing/sectorAim";
 import { SectorChip } from "../Sectors/SectorChip";
 
 type SectorPickerProps = {

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
-import { useAppTheme } from "../../providers/theme";
+import { useAppTheme } from "../ui/theme";
 
 /** Always shown: a steady pull from nearby steel turns the heading and raises no warning. */
 export function VerifyLine() {

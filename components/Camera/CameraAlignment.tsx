@@ -2,9 +2,9 @@ import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
-import { useCameraAccess } from "../../hooks/useCameraAccess";
+import { useCameraAccess } from "../../hooks/aiming/useCameraAccess";
 import { useEditorState } from "../../providers/EditorProvider";
-import { HeadingProvider } from "../../providers/HeadingProvider";
+import { AimingSensors } from "../Aim/AimingSensors";
 import { openSystemSettings } from "../../services/links";
 import { ActionButton } from "../ui/ActionButton";
 import { EmptyState } from "../ui/EmptyState";
@@ -38,9 +38,9 @@ export function CameraAlignment() {
   }
   // Mounted only now, so that its question about location follows the camera's.
   return (
-    <HeadingProvider sight="camera">
+    <AimingSensors sight="camera">
       <LiveView onFailure={() => setFailed(true)} />
-    </HeadingProvider>
+    </AimingSensors>
   );
 }
 

@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import type { CameraZoom } from "../../hooks/useCameraZoom";
-import { useAimingPosition } from "../../providers/HeadingProvider";
+import type { CameraZoom } from "../../hooks/aiming/useCameraZoom";
+import { useAimingPosition } from "../../providers/aimingContext";
 import { useSettings } from "../../providers/SettingsProvider";
-import { useAppTheme } from "../../providers/theme";
+import { useAppTheme } from "../ui/theme";
 import { formatAccuracy } from "../../utils/geo/units";
 import { readPinHeight, writePinHeight } from "../../utils/heading/pinHeight";
 import { formatZoom } from "../../utils/heading/zoom";

@@ -1,7 +1,7 @@
 import { CameraView } from "expo-camera";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
-import { useInFront } from "../../hooks/usePosition";
+import { useInFront } from "../../hooks/device/usePosition";
 
 type CameraFeedProps = { zoom: number; onFailure: () => void };
 

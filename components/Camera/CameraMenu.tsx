@@ -1,6 +1,6 @@
 import { FlatList, StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { useAimedSector } from "../../hooks/useAimedSector";
+import { useAimedSector } from "../../hooks/aiming/useAimedSector";
 import { useDraft } from "../../providers/EditorProvider";
 import { markerName } from "../../utils/heading/targets";
 import { MARKER_LOOK } from "../../utils/markerLook";

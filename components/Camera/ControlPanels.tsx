@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import type { CameraZoom } from "../../hooks/useCameraZoom";
-import type { PositionState } from "../../hooks/usePosition";
+import type { CameraZoom } from "../../hooks/aiming/useCameraZoom";
+import type { PositionState } from "../../services/position";
 import { useSettings } from "../../providers/SettingsProvider";
-import { useAppTheme } from "../../providers/theme";
+import { useAppTheme } from "../ui/theme";
 import { formatCoordinates } from "../../utils/geo/formatCoordinates";
 import { formatAccuracy } from "../../utils/geo/units";
 import { readPinHeight, stepPinHeight } from "../../utils/heading/pinHeight";

@@ -1,12 +1,12 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
-import { useAimedSector } from "../../hooks/useAimedSector";
-import { useBackButton } from "../../hooks/useBackButton";
-import { useCameraZoom } from "../../hooks/useCameraZoom";
-import { useLandscape } from "../../hooks/useDevice";
+import { useAimedSector } from "../../hooks/aiming/useAimedSector";
+import { useBackButton } from "../../hooks/device/useBackButton";
+import { useCameraZoom } from "../../hooks/aiming/useCameraZoom";
+import { useLandscape } from "../../hooks/device/useDevice";
 import { useDraft } from "../../providers/EditorProvider";
-import { fixOf, useAimingPosition } from "../../providers/HeadingProvider";
+import { fixOf, useAimingPosition } from "../../providers/aimingContext";
 import { useSettings } from "../../providers/SettingsProvider";
 import { readPinHeight } from "../../utils/heading/pinHeight";
 import { lensFor } from "../../utils/heading/projection";

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useReading } from "../../providers/HeadingProvider";
+import { useReading } from "../../providers/aimingContext";
 import { useSettings } from "../../providers/SettingsProvider";
 import type { Target } from "../../types/heading";
 import {

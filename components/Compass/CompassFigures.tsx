@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
-import { useReading } from "../../providers/HeadingProvider";
-import { useAppTheme } from "../../providers/theme";
+import { useReading } from "../../providers/aimingContext";
+import { useAppTheme } from "../ui/theme";
 import type { Target, Warning } from "../../types/heading";
 import {
   differenceDeg,

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { useLandscape } from "../../hooks/useDevice";
-import { HeadingProvider } from "../../providers/HeadingProvider";
+import { useLandscape } from "../../hooks/device/useDevice";
+import { AimingSensors } from "../Aim/AimingSensors";
 import type { Aim } from "../../types/heading";
 import { GuidanceBanner } from "../Aim/GuidanceBanner";
 import { VerifyLine } from "../Aim/VerifyLine";
@@ -30,7 +30,7 @@ export function CompassView({ aim, children }: CompassViewProps) {
   const dial = <Dial size={size} target={aim.target} />;
 
   return (
-    <HeadingProvider sight="screenTop">
+    <AimingSensors sight="screenTop">
       <View
         style={styles.body}
         onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
@@ -44,7 +44,7 @@ export function CompassView({ aim, children }: CompassViewProps) {
         </ScrollView>
       </View>
       <VerifyLine />
-    </HeadingProvider>
+    </AimingSensors>
   );
 }
 

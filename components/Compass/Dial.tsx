@@ -8,8 +8,8 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 import Svg, { Path } from "react-native-svg";
-import { useReading, useReadingStore } from "../../providers/HeadingProvider";
-import { useAppTheme } from "../../providers/theme";
+import { useReading, useReadingStore } from "../../providers/aimingContext";
+import { useAppTheme } from "../ui/theme";
 import type { CompassReading, Target } from "../../types/heading";
 import { wrap180 } from "../../utils/geo/angles";
 import { azimuthText } from "../Aim/Figure";

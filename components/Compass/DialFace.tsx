@@ -1,6 +1,6 @@
 import { memo } from "react";
 import Svg, { Circle, G, Path, Text } from "react-native-svg";
-import { FONTS, useAppTheme } from "../../providers/theme";
+import { FONTS, useAppTheme } from "../ui/theme";
 import type { SectorLabel } from "../../types/project";
 import { toRadians } from "../../utils/geo/angles";
 import { CASING_COLOUR, SECTOR_COLOURS } from "../../utils/siteLook";

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { StyleSheet } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
-import { useAimedSector } from "../../hooks/useAimedSector";
+import { useAimedSector } from "../../hooks/aiming/useAimedSector";
 import { sectorAim } from "../../utils/heading/targets";
 import { SectorPicker } from "../Aim/SectorPicker";
 import { ScreenHeader } from "../ui/ScreenHeader";

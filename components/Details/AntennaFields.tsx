@@ -1,8 +1,8 @@
 import { useRef } from "react";
 import { StyleSheet, View, type TextInputInstance } from "react-native";
 import { TextInput } from "react-native-paper";
-import { useDraftField } from "../../hooks/useDraftField";
-import { useAppTheme } from "../../providers/theme";
+import { useDraftField } from "../../hooks/editor/useDraftField";
+import { useAppTheme } from "../ui/theme";
 import type { SectorLabel } from "../../types/project";
 import { SECTOR_COLOURS } from "../../utils/siteLook";
 import { ScrollingField } from "../form/ScrollingForm";

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { useDraftField } from "../../hooks/useDraftField";
+import { useDraftField } from "../../hooks/editor/useDraftField";
 import { SECTOR_LABELS } from "../../types/project";
 import { ScrollingField, ScrollingForm } from "../form/ScrollingForm";
 import { Section } from "../form/Section";

@@ -1,14 +1,14 @@
 import { ScrollView, StyleSheet } from "react-native";
-import { useBackButton } from "../../hooks/useBackButton";
-import { useLandscape } from "../../hooks/useDevice";
-import { usePanelFolded } from "../../hooks/usePanelFolded";
-import { useTypingIn } from "../../hooks/useTypingIn";
+import { useBackButton } from "../../hooks/device/useBackButton";
+import { useLandscape } from "../../hooks/device/useDevice";
+import { usePanelFolded } from "../../hooks/editor/usePanelFolded";
+import { useTypingIn } from "../../hooks/editor/useTypingIn";
 import {
   useDraft,
   useEditor,
   useEditorState,
 } from "../../providers/EditorProvider";
-import { IDLE } from "../../utils/project/modeFor";
+import { IDLE } from "../../utils/editing/modeFor";
 import { SectorChips } from "../Sectors/SectorChips";
 import { SectorTable } from "../Sectors/SectorTable";
 import { ActiveTool } from "../Tools/ActiveTool";

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useEffect, type ReactNode } from "react";
-import { useOpenedProject } from "../../hooks/useProjects";
+import { useOpenedProject } from "../../hooks/projects/useProjects";
 import { EditorProvider } from "../../providers/EditorProvider";
 import { toasts } from "../../services/toasts";
 import { ActionButton } from "../ui/ActionButton";

@@ -1,8 +1,8 @@
 import { usePreventRemove } from "expo-router";
 import { createContext, use, useEffect, useState, type ReactNode } from "react";
 import { Keyboard } from "react-native";
-import { useSaveSite } from "../../hooks/useSaveSite";
-import { useWorkBackup } from "../../hooks/useWorkBackup";
+import { useSaveSite } from "../../hooks/editor/useSaveSite";
+import { useWorkBackup } from "../../hooks/editor/useWorkBackup";
 import { useEditor, useEditorState } from "../../providers/EditorProvider";
 import { hasUnsavedChanges } from "../../providers/editorStore";
 import { toasts } from "../../services/toasts";

@@ -6,7 +6,7 @@ import {
   useEditorState,
 } from "../../providers/EditorProvider";
 import { hasUnsavedChanges } from "../../providers/editorStore";
-import { useAppTheme } from "../../providers/theme";
+import { useAppTheme } from "../ui/theme";
 import { copyText } from "../../services/clipboard";
 import { toasts } from "../../services/toasts";
 import { formatCoordinates } from "../../utils/geo/formatCoordinates";

@@ -6,9 +6,9 @@ import {
   useEditor,
   useEditorState,
 } from "../../providers/EditorProvider";
-import { useAppTheme } from "../../providers/theme";
+import { useAppTheme } from "../ui/theme";
 import type { Mode } from "../../types/editor";
-import { IDLE } from "../../utils/project/modeFor";
+import { IDLE } from "../../utils/editing/modeFor";
 import type { IconName } from "../ui/Icon";
 import { ToolButton } from "../ui/ToolButton";
 

@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { COLUMN_WIDTH, CONTROL_GAP, Cover } from "./MapSurround";
+import { COLUMN_WIDTH, CONTROL_GAP, Cover } from "./MapLayout";
 
 type ButtonColumnsProps = { height: number; children: ReactNode };
 

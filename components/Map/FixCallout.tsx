@@ -1,17 +1,17 @@
 import { useEffect, useRef, useState } from "react";
-import { useMapOverlay } from "../../hooks/useMapBridge";
-import { showAtSiteScale } from "../../hooks/useMapCamera";
-import { usePosition } from "../../hooks/usePosition";
+import { useMapOverlay } from "../../hooks/map/useMapBridge";
+import { showAtSiteScale } from "../../hooks/map/useMapViewport";
+import { usePosition } from "../../hooks/device/usePosition";
 import { useEditor } from "../../providers/EditorProvider";
 import { useMapLink } from "../../providers/mapLink";
 import { useSettings } from "../../providers/SettingsProvider";
 import { openSystemSettings } from "../../services/links";
-import type { Offer } from "../../types/editor";
+import type { Callout } from "../../types/editor";
 import type { Fix } from "../../types/geo";
 import { formatCoordinates } from "../../utils/geo/formatCoordinates";
 import { formatAccuracy } from "../../utils/geo/units";
 import { Dialog } from "../ui/Dialog";
-import { PlaceCallout } from "./PlaceCallout";
+import { CalloutCard } from "./CalloutCard";
 
 const CONFIRM_ABOVE_M = 15;
 
@@ -39,7 +39,7 @@ const WITHOUT_FIX = {
 };
 
 /** Follows the GPS while it is open, and centres the map once for each `request`. */
-export function FixCallout({ request }: { request: Offer }) {
+export function FixCallout({ request }: { request: Callout }) {
   const editor = useEditor();
   const link = useMapLink();
   const { units } = useSettings().settings;
@@ -48,7 +48,7 @@ export function FixCallout({ request }: { request: Offer }) {
   const [doubtful, setDoubtful] = useState<Fix | null>(null);
   useMapOverlay("fix", fix);
 
-  const centredFor = useRef<Offer | null>(null);
+  const centredFor = useRef<Callout | null>(null);
   useEffect(() => {
     if (!fix || centredFor.current === request) return;
     centredFor.current = request;
@@ -56,7 +56,7 @@ export function FixCallout({ request }: { request: Offer }) {
   }, [link, fix, request]);
 
   if (position.state !== "fixed") {
-    return <PlaceCallout {...WITHOUT_FIX[position.state]} />;
+    return <CalloutCard {...WITHOUT_FIX[position.state]} />;
   }
 
   const current = position.fix;
@@ -65,7 +65,7 @@ export function FixCallout({ request }: { request: Offer }) {
   const cancel = () => setDoubtful(null);
   return (
     <>
-      <PlaceCallout
+      <CalloutCard
         title={`Your position, ${formatAccuracy(current.accuracyM, units)}`}
         detail={formatCoordinates(current)}
         actions={[

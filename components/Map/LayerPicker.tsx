@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { useDraft, useEditor } from "../../providers/EditorProvider";
 import { useSettings } from "../../providers/SettingsProvider";
-import { useAppTheme } from "../../providers/theme";
+import { useAppTheme } from "../ui/theme";
 import { buildSettings } from "../../services/buildSettings";
 import { MAP_LAYERS, type MapLayer } from "../../types/project";
 import { SwitchRow } from "../form/SwitchRow";

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { SHADOW, useAppTheme } from "../../providers/theme";
+import { SHADOW, useAppTheme } from "../ui/theme";
 import { IconButton, type IconButtonProps } from "../ui/IconButton";
 
 /** A square button that floats over the map. */

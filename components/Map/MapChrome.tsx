@@ -1,9 +1,9 @@
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
-import { useLandscape } from "../../hooks/useDevice";
-import { showAtSiteScale } from "../../hooks/useMapCamera";
-import { usePlaceSearch } from "../../hooks/usePlaceSearch";
-import { useTypingIn } from "../../hooks/useTypingIn";
+import { useLandscape } from "../../hooks/device/useDevice";
+import { showAtSiteScale } from "../../hooks/map/useMapViewport";
+import { usePlaceSearch } from "../../hooks/map/usePlaceSearch";
+import { useTypingIn } from "../../hooks/editor/useTypingIn";
 import { useEditor, useEditorState } from "../../providers/EditorProvider";
 import { useMapLink } from "../../providers/mapLink";
 import type { Place } from "../../types/geo";
@@ -13,8 +13,8 @@ import { SiteSearch } from "../Search/SiteSearch";
 import { LayerPicker } from "./LayerPicker";
 import { MapButton } from "./MapButton";
 import { MapSides } from "./MapSides";
-import { COLUMN_WIDTH, CONTROL_GAP, Cover } from "./MapSurround";
-import { OfferCallout } from "./OfferCallout";
+import { COLUMN_WIDTH, CONTROL_GAP, Cover } from "./MapLayout";
+import { MapCallout } from "./MapCallout";
 import { TOWER_CREDIT_HEIGHT } from "./TowerCredit";
 
 /** Every control that floats over the map. Most give way to the keyboard, so that the map stays in view. */
@@ -27,13 +27,13 @@ export function MapChrome() {
     useLandscape() && typingIn !== null && typingIn !== "search";
   const pickingLayer = useEditorState((state) => state.pickingLayer);
   const { outcome, search, clear } = usePlaceSearch((point) =>
-    offer({ ...point, label: "Coordinates" }),
+    showPlace({ ...point, label: "Coordinates" }),
   );
 
-  function offer({ label, ...point }: Place) {
+  function showPlace({ label, ...point }: Place) {
     clear();
     showAtSiteScale(link, point);
-    editor.show({ offer: { kind: "place", title: label, point } });
+    editor.show({ callout: { kind: "place", title: label, point } });
   }
 
   return (
@@ -52,13 +52,13 @@ export function MapChrome() {
       <View style={[styles.fill, typingIn !== null && styles.hidden]}>
         <MapSides />
         <Cover style={styles.callout}>
-          <OfferCallout />
+          <MapCallout />
         </Cover>
         {pickingLayer ? (
           <LayerPicker />
         ) : (
           outcome && (
-            <SearchResults {...outcome} onPick={offer} onClose={clear} />
+            <SearchResults {...outcome} onPick={showPlace} onClose={clear} />
           )
         )}
       </View>

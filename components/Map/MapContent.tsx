@@ -1,14 +1,14 @@
 import { useMemo } from "react";
-import { useImagery } from "../../hooks/useImagery";
-import { useMapItems, useMapOverlay } from "../../hooks/useMapBridge";
-import { useMapTaps } from "../../hooks/useMapTaps";
-import { useSiteDrags } from "../../hooks/useSiteDrags";
+import { useImagery } from "../../hooks/map/useImagery";
+import { useMapItems, useMapOverlay } from "../../hooks/map/useMapBridge";
+import { useMapTaps } from "../../hooks/map/useMapTaps";
+import { useSiteDrags } from "../../hooks/map/useSiteDrags";
 import { useDraft, useEditorState } from "../../providers/EditorProvider";
 import {
   footprintOverlay,
   markerOverlay,
-} from "../../utils/project/itemOverlays";
-import { drawnSectors } from "../../utils/project/sectorAim";
+} from "../../utils/editing/itemOverlays";
+import { drawnSectors } from "../../utils/editing/sectorAim";
 
 /** Keeps the page drawing the draft, and the draft following the finger. It renders nothing itself. */
 export function MapContent() {
@@ -28,12 +28,12 @@ export function MapContent() {
   );
   useMapItems(
     "markers",
-    useAllButHeld(draft.markers, "editMarker"),
+    useUnselected(draft.markers, "editMarker"),
     markerOverlay,
   );
   useMapItems(
     "footprints",
-    useAllButHeld(draft.footprints, "editFootprint"),
+    useUnselected(draft.footprints, "editFootprint"),
     footprintOverlay,
   );
   useMapTaps();
@@ -42,15 +42,15 @@ export function MapContent() {
 }
 
 /** The item being edited is drawn by its tool. */
-function useAllButHeld<Item extends { id: string }>(
+function useUnselected<Item extends { id: string }>(
   items: Item[],
   tool: "editMarker" | "editFootprint",
 ) {
-  const heldId = useEditorState(({ mode }) =>
+  const selectedId = useEditorState(({ mode }) =>
     mode.kind === tool ? mode.id : null,
   );
   return useMemo(
-    () => items.filter(({ id }) => id !== heldId),
-    [items, heldId],
+    () => items.filter(({ id }) => id !== selectedId),
+    [items, selectedId],
   );
 }

@@ -1,4 +1,4 @@
-import { useOnline } from "../../hooks/useDevice";
+import { useOnline } from "../../hooks/device/useDevice";
 import { useDraft, useEditorState } from "../../providers/EditorProvider";
 import { useMapLink, useMapState } from "../../providers/mapLink";
 import { MAX_MAP_LATITUDE } from "../../utils/geo/mapLimits";
@@ -11,7 +11,7 @@ export function MapNotices() {
     ({ centre }) => centre !== null && Math.abs(centre.lat) > MAX_MAP_LATITUDE,
   );
   const isPlacing = useEditorState(
-    ({ mode, offer }) => mode.kind === "placeTower" && !offer,
+    ({ mode, callout }) => mode.kind === "placeTower" && !callout,
   );
   return (
     <>

@@ -1,12 +1,12 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { useNearbyTowers } from "../../hooks/useNearbyTowers";
+import { useNearbyTowers } from "../../hooks/map/useNearbyTowers";
 import { useEditor, useEditorState } from "../../providers/EditorProvider";
 import { Notice } from "../ui/Notice";
 import { ButtonColumns } from "./ButtonColumns";
 import { MapButton } from "./MapButton";
 import { MapNotices } from "./MapNotices";
-import { CONTROL_GAP, Cover } from "./MapSurround";
+import { CONTROL_GAP, Cover } from "./MapLayout";
 import { TowerCredit } from "./TowerCredit";
 import { FitSiteButton, LocateButton, ZoomButton } from "./ViewButtons";
 

@@ -1,11 +1,11 @@
 import { useEffect, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { useBackButton } from "../../hooks/useBackButton";
-import { useMapEvent } from "../../hooks/useMapBridge";
-import { RADIUS } from "../../providers/theme";
+import { useBackButton } from "../../hooks/device/useBackButton";
+import { useMapEvent } from "../../hooks/map/useMapBridge";
+import { RADIUS } from "../ui/theme";
 import { toasts } from "../../services/toasts";
 import { Card } from "../ui/Card";
-import { COLUMN_WIDTH } from "./MapSurround";
+import { COLUMN_WIDTH } from "./MapLayout";
 
 /** A card under the search field. A tap on the map, or Android's Back, closes it. */
 export function Popover({

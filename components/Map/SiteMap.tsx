@@ -1,24 +1,24 @@
 import { StyleSheet, View } from "react-native";
-import { useMapCamera } from "../../hooks/useMapCamera";
-import { useAppTheme } from "../../providers/theme";
+import { useMapViewport } from "../../hooks/map/useMapViewport";
+import { useAppTheme } from "../ui/theme";
 import { MapChrome } from "./MapChrome";
 import { MapContent } from "./MapContent";
 import { MapFrame } from "./MapFrame";
-import { MapSurround } from "./MapSurround";
+import { MapLayout } from "./MapLayout";
 import { StatusBarShade } from "./StatusBarShade";
 
 export function SiteMap() {
   const { colors } = useAppTheme();
   // Its effect runs after the children's, so the page has the site by the time it is asked to fit it.
-  useMapCamera();
+  useMapViewport();
   return (
     <View style={[styles.map, { backgroundColor: colors.surfaceVariant }]}>
       <MapFrame />
       <MapContent />
       <StatusBarShade />
-      <MapSurround>
+      <MapLayout>
         <MapChrome />
-      </MapSurround>
+      </MapLayout>
     </View>
   );
 }

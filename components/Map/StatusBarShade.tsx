@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useAppTheme } from "../../providers/theme";
+import { useAppTheme } from "../ui/theme";
 
 /** Keeps the clock and the battery readable over any imagery. */
 export function StatusBarShade() {

@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
-import { useAppTheme } from "../../providers/theme";
-import { Cover } from "./MapSurround";
+import { useAppTheme } from "../ui/theme";
+import { Cover } from "./MapLayout";
 
 export const TOWER_CREDIT_HEIGHT = 14;
 

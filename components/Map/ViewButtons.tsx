@@ -1,11 +1,11 @@
-import { useLocationAccess } from "../../hooks/usePosition";
+import { useLocationAccess } from "../../hooks/device/usePosition";
 import {
   useDraft,
   useEditor,
   useEditorState,
 } from "../../providers/EditorProvider";
 import { useMapLink, useMapState } from "../../providers/mapLink";
-import { useAppTheme } from "../../providers/theme";
+import { useAppTheme } from "../ui/theme";
 import { MapButton } from "./MapButton";
 
 export function ZoomButton({ levels }: { levels: 1 | -1 }) {
@@ -42,10 +42,10 @@ export function LocateButton() {
   const editor = useEditor();
   const { colors } = useAppTheme();
   const { access, ask } = useLocationAccess();
-  const isLocating = useEditorState((state) => state.offer?.kind === "fix");
+  const isLocating = useEditorState((state) => state.callout?.kind === "fix");
 
   function locate() {
-    editor.show({ offer: { kind: "fix" } });
+    editor.show({ callout: { kind: "fix" } });
     if (access !== "granted") void ask();
   }
 

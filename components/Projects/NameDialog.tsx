@@ -1,7 +1,7 @@
 import { yupResolver } from "@hookform/resolvers/yup";
 import { useForm } from "react-hook-form";
 import { object } from "yup";
-import { nameRule } from "../../utils/project/rules";
+import { nameRule } from "../../utils/fields/rules";
 import { FormField } from "../form/FormField";
 import { Dialog } from "../ui/Dialog";
 

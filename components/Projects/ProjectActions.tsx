@@ -4,7 +4,7 @@ import {
   useDeleteProject,
   useDuplicateProject,
   useRenameProject,
-} from "../../hooks/useProjects";
+} from "../../hooks/projects/useProjects";
 import { toasts } from "../../services/toasts";
 import { ActionButton } from "../ui/ActionButton";
 import { Dialog } from "../ui/Dialog";

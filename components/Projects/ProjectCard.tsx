@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { memo, useRef } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { useAppTheme } from "../../providers/theme";
+import { useAppTheme } from "../ui/theme";
 import { formatCoordinates } from "../../utils/geo/formatCoordinates";
 import { lastEdited } from "../../utils/lastEdited";
 import { Card } from "../ui/Card";

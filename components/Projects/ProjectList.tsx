@@ -7,11 +7,11 @@ import {
   type ViewStyle,
 } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
-import { useKeyboardOpen } from "../../hooks/useKeyboardOpen";
-import { useProjectList } from "../../hooks/useProjects";
-import { SHADOW } from "../../providers/theme";
-import { searchByName } from "../../utils/project/nameSearch";
-import { newId } from "../../utils/project/newId";
+import { useKeyboardOpen } from "../../hooks/device/useKeyboardOpen";
+import { useProjectList } from "../../hooks/projects/useProjects";
+import { SHADOW } from "../ui/theme";
+import { searchByName } from "../../utils/fields/nameSearch";
+import { newId } from "../../utils/newId";
 import { ActionButton } from "../ui/ActionButton";
 import { EmptyState } from "../ui/EmptyState";
 import type { Listed } from "./listed";

@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
-import type { SearchOutcome } from "../../hooks/usePlaceSearch";
-import { useAppTheme } from "../../providers/theme";
+import type { SearchOutcome } from "../../hooks/map/usePlaceSearch";
+import { useAppTheme } from "../ui/theme";
 import type { Place } from "../../types/geo";
 import { Popover } from "../Map/Popover";
 import { Icon } from "../ui/Icon";

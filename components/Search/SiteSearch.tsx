@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useNarrow } from "../../hooks/useDevice";
+import { useNarrow } from "../../hooks/device/useDevice";
 import { useEditor } from "../../providers/EditorProvider";
 import { SearchField } from "../ui/SearchField";
 

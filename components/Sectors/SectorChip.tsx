@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
-import { useAppTheme } from "../../providers/theme";
+import { useAppTheme } from "../ui/theme";
 import type { SectorLabel } from "../../types/project";
 import { CASING_COLOUR, SECTOR_COLOURS } from "../../utils/siteLook";
 import { Touchable, type TouchableProps } from "../ui/Touchable";

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 import { useDraft } from "../../providers/EditorProvider";
 import { SECTOR_LABELS, type SectorLabel } from "../../types/project";
-import { describeAzimuth } from "../../utils/project/describeChange";
-import { aimProblem } from "../../utils/project/sectorAim";
+import { describeAzimuth } from "../../utils/editing/describeChange";
+import { aimProblem } from "../../utils/editing/sectorAim";
 import { SelectSectorChip } from "./SelectSectorChip";
 
 /** The sectors while the panel is folded. */

@@ -6,11 +6,11 @@ import {
   type TextInputInstance,
 } from "react-native";
 import { Text } from "react-native-paper";
-import { useDraftField } from "../../hooks/useDraftField";
+import { useDraftField } from "../../hooks/editor/useDraftField";
 import { useEditor } from "../../providers/EditorProvider";
 import { useSettings } from "../../providers/SettingsProvider";
-import { FONTS, RADIUS, TOUCH_SIZE, useAppTheme } from "../../providers/theme";
-import type { AimCell } from "../../utils/project/sectorAim";
+import { FONTS, RADIUS, TOUCH_SIZE, useAppTheme } from "../ui/theme";
+import type { AimCell } from "../../utils/editing/sectorAim";
 
 const FIELD_NAMES = {
   azimuthDeg: "azimuth",

@@ -7,13 +7,13 @@ import {
 } from "react-native";
 import { Text } from "react-native-paper";
 import { useDraft, useEditor } from "../../providers/EditorProvider";
-import { TOUCH_SIZE, useAppTheme } from "../../providers/theme";
+import { TOUCH_SIZE, useAppTheme } from "../ui/theme";
 import { SECTOR_LABELS, type SectorLabel } from "../../types/project";
 import {
   AIM_CELLS,
   aimProblem,
   type AimCell,
-} from "../../utils/project/sectorAim";
+} from "../../utils/editing/sectorAim";
 import { Problem } from "../form/Problem";
 import { IconButton } from "../ui/IconButton";
 import { SectorInput } from "./SectorInput";

@@ -1,8 +1,8 @@
-import { useEditWithUndo } from "../../hooks/useEditWithUndo";
+import { useEditWithUndo } from "../../hooks/editor/useEditWithUndo";
 import { useEditor } from "../../providers/EditorProvider";
 import { toasts } from "../../services/toasts";
-import { describeTurns } from "../../utils/project/describeChange";
-import { aimOf } from "../../utils/project/sectorAim";
+import { describeTurns } from "../../utils/editing/describeChange";
+import { aimOf } from "../../utils/editing/sectorAim";
 import { ToolButton } from "../ui/ToolButton";
 
 export function SpaceEvenlyButton() {

@@ -5,7 +5,7 @@ import {
   AIM_CELLS,
   aimProblem,
   type AimCell,
-} from "../../utils/project/sectorAim";
+} from "../../utils/editing/sectorAim";
 import { Problem } from "../form/Problem";
 import { ActionButton } from "../ui/ActionButton";
 import { cellName } from "./SectorInput";

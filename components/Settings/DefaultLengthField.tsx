@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { TextInput } from "react-native-paper";
 import { useSettings } from "../../providers/SettingsProvider";
-import { lineLengthFormat } from "../../utils/project/fieldFormats";
+import { lineLengthFormat } from "../../utils/fields/fieldFormats";
 import { ScrollingField } from "../form/ScrollingForm";
 
 interface Typed {

@@ -7,7 +7,7 @@ import { useState, type ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { createQueryClient } from "../../providers/queryClient";
 import { SettingsProvider } from "../../providers/SettingsProvider";
-import { FONTS } from "../../providers/theme";
+import { FONTS } from "../ui/theme";
 import { ICON_FONT } from "../ui/Icon";
 import { ThemedWindow } from "./ThemedWindow";
 

@@ -1,7 +1,7 @@
 import type { ErrorBoundaryProps } from "expo-router";
 import { useColorScheme } from "react-native";
 import { ThemeProvider } from "react-native-paper";
-import { darkTheme, lightTheme } from "../../providers/theme";
+import { darkTheme, lightTheme } from "../ui/theme";
 import { ActionButton } from "../ui/ActionButton";
 import { EmptyState } from "../ui/EmptyState";
 

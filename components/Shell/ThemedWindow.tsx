@@ -11,7 +11,7 @@ import {
 import { PaperProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { useSettings } from "../../providers/SettingsProvider";
-import { darkTheme, lightTheme } from "../../providers/theme";
+import { darkTheme, lightTheme } from "../ui/theme";
 import { useAnyDialogOpen } from "../ui/Dialog";
 import { Icon, type IconName } from "../ui/Icon";
 import { ToastHost } from "./ToastHost";

@@ -2,14 +2,14 @@ import { StyleSheet, View } from "react-native";
 import { Text, ThemeProvider } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfigParams } from "react-native-toast-message";
-import { useLandscape } from "../../hooks/useDevice";
+import { useLandscape } from "../../hooks/device/useDevice";
 import {
   RADIUS,
   SHADOW,
   TOUCH_SIZE,
   useAppTheme,
   type AppTheme,
-} from "../../providers/theme";
+} from "../ui/theme";
 import type { ToastAction } from "../../services/toasts";
 import { Touchable } from "../ui/Touchable";
 

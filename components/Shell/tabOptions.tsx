@@ -1,6 +1,6 @@
 import type { ColorValue } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { FONTS, useAppTheme } from "../../providers/theme";
+import { FONTS, useAppTheme } from "../ui/theme";
 import { Icon, type IconName } from "../ui/Icon";
 
 const BAR_HEIGHT = 56;

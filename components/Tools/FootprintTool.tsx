@@ -1,16 +1,16 @@
 import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
-import { useEditWithUndo } from "../../hooks/useEditWithUndo";
-import { useMapEvent, useMapOverlay } from "../../hooks/useMapBridge";
+import { useEditWithUndo } from "../../hooks/editor/useEditWithUndo";
+import { useMapEvent, useMapOverlay } from "../../hooks/map/useMapBridge";
 import {
   useDraft,
   useEditor,
   useEditorState,
 } from "../../providers/EditorProvider";
-import { footprintOverlay } from "../../utils/project/itemOverlays";
-import { IDLE } from "../../utils/project/modeFor";
-import { newId } from "../../utils/project/newId";
-import { MIN_CORNERS } from "../../utils/project/rules";
+import { footprintOverlay } from "../../utils/editing/itemOverlays";
+import { IDLE } from "../../utils/editing/modeFor";
+import { newId } from "../../utils/newId";
+import { MIN_CORNERS } from "../../utils/fields/rules";
 import { SwitchRow } from "../form/SwitchRow";
 import { ActionButton } from "../ui/ActionButton";
 import { Dialog } from "../ui/Dialog";
@@ -79,7 +79,7 @@ export function EditFootprintTool({ id }: { id: string }) {
     draft.footprints.find((each) => each.id === id),
   );
   useMapOverlay(
-    "heldFootprint",
+    "selectedFootprint",
     footprint ? footprintOverlay(footprint) : null,
   );
   useMapEvent("cornerDrag", ({ id: dragged, index, point }) =>

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from "react-native";
-import { useDraftField } from "../../hooks/useDraftField";
-import { useEditWithUndo } from "../../hooks/useEditWithUndo";
-import { useMapEvent, useMapOverlay } from "../../hooks/useMapBridge";
-import { useTypingIn } from "../../hooks/useTypingIn";
+import { useDraftField } from "../../hooks/editor/useDraftField";
+import { useEditWithUndo } from "../../hooks/editor/useEditWithUndo";
+import { useMapEvent, useMapOverlay } from "../../hooks/map/useMapBridge";
+import { useTypingIn } from "../../hooks/editor/useTypingIn";
 import { useDraft, useEditor } from "../../providers/EditorProvider";
 import type { Draft, FieldKey } from "../../types/draft";
 import { MARKER_TYPES, type MarkerType } from "../../types/project";
 import { MARKER_LOOK } from "../../utils/markerLook";
-import { markerOverlay } from "../../utils/project/itemOverlays";
+import { markerOverlay } from "../../utils/editing/itemOverlays";
 import { TextField } from "../form/TextField";
 import { IconButton } from "../ui/IconButton";
 import { ToolButton } from "../ui/ToolButton";
@@ -33,10 +33,10 @@ const findMarker = (draft: Draft, id: string) =>
   draft.markers.find((marker) => marker.id === id);
 
 /** Apart from the panel, which need not redraw for each letter of the label. */
-function HeldMarker({ id }: { id: string }) {
+function SelectedMarker({ id }: { id: string }) {
   const editor = useEditor();
   const marker = useDraft((draft) => findMarker(draft, id));
-  useMapOverlay("heldMarker", marker ? markerOverlay(marker) : null);
+  useMapOverlay("selectedMarker", marker ? markerOverlay(marker) : null);
   useMapEvent(
     "markerDrag",
     (drag) =>
@@ -57,7 +57,7 @@ export function EditMarkerTool({ id }: { id: string }) {
     editWithUndo({ type: "deleteMarker", id }, () => "Marker deleted");
   return (
     <>
-      <HeldMarker id={id} />
+      <SelectedMarker id={id} />
       <ToolPanel
         hint="Drag the marker to move it"
         action={

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { useEditWithUndo } from "../../hooks/useEditWithUndo";
-import { useMapOverlay } from "../../hooks/useMapBridge";
+import { useEditWithUndo } from "../../hooks/editor/useEditWithUndo";
+import { useMapOverlay } from "../../hooks/map/useMapBridge";
 import { useDraft, useEditor } from "../../providers/EditorProvider";
 import { useSettings } from "../../providers/SettingsProvider";
 import type { MeasureMode } from "../../types/editor";
@@ -14,8 +14,8 @@ import {
   describeShortBaseline,
 } from "../../utils/geo/measurement";
 import { formatDistance } from "../../utils/geo/units";
-import { describeTurns } from "../../utils/project/describeChange";
-import { drawnSectors } from "../../utils/project/sectorAim";
+import { describeTurns } from "../../utils/editing/describeChange";
+import { drawnSectors } from "../../utils/editing/sectorAim";
 import { SectorChip } from "../Sectors/SectorChip";
 import { ActionButton } from "../ui/ActionButton";
 import { ToolPanel } from "./ToolPanel";

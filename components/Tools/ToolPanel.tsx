@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { useTypingIn } from "../../hooks/useTypingIn";
-import { usePanelFolded } from "../../hooks/usePanelFolded";
+import { useTypingIn } from "../../hooks/editor/useTypingIn";
+import { usePanelFolded } from "../../hooks/editor/usePanelFolded";
 import { useEditor } from "../../providers/EditorProvider";
-import { TOUCH_SIZE } from "../../providers/theme";
-import { IDLE } from "../../utils/project/modeFor";
+import { TOUCH_SIZE } from "../ui/theme";
+import { IDLE } from "../../utils/editing/modeFor";
 import { ActionButton } from "../ui/ActionButton";
 
 type ToolPanelProps = {

@@ -1,5 +1,5 @@
 import { Text } from "react-native-paper";
-import { useAppTheme } from "../../providers/theme";
+import { useAppTheme } from "../ui/theme";
 
 /** The rule that a field breaks. */
 export function Problem({ text }: { text: string | undefined }) {

@@ -13,7 +13,7 @@ import {
   type ViewInstance,
 } from "react-native";
 import { SafeAreaView, type Edge } from "react-native-safe-area-context";
-import { useAppTheme } from "../../providers/theme";
+import { useAppTheme } from "../ui/theme";
 import { TextField, type TextFieldProps } from "./TextField";
 
 const CLEARANCE = 12;

@@ -1,5 +1,5 @@
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
-import { useAppTheme } from "../../providers/theme";
+import { useAppTheme } from "../ui/theme";
 import { Icon } from "../ui/Icon";
 import { LabelWithNote } from "../ui/LabelWithNote";
 import { Touchable } from "../ui/Touchable";

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { TextInput, type TextInputProps } from "react-native-paper";
-import { RADIUS, useAppTheme } from "../../providers/theme";
+import { RADIUS, useAppTheme } from "../ui/theme";
 import { Problem } from "./Problem";
 
 export type TextFieldProps = TextInputProps & {

@@ -1,5 +1,5 @@
 import { StyleSheet, View, type ViewProps } from "react-native";
-import { RADIUS, SHADOW, useAppTheme } from "../../providers/theme";
+import { RADIUS, SHADOW, useAppTheme } from "./theme";
 
 export function useCardStyle() {
   return [styles.card, { backgroundColor: useAppTheme().colors.surface }];

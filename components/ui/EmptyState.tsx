@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
-import { useAppTheme } from "../../providers/theme";
+import { useAppTheme } from "./theme";
 import { Icon, type IconName } from "./Icon";
 
 type EmptyStateProps = {

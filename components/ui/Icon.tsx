@@ -1,6 +1,6 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import type { ComponentProps } from "react";
-import { useAppTheme } from "../../providers/theme";
+import { useAppTheme } from "./theme";
 
 export type IconName = ComponentProps<typeof MaterialCommunityIcons>["name"];
 

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { useAppTheme } from "../../providers/theme";
+import { useAppTheme } from "./theme";
 import { Icon, type IconName } from "./Icon";
 import { Touchable, type TouchableProps } from "./Touchable";
 

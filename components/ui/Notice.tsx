@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { RADIUS, SHADOW, useAppTheme } from "../../providers/theme";
+import { RADIUS, SHADOW, useAppTheme } from "./theme";
 import { ActionButton } from "./ActionButton";
 import { Icon, type IconName } from "./Icon";
 

@@ -3,8 +3,8 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useLandscape } from "../../hooks/useDevice";
-import { SHADOW, useAppTheme } from "../../providers/theme";
+import { useLandscape } from "../../hooks/device/useDevice";
+import { SHADOW, useAppTheme } from "./theme";
 
 const SWIPE_DISTANCE = 12;
 const SIDE_WIDTH = 372;
@@ -52,7 +52,7 @@ export function Panel({ fold, hidden = false, children }: PanelProps) {
         hidden && styles.hidden,
       ]}
     >
-      {fold && !isLandscape && <Grip {...fold} />}
+      {fold && !isLandscape && <FoldHandle {...fold} />}
       {children}
     </View>
   );
@@ -65,7 +65,7 @@ export function PanelContent({ children }: { children: ReactNode }) {
   );
 }
 
-function Grip({ folded, onChange }: Fold) {
+function FoldHandle({ folded, onChange }: Fold) {
   const { colors } = useAppTheme();
   const swipe = usePanGesture({
     runOnJS: true,
@@ -78,7 +78,7 @@ function Grip({ folded, onChange }: Fold) {
         role="button"
         aria-label={folded ? "Unfold panel" : "Fold panel"}
         onPress={() => onChange(!folded)}
-        style={styles.grip}
+        style={styles.handle}
       >
         {({ pressed }) => (
           <View
@@ -106,6 +106,6 @@ const styles = StyleSheet.create({
   sheet: { maxHeight: "50%" },
   side: { maxWidth: "52%" },
   content: { flexShrink: 1 },
-  grip: { height: 28, alignItems: "center", justifyContent: "center" },
+  handle: { height: 28, alignItems: "center", justifyContent: "center" },
   bar: { width: 44, height: 5, borderRadius: 3 },
 });

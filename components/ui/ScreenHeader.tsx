@@ -4,8 +4,8 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { SafeAreaView } from "react-native-safe-area-context";
-import { useLandscape } from "../../hooks/useDevice";
-import { TOUCH_SIZE, useAppTheme } from "../../providers/theme";
+import { useLandscape } from "../../hooks/device/useDevice";
+import { TOUCH_SIZE, useAppTheme } from "./theme";
 import { IconButton } from "./IconButton";
 
 type ScreenHeaderProps = {

@@ -1,5 +1,5 @@
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
-import { FONTS, RADIUS, TOUCH_SIZE, useAppTheme } from "../../providers/theme";
+import { FONTS, RADIUS, TOUCH_SIZE, useAppTheme } from "./theme";
 import { Card } from "./Card";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";

@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
-import { useNarrow } from "../../hooks/useDevice";
-import { useAppTheme } from "../../providers/theme";
+import { useNarrow } from "../../hooks/device/useDevice";
+import { useAppTheme } from "./theme";
 import { Icon, type IconName } from "./Icon";
 import { Touchable, type TouchableProps } from "./Touchable";
 

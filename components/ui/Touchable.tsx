@@ -5,7 +5,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from "react-native";
-import { RADIUS, TOUCH_SIZE } from "../../providers/theme";
+import { RADIUS, TOUCH_SIZE } from "./theme";
 
 export type TouchableProps = Omit<PressableProps, "style"> & {
   style?: StyleProp<ViewStyle>;

@@ -2,7 +2,7 @@ import type { LatLon } from "../../types/geo";
 import type { MessageOf } from "../../types/mapMessages";
 
 export type Connection = Omit<MessageOf<"connectImagery">, "type">;
-export type Insets = MessageOf<"setSurround">["insets"];
+export type Insets = MessageOf<"setLayout">["insets"];
 
 /** The kinds of picture that the provider has. */
 export type Picture = "satellite" | "hybrid" | "street";

@@ -128,7 +128,7 @@ export function createSiteLayer(
       if (overlays.site !== undefined) site.receive(overlays.site);
       redraw();
     },
-    setSurround(next: Surround) {
+    setLayout(next: Surround) {
       surround = next;
       layout = null;
       redraw();

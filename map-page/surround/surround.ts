@@ -2,7 +2,7 @@ import type { MessageOf, ScreenRect } from "../../types/mapMessages";
 import { CREDIT_STRIP_HEIGHT } from "../../utils/geo/mapLimits";
 import { grown, type Room, type Size } from "../plane/rects";
 
-export type Surround = Omit<MessageOf<"setSurround">, "type">;
+export type Surround = Omit<MessageOf<"setLayout">, "type">;
 
 export const BARE_SURROUND: Surround = {
   dark: false,

@@ -26,7 +26,7 @@ export interface HeldItem {
   onLongPress?(index: number): void;
 }
 
-export const heldMarker = (
+export const selectedMarker = (
   { id, type, label, lat, lon }: MarkerOverlay,
   send: Send,
 ): HeldItem => ({
@@ -41,7 +41,7 @@ export const heldMarker = (
   onDrop: (_index, point) => send({ type: "markerDrag", id, point }),
 });
 
-export const heldFootprint = (
+export const selectedFootprint = (
   { id, corners, highlighted }: FootprintOverlay,
   send: Send,
 ): HeldItem => ({

@@ -12,7 +12,7 @@ import { PIXEL_RATIO } from "../crowd/look";
 import { presence } from "../dom";
 import type { Grip } from "../gestures/presses";
 import { gapBetween, shifted } from "../plane/lines";
-import { heldFootprint, heldMarker, type HeldItem } from "./heldItem";
+import { selectedFootprint, selectedMarker, type HeldItem } from "./heldItem";
 import { measureSketch, outlineSketch, type Sketch } from "./sketches";
 
 const REACH_PX = 26;
@@ -99,17 +99,17 @@ export function createToolLayer(
     update({
       measure,
       outline,
-      heldMarker: marker,
-      heldFootprint: footprint,
+      selectedMarker: marker,
+      selectedFootprint: footprint,
     }: Overlays) {
       if (measure !== undefined)
         sketches.measure = measure && measureSketch(measure);
       if (outline !== undefined)
         sketches.outline = outline && outlineSketch(outline);
       if (marker !== undefined)
-        items.marker = marker && heldMarker(marker, send);
+        items.marker = marker && selectedMarker(marker, send);
       if (footprint !== undefined)
-        items.footprint = footprint && heldFootprint(footprint, send);
+        items.footprint = footprint && selectedFootprint(footprint, send);
       draw();
     },
   };

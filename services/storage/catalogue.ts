@@ -3,14 +3,14 @@ import {
   decodeRecord,
   type ProjectRecord,
   type UnreadableProject,
-} from "../../utils/project/storedFormat";
+} from "../../utils/storage/storedFormat";
 import {
   idOfPartKey,
   idOfRecordKey,
   recordKey,
   revisionKeys,
-} from "../../utils/project/storedKeys";
-import { TakenNames } from "../../utils/project/uniqueName";
+} from "../../utils/storage/storedKeys";
+import { TakenNames } from "../../utils/storage/uniqueName";
 import { readValues } from "./readValues";
 
 type AnyRecord = ProjectRecord | UnreadableProject;

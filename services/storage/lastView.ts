@@ -1,7 +1,7 @@
 import type { LatLon } from "../../types/geo";
-import { asPoint, ensure } from "../../utils/project/checkedValues";
+import { asPoint, ensure } from "../../utils/storage/checkedValues";
 import { MAX_ZOOM } from "../../utils/geo/mapLimits";
-import { LAST_VIEW_KEY } from "../../utils/project/storedKeys";
+import { LAST_VIEW_KEY } from "../../utils/storage/storedKeys";
 import { loadFields, saveFields } from "./smallRecord";
 
 export interface LastView {

@@ -1,20 +1,20 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { Project, ProjectSummary, Site } from "../../types/project";
-import { checkedSite } from "../../utils/project/checkedSite";
-import { newId } from "../../utils/project/newId";
+import { checkedSite } from "../../utils/storage/checkedSite";
+import { newId } from "../../utils/newId";
 import {
   decodeProject,
   decodeRecord,
   encodeProject,
   type UnreadableProject,
-} from "../../utils/project/storedFormat";
+} from "../../utils/storage/storedFormat";
 import {
   idOfPartKey,
   idOfWorkKey,
   recordKey,
   revisionKeys,
   workKey,
-} from "../../utils/project/storedKeys";
+} from "../../utils/storage/storedKeys";
 import { currentCatalogue, forgetCatalogue, surveyStore } from "./catalogue";
 import { inTurn } from "./inTurn";
 import { readValues } from "./readValues";

@@ -2,8 +2,8 @@ import type { Settings } from "../../types/settings";
 import {
   DEFAULT_SETTINGS,
   settingsRules,
-} from "../../utils/project/settingsRules";
-import { SETTINGS_KEY } from "../../utils/project/storedKeys";
+} from "../../utils/fields/settingsRules";
+import { SETTINGS_KEY } from "../../utils/storage/storedKeys";
 import { loadFields, saveFields } from "./smallRecord";
 
 const FIELDS = Object.keys(settingsRules) as (keyof Settings)[];

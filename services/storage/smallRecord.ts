@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { asFields } from "../../utils/project/checkedValues";
+import { asFields } from "../../utils/storage/checkedValues";
 
 /** The fields stored under a key: none when it is missing or cannot be read. */
 export async function loadFields(key: string) {

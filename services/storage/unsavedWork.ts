@@ -1,21 +1,21 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { Draft } from "../../types/draft";
-import { newId } from "../../utils/project/newId";
-import type { Entry } from "../../utils/project/storedFormat";
+import { newId } from "../../utils/newId";
+import type { Entry } from "../../utils/storage/storedFormat";
 import {
   idOfWorkKey,
   workKey,
   workPartKey,
-} from "../../utils/project/storedKeys";
+} from "../../utils/storage/storedKeys";
 import {
   changedFields,
   decodeWorkPart,
   decodeWorkRecord,
   encodeWorkPart,
   encodeWorkRecord,
-  type DraftField,
+  type DraftKey,
   type WorkRecord,
-} from "../../utils/project/workFormat";
+} from "../../utils/storage/workFormat";
 import { inTurn } from "./inTurn";
 import { readValues } from "./readValues";
 
@@ -91,7 +91,7 @@ export const discardUnsavedWork = (id: string): Promise<void> =>
  * Like a save, it writes new parts and then the record that names them, so a kill leaves one whole version.
  */
 export function unsavedWorkWriter(id: string) {
-  let written: { draft: Draft; revisions: Map<DraftField, string> } | undefined;
+  let written: { draft: Draft; revisions: Map<DraftKey, string> } | undefined;
   /** Every part that a record on disk may name. */
   let known: string[] | undefined;
 

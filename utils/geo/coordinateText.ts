@@ -3,7 +3,7 @@ import {
   looksLikeAttempt,
   looksLikeHalf,
   looksLikePair,
-} from "./coordinates/likeness";
+} from "./coordinates/plausibility";
 import {
   invalid,
   meaningOf,

@@ -1,7 +1,7 @@
 import type { Units } from "../../types/settings";
 import { METRES_PER } from "../geo/units";
-import { lengthFormat } from "../project/fieldFormats";
-import { rangeRule } from "../project/rules";
+import { lengthFormat } from "../fields/fieldFormats";
+import { rangeRule } from "../fields/rules";
 
 const NAME = "Pin height";
 const RANGE_M = { min: 0, max: 200 } as const;

@@ -8,7 +8,7 @@ import {
 import { toDegrees } from "../geo/angles";
 import { bearingDeg, distanceM } from "../geo/geodesy";
 import { MARKER_LOOK } from "../markerLook";
-import { aimOf, aimProblem } from "../project/sectorAim";
+import { aimOf, aimProblem } from "../editing/sectorAim";
 
 /** A draft or a saved site. */
 export type AimedSite = Parameters<typeof aimOf>[0];

@@ -3,7 +3,7 @@ import { DetailsForm } from "../../../components/Details/DetailsForm";
 import { useSave } from "../../../components/Editor/SaveFlow";
 import { ActionButton } from "../../../components/ui/ActionButton";
 import { ScreenHeader } from "../../../components/ui/ScreenHeader";
-import { useAppTheme } from "../../../providers/theme";
+import { useAppTheme } from "../../../components/ui/theme";
 
 export { Crash as ErrorBoundary } from "../../../components/Shell/Crash";
 

@@ -1,8 +1,0 @@
-import { useEditorState } from "../providers/EditorProvider";
-import { useLandscape } from "./useDevice";
-
-/** The side panel of landscape never folds. */
-export function usePanelFolded() {
-  const isLandscape = useLandscape();
-  return useEditorState((state) => state.panelFolded) && !isLandscape;
-}

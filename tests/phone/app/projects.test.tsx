@@ -1,0 +1,137 @@
+import { fireEvent, screen } from "expo-router/testing-library";
+import { phoneStore } from "../../doubles/phoneStore";
+import { sampleProject } from "../../support/sampleSites";
+import {
+  field,
+  mapPage,
+  open,
+  press,
+  restart,
+  setAppState,
+  start,
+  startIn,
+  type,
+  wait,
+} from "../support/phone";
+
+const DEPOT = sampleProject({ id: "depot", name: "Dépôt roof" });
+const keysWith = (text: string) =>
+  Object.keys(phoneStore.contents()).filter((key) => key.includes(text));
+const listed = () =>
+  screen
+    .queryAllByLabelText(/^Actions for/)
+    .map(({ props }) =>
+      String(props.accessibilityLabel).replace("Actions for ", ""),
+    );
+
+test("search, rename, duplicate and delete, with no second reading of the list", async () => {
+  await start(sampleProject(), DEPOT);
+  const readAtStart = phoneStore.keysRead().length;
+  await type("Search by name", "DEPOT");
+  expect(listed()).toEqual([DEPOT.name]);
+  await press("Clear");
+
+  await fireEvent(screen.getByText(DEPOT.name), "longPress");
+  await press("Rename");
+  await type("Project name", "ridge road");
+  phoneStore.failWrite(1);
+  expect(phoneStore.keysRead()).toHaveLength(readAtStart);
+  await press("Save");
+  expect(screen.getByText(/could not store/)).toBeOnTheScreen();
+  const readAfterFailure = phoneStore.keysRead().length;
+  await press("Save");
+  await press("Actions for ridge road (2)");
+  await press("Duplicate");
+  expect(listed()).toEqual(["ridge road (3)", "ridge road (2)", "Ridge Road"]);
+
+  await press("Actions for ridge road (2)");
+  await press("Delete");
+  expect(keysWith("depot")).toHaveLength(5);
+  await press("Delete");
+  expect(listed()).toEqual(["ridge road (3)", "Ridge Road"]);
+  expect(keysWith("depot")).toEqual([]);
+  expect(phoneStore.keysRead().slice(readAfterFailure)).not.toContain(
+    "project:ridge-road",
+  );
+});
+
+test("unreadable projects and work are reported, and go only on the user's word", async () => {
+  phoneStore.seed([
+    ["project:later", '{"format":2,"name":"Later"}'],
+    ["project:torn", "{"],
+    ["unsaved:torn", "{"],
+  ]);
+  await start();
+  expect(screen.getByText("Unsaved work cannot be read")).toBeOnTheScreen();
+  await press("Keep");
+  expect(listed()).toEqual(["Unknown project", "Later"]);
+  expect(keysWith("torn")).toHaveLength(2);
+  await press(/data is damaged/);
+  expect(screen.queryByText("Rename")).toBeNull();
+  await press("Delete");
+  await press("Delete");
+  expect(listed()).toEqual(["Later"]);
+  expect(keysWith("torn")).toEqual([]);
+});
+
+test("a new site with an invalid entry and an open outline survives a kill in the background", async () => {
+  await start();
+  await press("New project");
+  await mapPage.start();
+  const tap = (lat: number) =>
+    mapPage.says({
+      type: "mapTap",
+      point: { lat, lon: 2 },
+      sector: null,
+      item: null,
+    });
+  await tap(1);
+  await type("S1 azimuth", "400");
+  await press("Footprint");
+  await tap(1.001);
+  await setAppState("background");
+  // Nothing more reaches the disk.
+  phoneStore.failWrite(1, "killed");
+  await restart();
+
+  await press("Restore");
+  await mapPage.start();
+  expect(mapPage.drawn("site")).toMatchObject({ centre: { lat: 1, lon: 2 } });
+  await press("Done");
+  await press(/^Discard/);
+  expect(field("S1 azimuth")).toHaveDisplayValue("400");
+});
+
+test("restored changes sit over the saved project until they are saved or discarded", async () => {
+  async function editAndRestart(azimuth: string) {
+    await type("S1 azimuth", azimuth);
+    await wait(500);
+    phoneStore.failWrite(1, "killed");
+    await restart();
+    expect(screen.getByText(/changes to “Ridge Road”/)).toBeOnTheScreen();
+  }
+  await startIn(sampleProject());
+  await editAndRestart("33");
+  await press("Discard");
+  expect(keysWith("unsaved")).toEqual([]);
+  await open("Ridge Road");
+  expect(field("S1 azimuth")).toHaveDisplayValue("0.0");
+
+  await editAndRestart("44");
+  await press("Restore");
+  await mapPage.start();
+  await press("Undo");
+  expect(field("S1 azimuth")).toHaveDisplayValue("0.0");
+  await press("Redo");
+  expect(field("S1 azimuth")).toHaveDisplayValue("44.0");
+  expect(screen.getByText("· unsaved")).toBeOnTheScreen();
+  await press("Save");
+  expect(keysWith("unsaved")).toEqual([]);
+
+  await type("S1 azimuth", "55");
+  await wait(500);
+  await press("Back");
+  await press("Discard");
+  expect(keysWith("unsaved")).toEqual([]);
+  expect(screen.queryByText("Restore")).toBeNull();
+});

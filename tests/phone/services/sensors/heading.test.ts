@@ -1,0 +1,162 @@
+import * as fc from "fast-check";
+import { Dimensions, Platform } from "react-native";
+import { location } from "../../../doubles/location";
+import { sensors, type SampleOptions } from "../../../doubles/sensors";
+import { degreesApart, type Pose } from "../../../support/poses";
+import type { Sight } from "../../../../types/heading";
+import { NO_READING } from "../../../../utils/heading/tracker";
+import {
+  watchHeading,
+  type HeadingWatch,
+} from "../../../../services/sensors/heading";
+
+// Raw samples, in this platform's signs and units, through the whole service.
+
+jest.useFakeTimers();
+
+const running: HeadingWatch[] = [];
+afterEach(async () => {
+  for (const watch of running.splice(0)) watch.stop();
+  await jest.advanceTimersByTimeAsync(0);
+});
+
+const isIos = Platform.OS === "ios";
+const HERE = { lat: 40, lon: -74 };
+const ROTATIONS = [0, 90, 180, 270] as const;
+
+const between = (min: number, max: number) =>
+  fc.noBias(fc.integer({ min: min * 100, max: max * 100 })).map((n) => n / 100);
+
+async function start(sight: Sight = "screenTop") {
+  location.status = "granted";
+  const compass = { reading: NO_READING };
+  const watch = watchHeading(sight, (reading) => (compass.reading = reading));
+  running.push(watch);
+  watch.findNorth(HERE);
+  await jest.advanceTimersByTimeAsync(0);
+  return Object.assign(compass, watch);
+}
+
+function hold(pose: Pose, seconds: number, options?: SampleOptions, hz = 30) {
+  for (let count = 0; count < seconds * hz; count++) {
+    jest.advanceTimersByTime(1000 / hz);
+    sensors.sample(pose, options);
+  }
+}
+
+/** After a pause this long, the filter starts afresh. */
+function jumpTo(pose: Pose) {
+  jest.advanceTimersByTime(1000);
+  sensors.sample(pose);
+}
+
+describe.each([true, false])("with a gyro: %s", (hasGyro) => {
+  test("compass and camera are within 0.1° of one bearing, in 10,000 poses", async () => {
+    sensors.hasGyro = hasGyro;
+    const compass = await start("screenTop");
+    const camera = await start("camera");
+    const cases = fc.record({
+      magneticDeg: between(0, 360),
+      rotation: fc.constantFrom(...ROTATIONS),
+      tiltDeg: between(-55, 55),
+      pitchDeg: between(60, 150),
+      rollDeg: between(-180, 180),
+    });
+    let worst = 0;
+    for (const each of fc.sample(cases, 5000)) {
+      const { magneticDeg, rotation, tiltDeg } = each;
+      sensors.rotateScreen(rotation);
+      jumpTo({ magneticDeg, pitchDeg: tiltDeg, rollDeg: rotation });
+      const flat = degreesApart(compass.reading.magneticDeg, magneticDeg);
+      jumpTo(each);
+      const upright = degreesApart(camera.reading.magneticDeg, magneticDeg);
+      worst = Math.max(worst, flat, upright);
+    }
+    expect(worst).toBeLessThan(0.1);
+  });
+});
+
+test("a still phone keeps its declination through the platform's silence", async () => {
+  const compass = await start();
+  location.heading({ magHeading: 90, trueHeading: 102, accuracy: 3 });
+  hold({ magneticDeg: 90 }, 60, {}, 5);
+  await jest.advanceTimersByTimeAsync(0);
+  expect(compass.reading.trueDeg).toBeCloseTo(102);
+  expect(compass.reading.warnings).toEqual([]);
+  expect(location.headingStarts).toBe(1);
+});
+
+test("a true heading of −8 is real on Android only, and −1 is missing on both", async () => {
+  const compass = await start();
+  location.heading({ magHeading: 5, trueHeading: -1, accuracy: 3 });
+  hold({ magneticDeg: 5 }, 1);
+  expect(compass.reading.trueDeg).toBeNull();
+  location.heading({ magHeading: 5, trueHeading: -8, accuracy: 3 });
+  hold({ magneticDeg: 5 }, 1);
+  expect(compass.reading.trueDeg).toEqual(isIos ? null : expect.closeTo(352));
+});
+
+test("the platform's watch starts again until it has a declination, and ends with ours", async () => {
+  const compass = await start();
+  await jest.advanceTimersByTimeAsync(9000);
+  expect(location.headingStarts).toBe(3);
+  expect(location.watches().heading).toBe(1);
+  compass.findNorth(HERE);
+  compass.stop();
+  await jest.advanceTimersByTimeAsync(9000);
+  expect(location.watches().heading).toBe(0);
+  expect(sensors.areRunning()).toBe(false);
+});
+
+test("a watch stopped before it has started leaves nothing running", async () => {
+  watchHeading("camera", () => {}).stop();
+  await jest.advanceTimersByTimeAsync(0);
+  expect(sensors.areRunning()).toBe(false);
+});
+
+test("an accuracy of 0 warns, unless it is only Android starting again", async () => {
+  const compass = await start();
+  function warningsAt(accuracy: number) {
+    location.heading({ magHeading: 90, trueHeading: 95, accuracy });
+    hold({ magneticDeg: 90 }, 0.1);
+    return compass.reading.warnings;
+  }
+  expect(warningsAt(0)).toEqual(["calibrate"]);
+  expect(warningsAt(2)).toEqual([]);
+  compass.findNorth(HERE);
+  await jest.advanceTimersByTimeAsync(0);
+  expect(warningsAt(0)).toEqual(isIos ? ["calibrate"] : []);
+  expect(warningsAt(0)).toEqual(["calibrate"]);
+});
+
+test("an all-zero field asks for calibration, and does not bend the heading that follows", async () => {
+  const compass = await start();
+  hold({ magneticDeg: 70 }, 1, { fieldUT: 0 });
+  expect(compass.reading).toMatchObject({
+    magneticDeg: null,
+    warnings: ["calibrate"],
+  });
+  hold({ magneticDeg: 70 }, 1 / 30);
+  expect(compass.reading.magneticDeg).toBeCloseTo(70);
+  expect(compass.reading.warnings).toEqual([]);
+});
+
+test("values that are only resent are no reading", async () => {
+  const compass = await start();
+  hold({ magneticDeg: 70 }, 0.9, { timestamp: 12 });
+  expect(compass.reading.gap).toBeNull();
+  hold({ magneticDeg: 70 }, 0.3, { timestamp: 12 });
+  expect(compass.reading).toMatchObject({ gap: "silent", magneticDeg: null });
+});
+
+test("a wide screen that iOS cannot place gives no heading, rather than one 90° out", async () => {
+  const compass = await start();
+  const wide = { width: 844, height: 390, scale: 2, fontScale: 1 };
+  Dimensions.set({ window: wide, screen: wide });
+  sensors.rotateScreen(270);
+  sensors.announce(0);
+  hold({ magneticDeg: 70, rollDeg: 270 }, 1);
+  expect(compass.reading.magneticDeg).toEqual(
+    isIos ? null : expect.closeTo(70),
+  );
+});

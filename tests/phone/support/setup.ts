@@ -1,0 +1,44 @@
+import "react-native-gesture-handler/jestSetup";
+import { reinstallApp } from "../../support/appLife";
+import "../../support/seed";
+import { camera } from "../../doubles/camera";
+import { location } from "../../doubles/location";
+import { sensors } from "../../doubles/sensors";
+
+// What only a phone provides. Each stand-in is beside this file.
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("../../doubles/phoneStore"),
+);
+jest.mock("expo-network", () => jest.requireActual("../../doubles/network"));
+jest.mock("expo-sensors", () => jest.requireActual("../../doubles/sensors"));
+jest.mock("expo-screen-orientation", () =>
+  jest.requireActual("../../doubles/sensors"),
+);
+jest.mock("expo-location", () => ({
+  ...jest.requireActual("expo-location"),
+  ...jest.requireActual("../../doubles/location"),
+}));
+jest.mock("expo-camera", () => jest.requireActual("../../doubles/camera"));
+jest.mock("react-native-webview", () =>
+  jest.requireActual("../../doubles/webView"),
+);
+jest.mock("react-native-worklets", () =>
+  jest.requireActual("react-native-worklets/src/mock"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("expo/config-plugins", () => ({
+  withGradleProperties: (config: object) => config,
+}));
+jest.mock("expo-constants", () => ({
+  ...jest.requireActual("expo-constants"),
+  __esModule: true,
+  default: { expoConfig: jest.requireActual("../../../app.config").default },
+}));
+
+beforeEach(() => {
+  reinstallApp();
+  for (const part of [camera, location, sensors]) part.reset();
+});

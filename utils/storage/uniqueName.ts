@@ -1,0 +1,49 @@
+import { MAX_NAME_LENGTH } from "../fields/rules";
+
+/** Equal for two names that count as the same. Upper case first, so that ß meets SS. */
+const comparable = (name: string) =>
+  name.trim().toUpperCase().toLowerCase().normalize("NFC");
+
+/** Four digits are more likely a year or a site number than a copy's. */
+const COPY_SUFFIX = / \(([2-9]|[1-9]\d\d?)\)$/;
+
+/** Which project has which name. No call costs more because there are more projects. */
+export class TakenNames {
+  private readonly nameById = new Map<string, string>();
+  private readonly holderCounts = new Map<string, number>();
+
+  give(id: string, name: string) {
+    this.release(id);
+    const key = comparable(name);
+    this.nameById.set(id, key);
+    this.count(key, 1);
+  }
+
+  release(id: string) {
+    const key = this.nameById.get(id);
+    if (key !== undefined) this.count(key, -1);
+    this.nameById.delete(id);
+  }
+
+  /** The wanted name, trimmed, with the first of " (2)", " (3)", ... that no other project has. */
+  uniqueFor(id: string, wanted: string) {
+    let name = wanted.trim();
+    const characters = Array.from(name.replace(COPY_SUFFIX, ""));
+    const firstCopy = Number(COPY_SUFFIX.exec(name)?.[1] ?? 2);
+    for (let copy = firstCopy; !this.isFreeFor(id, name); copy++) {
+      const suffix = ` (${copy})`;
+      const stem = characters.slice(0, MAX_NAME_LENGTH - suffix.length);
+      name = stem.join("").trimEnd() + suffix;
+    }
+    return name;
+  }
+
+  private isFreeFor(id: string, name: string) {
+    const key = comparable(name);
+    return this.nameById.get(id) === key || !this.holderCounts.get(key);
+  }
+
+  private count(key: string, change: number) {
+    this.holderCounts.set(key, (this.holderCounts.get(key) ?? 0) + change);
+  }
+}
