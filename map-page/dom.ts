@@ -1,4 +1,4 @@
-import type { ScreenPoint } from "./camera/view";
+import type { ScreenPoint } from "./viewport/view";
 
 type Attributes = Record<string, string | number>;
 
@@ -50,7 +50,10 @@ export const presence = (parent: Element, element: Element) =>
  * Gives a function that puts an element's origin at a point, or takes the element away.
  * Keep CSS variables out of that element's inline style: with one there, each move restyles it in full.
  */
-export function placer(parent: Element, element: HTMLElement | SVGElement) {
+export function positionWriter(
+  parent: Element,
+  element: HTMLElement | SVGElement,
+) {
   const show = presence(parent, element);
   const move = onChange((to: string) => (element.style.transform = to));
   return (at: ScreenPoint | null) => {
@@ -60,7 +63,9 @@ export function placer(parent: Element, element: HTMLElement | SVGElement) {
 }
 
 /** Gives a function that runs a stroke and its casing through the same points, or takes them away. */
-export function tracer(...strokes: [parent: Element, shape: SVGElement][]) {
+export function pointsWriter(
+  ...strokes: [parent: Element, shape: SVGElement][]
+) {
   const shows = strokes.map(([parent, shape]) => presence(parent, shape));
   const write = onChange((points: string) => {
     for (const show of shows) show(points !== "");

@@ -1,66 +1,66 @@
 import { receive, send } from "./bridge";
-import { createCamera } from "./camera/camera";
-import { createMoves } from "./camera/moves";
-import { describeView } from "./camera/report";
-import { fromScreen, type View } from "./camera/view";
-import { createCrowd } from "./crowd/crowd";
+import { createViewport } from "./viewport/viewport";
+import { createMoves } from "./viewport/moves";
+import { describeView } from "./viewport/describeView";
+import { fromScreen, type View } from "./viewport/view";
+import { createItemLayer } from "./items/itemLayer";
 import { addDiv } from "./dom";
 import { createImagery } from "./imagery/imagery";
 import "./page.css";
 import { createSiteLayer } from "./site/siteLayer";
-import { createGrid } from "./surround/grid";
-import { BARE_SURROUND, creditsTop, type Surround } from "./surround/surround";
+import { createGrid } from "./background/grid";
+import { BARE_LAYOUT, creditsTop, type Layout } from "./layout/layout";
 import { createToolLayer } from "./tools/toolLayer";
 
 // From the bottom up.
 const gridLayer = addDiv(document.body, "layer");
 const imageryLayer = addDiv(document.body, "layer");
 const overlayLayers = addDiv(document.body, "layer overlays");
-const crowdLayer = addDiv(overlayLayers, "layer");
+const itemLayer = addDiv(overlayLayers, "layer");
 const siteLayer = addDiv(overlayLayers, "layer");
 const toolLayer = addDiv(overlayLayers, "layer");
-const camera = createCamera(addDiv(document.body, "layer"));
+const viewport = createViewport(addDiv(document.body, "layer"));
 
-createGrid(gridLayer, camera);
+createGrid(gridLayer, viewport);
 let onImagerySettled: () => void;
 const imagerySettled = new Promise<void>(
   (resolve) => (onImagerySettled = resolve),
 );
-const imagery = createImagery(imageryLayer, camera, (message) => {
+const imagery = createImagery(imageryLayer, viewport, (message) => {
   send(message);
   if (message.type === "imageryChanged" && message.status.state !== "loading")
     onImagerySettled();
 });
-const crowd = createCrowd(crowdLayer, camera);
+const items = createItemLayer(itemLayer, viewport);
 // Before the site, so that a handle being edited wins over the pin beneath it.
-const tools = createToolLayer(toolLayer, camera, send);
-const site = createSiteLayer(siteLayer, camera, send);
+const tools = createToolLayer(toolLayer, viewport, send);
+const site = createSiteLayer(siteLayer, viewport, send);
 // A project is framed as it opens, before the imagery can say how deep it goes.
-const moves = createMoves(camera, (point) =>
+const moves = createMoves(viewport, (point) =>
   imagerySettled.then(() => imagery.deepestZoomAt(point)),
 );
 
-function setLayout(surround: Surround) {
-  document.body.classList.toggle("dark", surround.dark);
-  overlayLayers.style.setProperty("--credits", `${creditsTop(surround)}px`);
-  imagery.setInsets(surround.insets);
-  site.setLayout(surround);
+function setLayout(layout: Layout) {
+  document.body.classList.toggle("dark", layout.dark);
+  overlayLayers.style.setProperty("--credits", `${creditsTop(layout)}px`);
+  imagery.setInsets(layout.insets);
+  site.setLayout(layout);
 }
 
 function reportView(view: View) {
-  send({ type: "viewChanged", view: describeView(view, camera.zoomLimit()) });
+  send({ type: "viewChanged", view: describeView(view, viewport.zoomLimit()) });
 }
 
-camera.onRest(reportView);
-camera.onZoomLimit(reportView);
-camera.onTap((at) => {
+viewport.onRest(reportView);
+viewport.onZoomLimit(reportView);
+viewport.onTap((at) => {
   const url = imagery.linkAt(at);
   if (url) return send({ type: "openLink", url });
   send({
     type: "mapTap",
-    point: fromScreen(camera.view(), at),
+    point: fromScreen(viewport.view(), at),
     sector: site.sectorAt(at),
-    item: tools.itemAt(at) ?? crowd.itemAt(at),
+    item: tools.itemAt(at) ?? items.itemAt(at),
   });
 });
 
@@ -73,11 +73,11 @@ receive((message) => {
         zoom: Math.min(message.zoom, deepest),
       }));
     case "fitSite":
-      return moves.showWithinImagery(site.framing());
+      return moves.showWithinImagery(site.chooseView());
     case "zoomBy":
       return moves.zoomBy(message.levels);
     case "setOverlays":
-      crowd.update(message);
+      items.update(message);
       tools.update(message);
       return site.update(message);
     case "setLayer":
@@ -89,5 +89,5 @@ receive((message) => {
   }
 });
 
-setLayout(BARE_SURROUND);
+setLayout(BARE_LAYOUT);
 send({ type: "ready" });

@@ -34,7 +34,7 @@ body.dark {
 }
 
 /* Overlays end above the imagery's logo, copyright and links. */
-.imagery:not(.withheld) ~ .overlays {
+.imagery:not(.hidden) ~ .overlays {
   bottom: var(--credits);
 }
 

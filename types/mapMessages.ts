@@ -17,7 +17,7 @@ const message = <Type extends string, Entries extends v.ObjectEntries>(
   entries: Entries,
 ) => v.object({ type: v.literal(type), ...entries });
 
-/** CSS pixels from the map's top left corner. */
+/** In CSS pixels, from the top left corner. */
 const screenRect = v.object({
   x: finite,
   y: finite,

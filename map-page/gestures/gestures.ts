@@ -1,11 +1,16 @@
 import { Draggable, type Map as LeafletMap } from "leaflet";
-import type { ScreenPoint } from "../camera/view";
-import { PAN_SLOP_PX, trackPresses, type Finger, type Grip } from "./presses";
+import type { ScreenPoint } from "../viewport/view";
+import {
+  PAN_SLOP_PX,
+  trackPresses,
+  type Finger,
+  type DragTarget,
+} from "./presses";
 
 // A press is then either a tap or a pan, never both.
 Draggable.mergeOptions({ clickTolerance: PAN_SLOP_PX });
 
-export type GripFinder = (at: ScreenPoint) => Grip | null;
+export type DragTargetFinder = (at: ScreenPoint) => DragTarget | null;
 
 /** The map fills the page, so client coordinates are the map's and nothing needs measuring. */
 const fingerOf = (event: PointerEvent): Finger => ({
@@ -21,17 +26,20 @@ const fingerOf = (event: PointerEvent): Finger => ({
  */
 export function watchGestures(map: LeafletMap, isCoasting: () => boolean) {
   const element = map.getContainer();
-  const finders: GripFinder[] = [];
+  const finders: DragTargetFinder[] = [];
   const tapListeners: ((at: ScreenPoint) => void)[] = [];
-  let caughtTheMap = false;
+  let stoppedInertia = false;
 
   const presses = trackPresses({
-    gripAt: (at) =>
-      caughtTheMap
+    dragTargetAt: (at) =>
+      stoppedInertia
         ? null
-        : finders.reduce<Grip | null>((grip, find) => grip ?? find(at), null),
+        : finders.reduce<DragTarget | null>(
+            (dragTarget, find) => dragTarget ?? find(at),
+            null,
+          ),
     onTap(at) {
-      if (!caughtTheMap) tapListeners.forEach((listener) => listener(at));
+      if (!stoppedInertia) tapListeners.forEach((listener) => listener(at));
     },
     nextFrame: (run) => requestAnimationFrame(run),
   });
@@ -41,13 +49,13 @@ export function watchGestures(map: LeafletMap, isCoasting: () => boolean) {
     // A pan that turns into a pinch must not coast on under it.
     map.options.inertia = event.isPrimary;
     if (event.isPrimary) {
-      caughtTheMap = isCoasting();
-      if (caughtTheMap) map.stop();
+      stoppedInertia = isCoasting();
+      if (stoppedInertia) map.stop();
       presses.land(fingerOf(event));
     } else {
       presses.cancel();
     }
-    if (presses.holdsMapStill()) map.dragging.disable();
+    if (presses.blocksPan()) map.dragging.disable();
     else map.dragging.enable();
   });
   window.addEventListener("pointermove", (event) =>
@@ -61,7 +69,7 @@ export function watchGestures(map: LeafletMap, isCoasting: () => boolean) {
 
   return {
     /** Earlier finders have first claim on a press. */
-    offerGrips: (finder: GripFinder) => void finders.push(finder),
+    addDragTargets: (finder: DragTargetFinder) => void finders.push(finder),
     onTap: (listener: (at: ScreenPoint) => void) =>
       void tapListeners.push(listener),
     /** The user has laid a finger on the map, or turned the wheel. */

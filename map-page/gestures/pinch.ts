@@ -1,6 +1,6 @@
 import type { LatLon } from "../../types/geo";
-import { fromScreen, type ScreenPoint, type View } from "../camera/view";
-import { boxOf, middleOf } from "../plane/rects";
+import { fromScreen, type ScreenPoint, type View } from "../viewport/view";
+import { boundingRect, middleOf } from "../geometry/rects";
 
 interface Anchor {
   ground: LatLon;
@@ -13,7 +13,7 @@ export function watchPinch(element: HTMLElement, view: () => View) {
   let ground: LatLon | null = null;
   let anchor: Anchor | null = null;
 
-  const between = () => middleOf(boxOf([...fingers.values()]));
+  const between = () => middleOf(boundingRect([...fingers.values()]));
   const note = ({ pointerId, clientX, clientY }: PointerEvent) =>
     fingers.set(pointerId, { x: clientX, y: clientY });
 

@@ -1,7 +1,7 @@
-import type { ScreenPoint } from "../camera/view";
+import type { ScreenPoint } from "../viewport/view";
 
 /** What a finger takes hold of. A press ends in one of a tap, a long press, a drop or a cancel. */
-export interface Grip {
+export interface DragTarget {
   /** The drag is only watched, and moves the map as usual. */
   pansMap?: boolean;
   onStart?(): void;
@@ -19,63 +19,67 @@ export interface Finger extends ScreenPoint {
   timeMs: number;
 }
 
-interface Surface {
-  gripAt(at: ScreenPoint): Grip | null;
+interface PressHandlers {
+  dragTargetAt(at: ScreenPoint): DragTarget | null;
   onTap(at: ScreenPoint): void;
   nextFrame(run: () => void): void;
 }
 
 /** A gloved tap wobbles. Travel is across plus down, as Leaflet measures it. */
 export const PAN_SLOP_PX = 10;
-const GRIP_SLOP_PX = 5;
+const DRAG_SLOP_PX = 5;
 const LONG_PRESS_MS = 600;
 
-const THE_MAP: Grip = { pansMap: true };
+const MAP_PAN: DragTarget = { pansMap: true };
 
 interface Press {
   landed: Finger;
-  grip: Grip;
+  dragTarget: DragTarget;
   /** Null until the press becomes a drag. */
   travel: ScreenPoint | null;
   awaitsFrame: boolean;
 }
 
-/** Tells taps, long presses and drags apart. Every draggable thing on the map is a `Grip`. */
-export function trackPresses({ gripAt, onTap, nextFrame }: Surface) {
+/** Tells taps, long presses and drags apart. Every draggable thing on the map is a `DragTarget`. */
+export function trackPresses({
+  dragTargetAt,
+  onTap,
+  nextFrame,
+}: PressHandlers) {
   let press: Press | null = null;
 
   function cancel() {
     const ended = press;
     press = null;
-    if (ended?.travel) ended.grip.onCancel?.();
+    if (ended?.travel) ended.dragTarget.onCancel?.();
   }
 
   function move(finger: Finger) {
     const moved = press;
     if (moved?.landed.id !== finger.id) return;
-    const { landed, grip } = moved;
+    const { landed, dragTarget } = moved;
     const travel = { x: finger.x - landed.x, y: finger.y - landed.y };
     if (!moved.travel) {
-      const slop = grip.pansMap ? PAN_SLOP_PX : GRIP_SLOP_PX;
+      const slop = dragTarget.pansMap ? PAN_SLOP_PX : DRAG_SLOP_PX;
       if (Math.abs(travel.x) + Math.abs(travel.y) < slop) return;
-      grip.onStart?.();
+      dragTarget.onStart?.();
     }
     moved.travel = travel;
-    if (!grip.onMove || moved.awaitsFrame) return;
+    if (!dragTarget.onMove || moved.awaitsFrame) return;
     moved.awaitsFrame = true;
     nextFrame(() => {
       moved.awaitsFrame = false;
-      if (press === moved && moved.travel) grip.onMove?.(moved.travel);
+      if (press === moved && moved.travel) dragTarget.onMove?.(moved.travel);
     });
   }
 
   function lift(finger: Finger) {
     if (press?.landed.id !== finger.id) return;
-    const { landed, grip, travel } = press;
+    const { landed, dragTarget, travel } = press;
     press = null;
     const isLong = finger.timeMs - landed.timeMs >= LONG_PRESS_MS;
-    if (travel) grip.onDrop?.(travel);
-    else if (isLong && grip.onLongPress) grip.onLongPress();
+    if (travel) dragTarget.onDrop?.(travel);
+    else if (isLong && dragTarget.onLongPress) dragTarget.onLongPress();
     else onTap({ x: landed.x, y: landed.y });
   }
 
@@ -83,12 +87,12 @@ export function trackPresses({ gripAt, onTap, nextFrame }: Surface) {
     /** For the first finger only: a further one calls for `cancel`. */
     land(finger: Finger) {
       cancel();
-      const grip = gripAt(finger) ?? THE_MAP;
-      press = { landed: finger, grip, travel: null, awaitsFrame: false };
+      const dragTarget = dragTargetAt(finger) ?? MAP_PAN;
+      press = { landed: finger, dragTarget, travel: null, awaitsFrame: false };
     },
     move,
     lift,
     cancel,
-    holdsMapStill: () => press !== null && !press.grip.pansMap,
+    blocksPan: () => press !== null && !press.dragTarget.pansMap,
   };
 }

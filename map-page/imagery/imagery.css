@@ -4,13 +4,13 @@
   pointer-events: none;
 }
 
-.imagery.withheld {
+.imagery.hidden {
   visibility: hidden;
   /* A descendant can undo visibility, but not opacity. */
   opacity: 0;
 }
 
-.imagery-sheet {
+.imagery-pane {
   position: absolute;
   will-change: transform;
 }

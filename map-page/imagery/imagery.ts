@@ -2,17 +2,17 @@ import type { LatLon } from "../../types/geo";
 import type { MapLayer } from "../../types/project";
 import { MAX_ZOOM } from "../../utils/geo/mapLimits";
 import type { Send } from "../bridge";
-import type { Camera } from "../camera/camera";
-import { centreOf, type ScreenPoint, type View } from "../camera/view";
-import type { Connection, Insets, Picture, Provider } from "./backdrop";
+import type { Viewport } from "../viewport/viewport";
+import { centreOf, type ScreenPoint, type View } from "../viewport/view";
+import type { Connection, Insets, MapType, Provider } from "./baseMap";
 import { watchBlockedHosts } from "./contentPolicy";
-import { createDepths } from "./depths";
+import { createMaxZooms } from "./maxZooms";
 import "./imagery.css";
 import { linkNear } from "./links";
 import { createRetries } from "./retries";
 import { createScriptLoader } from "./scriptLoader";
-import { openStage, type Stage } from "./stage";
-import { judge, type Verdict } from "./status";
+import { openImagerySession, type ImagerySession } from "./session";
+import { imageryOutcome, type ImageryOutcome } from "./status";
 import { scriptUrl, startProvider } from "./yandex";
 
 export interface Imagery {
@@ -28,25 +28,25 @@ export interface Imagery {
 
 export function createImagery(
   element: HTMLElement,
-  camera: Camera,
+  viewport: Viewport,
   send: Send,
 ): Imagery {
   const script = createScriptLoader(startProvider, update);
-  const depths = createDepths(update);
+  const maxZooms = createMaxZooms(update);
   const retries = createRetries(recover);
-  const refused = new Set<Picture>();
+  const refused = new Set<MapType>();
 
   let connection: Connection | null = null;
-  let chosen: Picture = "satellite";
+  let chosen: MapType = "satellite";
   let insets: Insets = { top: 0, right: 0, bottom: 0, left: 0 };
-  let resting = camera.view();
-  let stage: Stage | null = null;
+  let resting = viewport.view();
+  let session: ImagerySession | null = null;
   let isBroken = false;
   let hasBeenOffline = false;
   let deepestZoom = MAX_ZOOM;
-  let verdict: Verdict | null = null;
+  let outcome: ImageryOutcome | null = null;
 
-  const picture = () => (refused.has(chosen) ? "street" : chosen);
+  const mapType = () => (refused.has(chosen) ? "street" : chosen);
 
   /** The provider's logo and links lie along its map's bottom edge, and no documented call moves them. */
   const withinInsets = (view: View): View => ({
@@ -56,33 +56,33 @@ export function createImagery(
     height: Math.max(view.height - insets.bottom, 1),
   });
 
-  const follow = (view: View) => stage?.follow(withinInsets(view));
+  const follow = (view: View) => session?.follow(withinInsets(view));
 
-  function closeStage() {
-    stage?.close();
-    stage = null;
+  function closeSession() {
+    session?.close();
+    session = null;
   }
 
-  function onRefused(refusedPicture: Picture) {
-    closeStage();
-    if (refusedPicture === "street") isBroken = true;
-    else refused.add(refusedPicture);
+  function onRefused(refusedType: MapType) {
+    closeSession();
+    if (refusedType === "street") isBroken = true;
+    else refused.add(refusedType);
     update();
   }
 
-  function arrangeStage(provider: Provider) {
+  function syncSession(provider: Provider) {
     try {
-      if (!stage) {
+      if (!session) {
         const events = { onChange: update, onRefused };
-        stage = openStage(
+        session = openImagerySession(
           element,
           provider,
-          withinInsets(camera.view()),
+          withinInsets(viewport.view()),
           events,
         );
       }
-      stage.show(picture());
-      void depths.ask(provider, picture(), centreOf(resting));
+      session.show(mapType());
+      void maxZooms.ask(provider, mapType(), centreOf(resting));
     } catch {
       isBroken = true;
     }
@@ -90,31 +90,31 @@ export function createImagery(
 
   function update() {
     if (!connection) return;
-    const provider = script.offer();
-    if (provider && !isBroken) arrangeStage(provider);
-    const depth = depths.known(picture(), centreOf(resting));
-    deepestZoom = depth ?? deepestZoom;
+    const provider = script.api();
+    if (provider && !isBroken) syncSession(provider);
+    const maxZoom = maxZooms.known(mapType(), centreOf(resting));
+    deepestZoom = maxZoom ?? deepestZoom;
     apply(
-      judge({
+      imageryOutcome({
         hasKey: Boolean(connection.key),
         isOnline: connection.online,
         hasProviderFailed: script.hasFailed() || isBroken,
-        stage: stage?.facts() ?? null,
+        session: session?.facts() ?? null,
         isLayerRefused: refused.has(chosen),
         zoom: Math.round(resting.zoom),
         deepestZoom,
-        isDepthAwaited: depth === null,
-        wasTooDeep: verdict?.status.state === "tooDeep",
+        isMaxZoomAwaited: maxZoom === null,
+        wasTooDeep: outcome?.status.state === "tooDeep",
       }),
     );
   }
 
-  function apply(next: Verdict) {
+  function apply(next: ImageryOutcome) {
     const { status } = next;
-    const isNews = JSON.stringify(status) !== JSON.stringify(verdict?.status);
-    verdict = next;
-    element.classList.toggle("withheld", !next.isVisible);
-    camera.limitZoom(next.zoomLimit);
+    const isNews = JSON.stringify(status) !== JSON.stringify(outcome?.status);
+    outcome = next;
+    element.classList.toggle("hidden", !next.isVisible);
+    viewport.limitZoom(next.zoomLimit);
     if (isNews) send({ type: "imageryChanged", status });
 
     if (!connection?.online) retries.cancel();
@@ -128,21 +128,21 @@ export function createImagery(
       script.load(scriptUrl(connection.key, connection.paid));
     // Offline, a retry could only lose the imagery that is in view.
     if (connection?.online) {
-      const facts = stage?.facts();
-      const isOutOfStep = verdict?.status.state === "outOfStep";
-      if (isOutOfStep || facts?.switching === "failed") closeStage();
+      const facts = session?.facts();
+      const isOutOfStep = outcome?.status.state === "outOfStep";
+      if (isOutOfStep || facts?.switching === "failed") closeSession();
       else if (hasBeenOffline || facts?.tiles === "failed")
-        stage?.reloadTiles();
+        session?.reloadTiles();
       isBroken = hasBeenOffline = false;
-      depths.forgetFailures();
+      maxZooms.forgetFailures();
     }
     update();
   }
 
   element.classList.add("imagery");
   watchBlockedHosts((host) => send({ type: "hostBlocked", host }));
-  camera.onFrame(follow);
-  camera.onRest((view) => {
+  viewport.onFrame(follow);
+  viewport.onRest((view) => {
     resting = view;
     follow(view);
     update();
@@ -166,13 +166,13 @@ export function createImagery(
     setInsets(next) {
       insets = next;
       element.style.paddingLeft = `${insets.left}px`;
-      follow(camera.view());
+      follow(viewport.view());
     },
-    linkAt: (point) => (verdict?.isVisible ? linkNear(element, point) : null),
+    linkAt: (point) => (outcome?.isVisible ? linkNear(element, point) : null),
     async deepestZoomAt(point) {
-      const provider = script.offer();
-      return provider && verdict?.status.state !== "unavailable"
-        ? depths.ask(provider, picture(), point)
+      const provider = script.api();
+      return provider && outcome?.status.state !== "unavailable"
+        ? maxZooms.ask(provider, mapType(), point)
         : MAX_ZOOM;
     },
   };

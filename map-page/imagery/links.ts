@@ -1,4 +1,4 @@
-import type { ScreenPoint } from "../camera/view";
+import type { ScreenPoint } from "../viewport/view";
 
 /** The provider's links are a line of small print, and fingers are gloved. */
 const REACH_PX = 8;

@@ -4,13 +4,13 @@ const MOST_FRAMES_LATE = 6;
  * The provider does not document whether a move has been painted when its promise is kept. A map made of
  * elements shifts or drops them as it paints, so that is awaited too; for one that does not, the promise must do.
  */
-export function createPaintWatch(sheet: HTMLElement) {
+export function createPaintWatch(pane: HTMLElement) {
   let paintsElements = false;
   let onPaint = () => {};
 
   // An element that is only added is a tile arriving, which says nothing of the move.
   const isPaint = ({ type, target, removedNodes }: MutationRecord) =>
-    type === "attributes" ? target !== sheet : removedNodes.length > 0;
+    type === "attributes" ? target !== pane : removedNodes.length > 0;
 
   function notice(changes: MutationRecord[]) {
     if (!changes.some(isPaint)) return false;
@@ -20,7 +20,7 @@ export function createPaintWatch(sheet: HTMLElement) {
   }
 
   const observer = new MutationObserver(notice);
-  observer.observe(sheet, { subtree: true, attributes: true, childList: true });
+  observer.observe(pane, { subtree: true, attributes: true, childList: true });
 
   return {
     /** `onPaintedAtOnce` does not wait for a promise that may be kept frames after the paint. */

@@ -1,4 +1,4 @@
-import { RETRY_DELAYS_MS } from "./patience";
+import { RETRY_DELAYS_MS } from "./timeouts";
 
 /** Calls `retry` at growing intervals while something is failing, and then gives up. */
 export function createRetries(retry: () => void) {

@@ -1,24 +1,24 @@
-import { PATIENCE_MS } from "./patience";
+import { TIMEOUT_MS } from "./timeouts";
 
 /**
  * Loads a third party's script, which runs at most once however often `load` is called.
  * `start` gives what the script offers, or null if it has not run.
  */
-export function createScriptLoader<Offer>(
-  start: () => Promise<Offer> | null,
+export function createScriptLoader<Api>(
+  start: () => Promise<Api> | null,
   onChange: () => void,
 ) {
   const underWay = new Set<HTMLScriptElement>();
-  let offer: Offer | null = null;
+  let api: Api | null = null;
   let hasFailed = false;
   let requests = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function endAttempt(result: Offer | null) {
+  function endAttempt(result: Api | null) {
     clearTimeout(timer);
     timer = undefined;
-    offer ??= result;
-    hasFailed = !offer;
+    api ??= result;
+    hasFailed = !api;
     onChange();
   }
 
@@ -49,12 +49,12 @@ export function createScriptLoader<Offer>(
   }
 
   return {
-    offer: () => offer,
+    api: () => api,
     /** Stays true through further attempts, until one succeeds. */
     hasFailed: () => hasFailed,
     load(url: string) {
-      if (offer || timer !== undefined) return;
-      timer = setTimeout(fail, PATIENCE_MS.script);
+      if (api || timer !== undefined) return;
+      timer = setTimeout(fail, TIMEOUT_MS.script);
       if (!tryToStart()) request(url);
     },
   };

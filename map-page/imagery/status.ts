@@ -3,13 +3,13 @@ import { MAX_ZOOM } from "../../utils/geo/mapLimits";
 
 export type Progress = "waiting" | "done" | "failed";
 
-export interface StageFacts {
-  /** False until the first chosen picture has replaced the one that a backdrop opens on. */
-  hasPicture: boolean;
+export interface SessionFacts {
+  /** False until the first chosen map type has replaced the one that a base map opens on. */
+  hasMapType: boolean;
   switching: Progress;
   tiles: Progress;
-  /** Whether the backdrop goes where it is sent. */
-  step: Progress;
+  /** Whether the base map goes where it is sent. */
+  sync: Progress;
 }
 
 export interface Facts {
@@ -17,55 +17,58 @@ export interface Facts {
   isOnline: boolean;
   /** The script did not load, or its map did not open. */
   hasProviderFailed: boolean;
-  stage: StageFacts | null;
+  session: SessionFacts | null;
   isLayerRefused: boolean;
-  /** The camera's, at rest. */
+  /** The viewport's, at rest. */
   zoom: number;
   deepestZoom: number;
   /** While true, `deepestZoom` is the last place's. */
-  isDepthAwaited: boolean;
+  isMaxZoomAwaited: boolean;
   wasTooDeep: boolean;
 }
 
-export interface Verdict {
+export interface ImageryOutcome {
   status: ImageryStatus;
   isVisible: boolean;
   zoomLimit: number;
 }
 
 function statusOf(facts: Facts): ImageryStatus {
-  const { stage, zoom, deepestZoom } = facts;
+  const { session, zoom, deepestZoom } = facts;
   if (!facts.hasKey) return { state: "noKey" };
   // Failed tiles may count as loaded, so the phone's network state has the last word.
   if (!facts.isOnline || facts.hasProviderFailed) {
     return { state: "unavailable" };
   }
-  if (!stage) return { state: "loading" };
-  if (stage.switching === "failed") return { state: "unavailable" };
+  if (!session) return { state: "loading" };
+  if (session.switching === "failed") return { state: "unavailable" };
   if (zoom > deepestZoom) {
-    const isGuess = facts.isDepthAwaited && !facts.wasTooDeep;
+    const isGuess = facts.isMaxZoomAwaited && !facts.wasTooDeep;
     return isGuess ? { state: "loading" } : { state: "tooDeep", deepestZoom };
   }
-  // A backdrop that stopped short of our zoom may turn out to have nothing deeper.
-  const mayBeDepth = facts.isDepthAwaited || stage.switching === "waiting";
-  if (stage.step === "failed" && !mayBeDepth) return { state: "outOfStep" };
-  if (stage.tiles === "failed") return { state: "unavailable" };
+  // A base map that stopped short of our zoom may turn out to have nothing deeper.
+  const mayBeMaxZoom =
+    facts.isMaxZoomAwaited || session.switching === "waiting";
+  if (session.sync === "failed" && !mayBeMaxZoom) return { state: "outOfStep" };
+  if (session.tiles === "failed") return { state: "unavailable" };
   const isSettled =
-    stage.hasPicture && stage.switching === "done" && stage.step === "done";
+    session.hasMapType &&
+    session.switching === "done" &&
+    session.sync === "done";
   if (!isSettled) return { state: "loading" };
   if (facts.isLayerRefused) return { state: "layerRefused" };
-  return { state: stage.tiles === "waiting" ? "loading" : "shown" };
+  return { state: session.tiles === "waiting" ? "loading" : "shown" };
 }
 
 /** What to tell the user, whether the imagery may be seen, and how far they may zoom. */
-export function judge(facts: Facts): Verdict {
-  const { stage, zoom, deepestZoom } = facts;
+export function imageryOutcome(facts: Facts): ImageryOutcome {
+  const { session, zoom, deepestZoom } = facts;
   const status = statusOf(facts);
   const isVisible =
     facts.hasKey &&
-    stage !== null &&
-    stage.hasPicture &&
-    stage.step === "done" &&
+    session !== null &&
+    session.hasMapType &&
+    session.sync === "done" &&
     zoom <= deepestZoom;
   const isOverImagery = isVisible && status.state !== "unavailable";
   return {

@@ -1,5 +1,5 @@
-import type { TileCount } from "./backdrop";
-import { PATIENCE_MS } from "./patience";
+import type { TileCount } from "./baseMap";
+import { TIMEOUT_MS } from "./timeouts";
 import type { Progress } from "./status";
 
 /** Tells tiles that are slow from tiles that have stopped coming. */
@@ -28,7 +28,7 @@ export function createTileWatch(onChange: () => void) {
       last = { ready, total };
       if (isComplete || hasAdvanced) stop();
       if (!isComplete) {
-        timer ??= setTimeout(() => become("failed"), PATIENCE_MS.tile);
+        timer ??= setTimeout(() => become("failed"), TIMEOUT_MS.tile);
       }
       // Tiles from the cache also advance the count, so only a full screen ends a failure.
       if (progress === "failed" && (!isComplete || total === 0)) return;

@@ -1,6 +1,6 @@
 // All that the page knows of Yandex Maps JS API 2.1: yandex.com/dev/jsapi-v2-1/doc/en/
 
-import type { Backdrop, Picture, Provider, TileCount } from "./backdrop";
+import type { BaseMap, MapType, Provider, TileCount } from "./baseMap";
 
 type LatLong = [lat: number, lon: number];
 
@@ -43,7 +43,7 @@ export const PROVIDER_HOSTS = [
 /** The map works with these blocked. */
 export const TELEMETRY_HOSTS = ["log.api-maps.yandex.ru", "yandex.ru"];
 
-const TYPES: Record<Picture, string> = {
+const TYPES: Record<MapType, string> = {
   satellite: "yandex#satellite",
   hybrid: "yandex#hybrid",
   street: "yandex#map",
@@ -67,10 +67,10 @@ function tileLayersIn(collection: LayerCollection): TileLayer[] {
   return found;
 }
 
-function asBackdrop(
+function asBaseMap(
   map: YandexMap,
   onTiles: (count: TileCount) => void,
-): Backdrop {
+): BaseMap {
   const watched = new WeakSet<TileLayer>();
   let layers: TileLayer[] = [];
 
@@ -93,8 +93,8 @@ function asBackdrop(
       return { centre: { lat, lon }, zoom: map.getZoom() };
     },
     refit: () => map.container.fitToViewport(),
-    async show(picture) {
-      await map.setType(TYPES[picture]);
+    async show(mapType) {
+      await map.setType(TYPES[mapType]);
       // Each type brings its own layers.
       layers = tileLayersIn(map.layers);
       for (const layer of layers.filter((each) => !watched.has(each))) {
@@ -121,7 +121,7 @@ async function whenReady(ymaps: Ymaps): Promise<Provider> {
   await ymaps.ready();
   return {
     open: (element, { centre, zoom }, onTiles) =>
-      asBackdrop(
+      asBaseMap(
         new ymaps.Map(
           element,
           {
@@ -135,7 +135,7 @@ async function whenReady(ymaps: Ymaps): Promise<Provider> {
         ),
         onTiles,
       ),
-    deepestZoom: async (picture, { lat, lon }) =>
-      Math.max(...(await ymaps.getZoomRange(TYPES[picture], [lat, lon]))),
+    deepestZoom: async (mapType, { lat, lon }) =>
+      Math.max(...(await ymaps.getZoomRange(TYPES[mapType], [lat, lon]))),
   };
 }

@@ -1,32 +1,32 @@
 import type { SiteOverlay } from "../../types/overlays";
 import { SECTOR_LABELS } from "../../types/project";
-import type { ScreenPoint } from "../camera/view";
+import type { ScreenPoint } from "../viewport/view";
 import { createPin } from "./pin";
-import { createSector, type SeenSector } from "./sector";
-import { lensOn, markPoint } from "./shapes";
-import type { Tracing } from "./sheet";
-import type { Stage } from "./stage";
+import { createSector, type ScreenSector } from "./sector";
+import { transformAt, markPoint } from "./shapes";
+import type { DrawArea } from "./slidingPane";
+import type { SitePanes } from "./panes";
 
 export interface Drawn {
   tip: ScreenPoint | null;
-  sectors: SeenSector[];
+  sectors: ScreenSector[];
 }
 
 /** Draws what is fixed to the ground: the pin, and each sector's wedge, line and dashes. */
-export function createDrawing(stage: Stage) {
-  const drawPin = createPin(stage);
-  const sectors = SECTOR_LABELS.map((label) => createSector(stage, label));
+export function createDrawing(panes: SitePanes) {
+  const drawPin = createPin(panes);
+  const sectors = SECTOR_LABELS.map((label) => createSector(panes, label));
 
   return (
     site: SiteOverlay | null,
-    isCarried: boolean,
-    tracing: Tracing,
+    isDragged: boolean,
+    drawArea: DrawArea,
   ): Drawn => {
-    const lens = site && lensOn(tracing, site.centre);
-    const seen = sectors.map((draw) => draw(site, lens, tracing.view));
-    const tip = markPoint(lens);
-    const hasLines = seen.some(({ line }) => line.length > 0);
-    drawPin(tip, { hasLines, isCarried });
-    return { tip, sectors: seen };
+    const transform = site && transformAt(drawArea, site.centre);
+    const visible = sectors.map((draw) => draw(site, transform, drawArea.view));
+    const tip = markPoint(transform);
+    const hasLines = visible.some(({ line }) => line.length > 0);
+    drawPin(tip, { hasLines, isDragged });
+    return { tip, sectors: visible };
   };
 }

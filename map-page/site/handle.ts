@@ -1,11 +1,11 @@
 import type { SectorLabel } from "../../types/project";
 import { SECTOR_COLOURS } from "../../utils/siteLook";
-import type { ScreenPoint } from "../camera/view";
-import { html, onChange, placer } from "../dom";
-import { gapBetween, spotsAlong } from "../plane/lines";
-import { fits, rectAround, type Room } from "../plane/rects";
-import type { SeenSector } from "./sector";
-import type { Stage } from "./stage";
+import type { ScreenPoint } from "../viewport/view";
+import { html, onChange, positionWriter } from "../dom";
+import { pixelDistance, pointsAlong } from "../geometry/lines";
+import { fits, rectAround, type FreeSpace } from "../geometry/rects";
+import type { ScreenSector } from "./sector";
+import type { SitePanes } from "./panes";
 
 export const HANDLE_TARGET = { width: 52, height: 52 };
 /** What must be in the clear: the knob, and a little of the target round it. */
@@ -13,42 +13,46 @@ export const HANDLE_KNOB = { width: 40, height: 40 };
 /** Nearer the tower, a finger would cover the pin and a pixel would be a degree. */
 const CLEAR_OF_TOWER_PX = 76;
 
-/** The line's end, or the last free spot before it, or else the first along the dashes. */
-export function handleSpot(
-  { line, sight }: SeenSector,
+/** The line's end, or the last free point before it, or else the first along the dashes. */
+export function handlePosition(
+  { line, extension }: ScreenSector,
   tower: ScreenPoint,
-  room: Room,
+  space: FreeSpace,
 ): ScreenPoint | null {
-  for (const spots of [spotsAlong(line, 1), spotsAlong(sight, 0)]) {
-    for (const spot of spots) {
+  for (const points of [pointsAlong(line, 1), pointsAlong(extension, 0)]) {
+    for (const point of points) {
       const isFree =
-        gapBetween(tower, spot) >= CLEAR_OF_TOWER_PX &&
-        fits(rectAround(spot, HANDLE_KNOB), room);
-      if (isFree) return spot;
+        pixelDistance(tower, point) >= CLEAR_OF_TOWER_PX &&
+        fits(rectAround(point, HANDLE_KNOB), space);
+      if (isFree) return point;
     }
   }
   return null;
 }
 
-export function createHandle(stage: Stage) {
+export function createHandle(panes: SitePanes) {
   const handle = html("div", { class: "handle" });
   Object.assign(handle.style, {
     width: `${HANDLE_TARGET.width}px`,
     height: `${HANDLE_TARGET.height}px`,
     margin: `${-HANDLE_TARGET.height / 2}px ${-HANDLE_TARGET.width / 2}px`,
   });
-  const put = placer(stage.sheet, handle);
+  const put = positionWriter(panes.root, handle);
   const belongTo = onChange((label: SectorLabel) => {
     handle.dataset.sectorHandle = label;
     handle.style.color = SECTOR_COLOURS[label];
   });
-  const setHeld = onChange((isHeld: boolean) =>
-    handle.classList.toggle("held", isHeld),
+  const setDragged = onChange((isDragged: boolean) =>
+    handle.classList.toggle("dragged", isDragged),
   );
 
-  return (label: SectorLabel | null, at: ScreenPoint | null, held: boolean) => {
+  return (
+    label: SectorLabel | null,
+    at: ScreenPoint | null,
+    dragged: boolean,
+  ) => {
     put(at);
-    setHeld(held);
+    setDragged(dragged);
     if (label) belongTo(label);
   };
 }

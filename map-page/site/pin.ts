@@ -1,9 +1,9 @@
 import type { ScreenRect } from "../../types/mapMessages";
 import { TOWER_PIN } from "../../utils/siteLook";
-import type { ScreenPoint } from "../camera/view";
-import { placer, svg } from "../dom";
-import { grown } from "../plane/rects";
-import type { Stage } from "./stage";
+import type { ScreenPoint } from "../viewport/view";
+import { positionWriter, svg } from "../dom";
+import { grown } from "../geometry/rects";
+import type { SitePanes } from "./panes";
 
 /** Long enough to stand out past a gloved thumb on every side. */
 const HAIR_PX = 72;
@@ -16,7 +16,7 @@ export const pinBox = ({ x, y }: ScreenPoint): ScreenRect => ({
   height: TOWER_PIN.height,
 });
 
-/** It reaches below the tip, so that a thumb can carry the pin from underneath and see the spot. */
+/** It reaches below the tip, so that a thumb can drag the pin from underneath and see the place. */
 export function pinTarget(tip: ScreenPoint): ScreenRect {
   const target = grown(pinBox(tip), 12);
   return { ...target, height: target.height + 16 };
@@ -49,18 +49,24 @@ function crosshair() {
   );
 }
 
-export function createPin(stage: Stage) {
-  const putPin = placer(stage.pin, svg("g", { "data-pin": "" }, pinFigure()));
+export function createPin(panes: SitePanes) {
+  const putPin = positionWriter(
+    panes.pin,
+    svg("g", { "data-pin": "" }, pinFigure()),
+  );
   // The hub marks the tip where lines would cover it.
-  const putHub = placer(stage.tip, svg("circle", { r: 2.5, class: "hub" }));
-  const putCrosshair = placer(stage.tip, crosshair());
+  const putHub = positionWriter(
+    panes.tip,
+    svg("circle", { r: 2.5, class: "hub" }),
+  );
+  const putCrosshair = positionWriter(panes.tip, crosshair());
 
   return (
     tip: ScreenPoint | null,
-    look: { hasLines: boolean; isCarried: boolean },
+    look: { hasLines: boolean; isDragged: boolean },
   ) => {
     putPin(tip);
     putHub(look.hasLines ? tip : null);
-    putCrosshair(look.isCarried ? tip : null);
+    putCrosshair(look.isDragged ? tip : null);
   };
 }

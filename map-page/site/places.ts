@@ -1,12 +1,12 @@
 import type { LatLon } from "../../types/geo";
 import type { Overlays } from "../../types/overlays";
 import { circle } from "../../utils/geo/sectorShapes";
-import { placer, svg, tracer } from "../dom";
-import { clipOutline } from "../plane/clip";
-import type { Curve } from "../plane/curve";
-import { isOnMap, lensOn, markPoint, projected } from "./shapes";
-import type { Tracing } from "./sheet";
-import type { Stage } from "./stage";
+import { positionWriter, svg, pointsWriter } from "../dom";
+import { clipOutline } from "../geometry/clip";
+import type { Curve } from "../geometry/curve";
+import { isOnMap, transformAt, markPoint, projected } from "./shapes";
+import type { DrawArea } from "./slidingPane";
+import type { SitePanes } from "./panes";
 
 const FOUND_MARK =
   "M13 0A13 13 0 1 1-13 0A13 13 0 1 1 13 0M5 0H21M-5 0H-21M0 5V21M0-5V-21";
@@ -14,13 +14,13 @@ const FOUND_MARK =
 const WIDEST_ACCURACY_M = 300_000;
 
 /** The phone's position with its accuracy, and the place that a search found. */
-export function createPlaces(stage: Stage) {
-  const traceAccuracy = tracer([
-    stage.accuracy,
+export function createPlaces(panes: SitePanes) {
+  const traceAccuracy = pointsWriter([
+    panes.accuracy,
     svg("polygon", { class: "accuracy", "data-fix-accuracy": "" }),
   ]);
-  const putFix = placer(
-    stage.places,
+  const putFix = positionWriter(
+    panes.places,
     svg(
       "g",
       { "data-fix": "" },
@@ -28,8 +28,8 @@ export function createPlaces(stage: Stage) {
       svg("circle", { r: 7.5, class: "fix" }),
     ),
   );
-  const putFound = placer(
-    stage.places,
+  const putFound = positionWriter(
+    panes.places,
     svg(
       "g",
       { "data-found": "" },
@@ -53,14 +53,16 @@ export function createPlaces(stage: Stage) {
           ? projected(fix, circle(fix, radiusM))
           : null;
     },
-    draw(tracing: Tracing) {
-      const lensFor = (place: LatLon | null) =>
-        place && isOnMap(place) ? lensOn(tracing, place) : null;
-      const lens = lensFor(fix);
-      putFix(markPoint(lens));
-      putFound(markPoint(lensFor(found)));
+    draw(drawArea: DrawArea) {
+      const transformFor = (place: LatLon | null) =>
+        place && isOnMap(place) ? transformAt(drawArea, place) : null;
+      const transform = transformFor(fix);
+      putFix(markPoint(transform));
+      putFound(markPoint(transformFor(found)));
       traceAccuracy(
-        lens && accuracy ? clipOutline(accuracy(lens), lens.window) : [],
+        transform && accuracy
+          ? clipOutline(accuracy(transform), transform.window)
+          : [],
       );
     },
   };

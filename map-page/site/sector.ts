@@ -1,32 +1,33 @@
+import { clamp } from "es-toolkit";
 import type { LatLon } from "../../types/geo";
 import type { SectorOverlay, SiteOverlay } from "../../types/overlays";
 import type { SectorLabel } from "../../types/project";
 import { MAX_ZOOM } from "../../utils/geo/mapLimits";
 import { SECTOR_COLOURS } from "../../utils/siteLook";
-import { onChange, svg, tracer } from "../dom";
-import { clipLine, clipOutline } from "../plane/clip";
-import type { Lens } from "../plane/curve";
-import { gapBetween, type Line } from "../plane/lines";
-import { clamp, type Size } from "../plane/rects";
+import { onChange, svg, pointsWriter } from "../dom";
+import { clipLine, clipOutline } from "../geometry/clip";
+import type { CurveTransform } from "../geometry/curve";
+import { pixelDistance, type Line } from "../geometry/lines";
+import { type Size } from "../geometry/rects";
 import { sectorShape } from "./shapes";
-import type { Stage } from "./stage";
+import type { SitePanes } from "./panes";
 
 const FULL_TINT = 0.22;
 const DASH_PX = 10;
 const DASH_PERIOD_PX = 18;
 
 /** What is on the screen of a sector's line, and of its dashed continuation. */
-export interface SeenSector {
+export interface ScreenSector {
   label: SectorLabel;
   line: Line;
-  sight: Line;
+  extension: Line;
 }
 
-interface Sketch {
+interface SectorState {
   centre: LatLon;
   given: SectorOverlay;
   isSelected: boolean;
-  lens: Lens;
+  transform: CurveTransform;
   screenPx: number;
 }
 
@@ -48,7 +49,7 @@ function rememberLast<Args extends unknown[], Result>(
   };
 }
 
-export function createSector(stage: Stage, label: SectorLabel) {
+export function createSector(panes: SitePanes, label: SectorLabel) {
   const color = SECTOR_COLOURS[label];
   const wedge = svg("polygon", {
     class: "wedge",
@@ -63,68 +64,83 @@ export function createSector(stage: Stage, label: SectorLabel) {
   const dashes = {
     "stroke-dasharray": `${DASH_PX} ${DASH_PERIOD_PX - DASH_PX}`,
   };
-  const sight = svg("polyline", {
-    class: "sight",
+  const extension = svg("polyline", {
+    class: "extension",
     color,
     ...dashes,
-    "data-sector-sight": label,
+    "data-sector-extension": label,
   });
-  const sightCasing = svg("polyline", { class: "sight-casing", ...dashes });
+  const extensionCasing = svg("polyline", {
+    class: "extension-casing",
+    ...dashes,
+  });
 
-  const traceWedge = tracer(
-    [stage.wedgeCasings, svg("polygon", { class: "wedge-casing" })],
-    [stage.wedges, wedge],
+  const traceWedge = pointsWriter(
+    [panes.wedgeCasings, svg("polygon", { class: "wedge-casing" })],
+    [panes.wedges, wedge],
   );
-  const traceLine = tracer(
-    [stage.casings, svg("polyline", { class: "line-casing" })],
-    [stage.lines, line],
+  const traceLine = pointsWriter(
+    [panes.casings, svg("polyline", { class: "line-casing" })],
+    [panes.lines, line],
   );
-  const traceSight = tracer([stage.casings, sightCasing], [stage.lines, sight]);
+  const traceExtension = pointsWriter(
+    [panes.casings, extensionCasing],
+    [panes.lines, extension],
+  );
   const setTint = onChange((tint: number) =>
     wedge.setAttribute("fill-opacity", String(tint)),
   );
   const slideDashes = onChange((offset: number) => {
-    for (const dashed of [sight, sightCasing])
+    for (const dashed of [extension, extensionCasing])
       dashed.setAttribute("stroke-dashoffset", String(offset));
   });
 
-  const erased = { label, line: [], sight: [] };
+  const erased = { label, line: [], extension: [] };
   const shapeOf = rememberLast(sectorShape);
 
-  const draw = rememberLast((sector: Sketch | null): SeenSector => {
+  const draw = rememberLast((sector: SectorState | null): ScreenSector => {
     if (!sector) {
-      for (const trace of [traceWedge, traceLine, traceSight]) trace([]);
+      for (const trace of [traceWedge, traceLine, traceExtension]) trace([]);
       return erased;
     }
-    const { centre, given, isSelected, lens, screenPx } = sector;
+    const { centre, given, isSelected, transform, screenPx } = sector;
     const shape = shapeOf(centre, given);
-    const whole = shape.line(lens);
+    const whole = shape.line(transform);
     const end = whole.at(-1)!;
-    const seen = {
+    const visible = {
       label,
-      line: clipLine(whole, lens.window),
-      sight: isSelected ? clipLine(shape.sight(lens), lens.window) : [],
+      line: clipLine(whole, transform.window),
+      extension: isSelected
+        ? clipLine(shape.extension(transform), transform.window)
+        : [],
     };
-    traceWedge(clipOutline(shape.wedge(lens), lens.window));
+    traceWedge(clipOutline(shape.wedge(transform), transform.window));
     setTint(
-      tintOf(gapBetween(lens.origin, end) / screenPx, Math.log2(lens.scale)),
+      tintOf(
+        pixelDistance(transform.origin, end) / screenPx,
+        Math.log2(transform.scale),
+      ),
     );
-    traceLine(seen.line);
-    traceSight(seen.sight);
+    traceLine(visible.line);
+    traceExtension(visible.extension);
     // Dashes are counted from the line's end, so that they keep to the ground.
-    const cutOff = gapBetween(end, seen.sight[0] ?? end);
+    const cutOff = pixelDistance(end, visible.extension[0] ?? end);
     slideDashes(Math.round(cutOff + DASH_PX) % DASH_PERIOD_PX);
-    return seen;
+    return visible;
   });
 
-  return (site: SiteOverlay | null, lens: Lens | null, screen: Size) => {
+  return (
+    site: SiteOverlay | null,
+    transform: CurveTransform | null,
+    screen: Size,
+  ) => {
     const given = site?.sectors.find((sector) => sector.label === label);
-    if (!site || !given || !lens) return draw(null);
+    if (!site || !given || !transform) return draw(null);
     return draw({
       centre: site.centre,
       given,
       isSelected: site.selected === label,
-      lens,
+      transform,
       screenPx: Math.max(screen.width, screen.height, 1),
     });
   };

@@ -1,18 +1,22 @@
-import { CRS } from "leaflet";
 import type { LatLon } from "../../types/geo";
 import type { SectorOverlay } from "../../types/overlays";
 import { wrap180 } from "../../utils/geo/angles";
 import { MAX_MAP_LATITUDE } from "../../utils/geo/mapLimits";
 import {
   centreLine,
-  sightLine,
+  extensionLine,
   wedgeOutline,
   type Track,
 } from "../../utils/geo/sectorShapes";
-import { toScreen } from "../camera/view";
-import { curveThrough, type Curve, type Lens } from "../plane/curve";
-import { contains, grown } from "../plane/rects";
-import type { Tracing } from "./sheet";
+import { toWorld } from "../viewport/projection";
+import { toScreen } from "../viewport/view";
+import {
+  curveThrough,
+  type Curve,
+  type CurveTransform,
+} from "../geometry/curve";
+import { contains, grown } from "../geometry/rects";
+import type { DrawArea } from "./slidingPane";
 
 const LARGEST_MARK_PX = 48;
 
@@ -21,16 +25,16 @@ export const isOnMap = ({ lat }: LatLon) => Math.abs(lat) <= MAX_MAP_LATITUDE;
 /** In pixels of zoom 0 from `anchor`, which keeps a shape whole across the antimeridian. */
 export function projected(anchor: LatLon, track: Track): Curve {
   const project = ({ lat, lon }: LatLon) =>
-    CRS.EPSG3395.latLngToPoint({ lat, lng: wrap180(lon - anchor.lon) }, 0);
+    toWorld({ lat, lon: wrap180(lon - anchor.lon) }, 0);
   const origin = project(anchor);
   return curveThrough((share) => project(track(share)).subtract(origin));
 }
 
 /** Shows the curves that were projected from `anchor`. */
-export const lensOn = (
-  { view, overdrawPx }: Tracing,
+export const transformAt = (
+  { view, overdrawPx }: DrawArea,
   anchor: LatLon,
-): Lens => ({
+): CurveTransform => ({
   origin: toScreen(view, anchor),
   scale: 2 ** view.zoom,
   window: grown(
@@ -39,15 +43,16 @@ export const lensOn = (
   ),
 });
 
-/** Where a mark at the lens's anchor goes, or null if none of it would show. */
-export const markPoint = (lens: Lens | null) =>
-  lens && contains(grown(lens.window, LARGEST_MARK_PX), lens.origin)
-    ? lens.origin
+/** Where a mark at the transform's anchor goes, or null if none of it would show. */
+export const markPoint = (transform: CurveTransform | null) =>
+  transform &&
+  contains(grown(transform.window, LARGEST_MARK_PX), transform.origin)
+    ? transform.origin
     : null;
 
 export interface SectorShape {
   line: Curve;
-  sight: Curve;
+  extension: Curve;
   wedge: Curve;
 }
 
@@ -60,7 +65,7 @@ export function sectorShape(
   );
   return {
     line: projected(centre, centreLine(centre, sector)),
-    sight: projected(centre, sightLine(centre, sector)),
-    wedge: (lens) => outline.flatMap((part) => part(lens)),
+    extension: projected(centre, extensionLine(centre, sector)),
+    wedge: (transform) => outline.flatMap((part) => part(transform)),
   };
 }

@@ -1,9 +1,9 @@
-.site-sheet {
+.site-pane {
   height: 100%;
   will-change: transform;
 }
 
-.ink {
+.site-svg {
   position: absolute;
   width: 100%;
   height: 100%;
@@ -23,7 +23,7 @@
   stroke-width: 6;
 }
 
-.sight,
+.extension,
 .hair {
   stroke: currentColor;
   stroke-width: 2;
@@ -33,7 +33,7 @@
   color: #fff;
 }
 
-.sight-casing,
+.extension-casing,
 .hair-casing {
   stroke: var(--casing);
   stroke-width: 4.5;
@@ -81,7 +81,7 @@
   fill-opacity: 0.6;
 }
 
-.plate,
+.label,
 .handle,
 .scale {
   position: absolute;
@@ -96,7 +96,7 @@
   will-change: transform;
 }
 
-.plate {
+.label {
   contain: strict;
   border: 1.5px solid;
   border-radius: 7px;
@@ -105,12 +105,12 @@
   font-weight: 700;
 }
 
-.plate.selected {
+.label.selected {
   border-color: var(--casing);
   background: currentColor;
 }
 
-.plate.selected span {
+.label.selected span {
   color: var(--casing);
 }
 
@@ -129,7 +129,7 @@
   box-shadow: 0 0 0 2px var(--casing);
 }
 
-.handle.held {
+.handle.dragged {
   border: 2px solid currentColor;
   background: rgb(255 255 255 / 25%);
 }

@@ -1,27 +1,27 @@
 import type { Overlays } from "../../types/overlays";
 import type { SectorLabel } from "../../types/project";
 import type { Send } from "../bridge";
-import type { CameraControls } from "../camera/camera";
-import type { Framing } from "../camera/moves";
-import type { ScreenPoint, View } from "../camera/view";
-import type { Grip } from "../gestures/presses";
-import { distanceToLine } from "../plane/clip";
-import { gapBetween } from "../plane/lines";
-import { contains, grown, rectAround, type Room } from "../plane/rects";
-import { createScaleBar } from "../surround/scaleBar";
-import { BARE_SURROUND, roomIn, type Surround } from "../surround/surround";
+import type { ViewportControls } from "../viewport/viewport";
+import type { ViewChooser } from "../viewport/moves";
+import type { ScreenPoint, View } from "../viewport/view";
+import type { DragTarget } from "../gestures/presses";
+import { distanceToLine } from "../geometry/clip";
+import { pixelDistance } from "../geometry/lines";
+import { contains, grown, rectAround, type FreeSpace } from "../geometry/rects";
+import { createScaleBar } from "../layout/scaleBar";
+import { BARE_LAYOUT, freeSpaceIn, type Layout } from "../layout/layout";
 import { createDrawing, type Drawn } from "./drawing";
-import { frameSite } from "./framing";
-import { createGrips } from "./grips";
+import { fitSite } from "./fitSite";
+import { createDragTargets } from "./dragTargets";
 import { HANDLE_TARGET } from "./handle";
-import { createHeldSite } from "./heldSite";
+import { createDraggedSite } from "./draggedSite";
 import { pinTarget } from "./pin";
 import { createPlaces } from "./places";
 import { isOnMap } from "./shapes";
-import { createSheet, type Tracing } from "./sheet";
+import { createSlidingPane, type DrawArea } from "./slidingPane";
 import "./site.css";
-import { createStage } from "./stage";
-import { createTags, type Seen } from "./tags";
+import { createPanes } from "./panes";
+import { createAnnotations, type ScreenSite } from "./annotations";
 
 const LINE_REACH_PX = 22;
 const LABEL_REACH_PX = 9;
@@ -29,32 +29,32 @@ const LABEL_REACH_PX = 9;
 /** The site, the fix and the found place. They are drawn in screen space, and so stay sharp and exact in a gesture. */
 export function createSiteLayer(
   element: HTMLElement,
-  camera: CameraControls,
+  viewport: ViewportControls,
   send: Send,
 ) {
-  const stage = createStage(element);
+  const panes = createPanes(element);
   const scaleBar = createScaleBar(element);
-  const places = createPlaces(stage);
-  const drawSite = createDrawing(stage);
-  const placeTags = createTags(stage);
-  const sheet = createSheet(stage.sheet, trace);
-  const site = createHeldSite(redraw);
-  const grips = createGrips(camera, site, send);
+  const places = createPlaces(panes);
+  const drawSite = createDrawing(panes);
+  const annotate = createAnnotations(panes);
+  const pane = createSlidingPane(panes.root, trace);
+  const site = createDraggedSite(redraw);
+  const dragTargets = createDragTargets(viewport, site, send);
 
   let drawn: Drawn;
-  let seen: Seen;
-  let surround = BARE_SURROUND;
-  let layout: { width: number; height: number; room: Room } | null = null;
+  let visible: ScreenSite;
+  let layout = BARE_LAYOUT;
+  let cached: { width: number; height: number; space: FreeSpace } | null = null;
 
-  function currentRoom(): Room {
-    const { width, height } = camera.view();
-    if (layout?.width !== width || layout.height !== height) {
-      const room = roomIn({ width, height }, surround);
-      const plate = scaleBar.settleIn(room);
-      if (plate) room.taken.push(plate);
-      layout = { width, height, room };
+  function currentSpace(): FreeSpace {
+    const { width, height } = viewport.view();
+    if (cached?.width !== width || cached.height !== height) {
+      const space = freeSpaceIn({ width, height }, layout);
+      const scale = scaleBar.settleIn(space);
+      if (scale) space.taken.push(scale);
+      cached = { width, height, space };
     }
-    return layout.room;
+    return cached.space;
   }
 
   function shownSite() {
@@ -62,18 +62,18 @@ export function createSiteLayer(
     return current && isOnMap(current.centre) ? current : null;
   }
 
-  function trace(tracing: Tracing) {
-    scaleBar.draw(tracing.view, surround.units);
-    places.draw(tracing);
-    drawn = drawSite(shownSite(), site.hold()?.part === "pin", tracing);
+  function trace(drawArea: DrawArea) {
+    scaleBar.draw(drawArea.view, layout.units);
+    places.draw(drawArea);
+    drawn = drawSite(shownSite(), site.drag()?.part === "pin", drawArea);
   }
 
   function arrange(view: View, slide: ScreenPoint) {
-    seen = placeTags({
+    visible = annotate({
       site: shownSite(),
-      hold: site.hold(),
-      room: currentRoom(),
-      covered: surround.covered,
+      drag: site.drag(),
+      space: currentSpace(),
+      covered: layout.covered,
       view,
       slide,
       drawn,
@@ -81,44 +81,44 @@ export function createSiteLayer(
   }
 
   function redraw() {
-    const view = camera.view();
-    arrange(view, sheet.retrace(view));
+    const view = viewport.view();
+    arrange(view, pane.retrace(view));
   }
 
-  function gripAt(at: ScreenPoint): Grip | null {
+  function dragTargetAt(at: ScreenPoint): DragTarget | null {
     const current = site.current();
     if (!current) return null;
     const { centre, sectors, selected, locked } = current;
-    const { tip, handle } = seen;
+    const { tip, handle } = visible;
     const sector = sectors.find(({ label }) => label === selected);
     if (sector && handle && contains(rectAround(handle, HANDLE_TARGET), at))
-      return grips.handle(centre, sector, handle);
+      return dragTargets.handle(centre, sector, handle);
     if (!tip || !contains(pinTarget(tip), at)) return null;
-    return locked ? grips.lockedPin() : grips.pin(centre, tip);
+    return locked ? dragTargets.lockedPin() : dragTargets.pin(centre, tip);
   }
 
   function sectorAt(at: ScreenPoint): SectorLabel | null {
-    const { sectors, labels, tip } = seen;
+    const { sectors, labels, tip } = visible;
     const labelled = sectors.find(({ label }) => {
       const place = labels[label];
       return place && contains(grown(place.rect, LABEL_REACH_PX), at);
     });
     if (labelled) return labelled.label;
     // Every line meets at the tower, so a tap there means none of them.
-    if (tip && gapBetween(tip, at) < LINE_REACH_PX) return null;
+    if (tip && pixelDistance(tip, at) < LINE_REACH_PX) return null;
     const [nearest] = sectors
-      .map(({ label, line, sight }) => ({
+      .map(({ label, line, extension }) => ({
         label,
-        gap: distanceToLine(at, [...line, ...sight]),
+        gap: distanceToLine(at, [...line, ...extension]),
       }))
       .filter(({ gap }) => gap <= LINE_REACH_PX)
       .sort((a, b) => a.gap - b.gap);
     return nearest?.label ?? null;
   }
 
-  camera.onFrame((view) => arrange(view, sheet.follow(view)));
-  camera.onRest(redraw);
-  camera.offerGrips(gripAt);
+  viewport.onFrame((view) => arrange(view, pane.follow(view)));
+  viewport.onRest(redraw);
+  viewport.addDragTargets(dragTargetAt);
   redraw();
 
   return {
@@ -128,15 +128,16 @@ export function createSiteLayer(
       if (overlays.site !== undefined) site.receive(overlays.site);
       redraw();
     },
-    setLayout(next: Surround) {
-      surround = next;
-      layout = null;
+    setLayout(next: Layout) {
+      layout = next;
+      cached = null;
       redraw();
     },
-    framing: (): Framing => (deepestZoom) => {
+    chooseView: (): ViewChooser => (deepestZoom) => {
       const current = site.current();
       return (
-        current && frameSite(current, camera.view(), currentRoom(), deepestZoom)
+        current &&
+        fitSite(current, viewport.view(), currentSpace(), deepestZoom)
       );
     },
   };

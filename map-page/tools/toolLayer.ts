@@ -1,48 +1,53 @@
 import type { LatLon } from "../../types/geo";
 import type { Overlays } from "../../types/overlays";
 import type { Send } from "../bridge";
-import type { CameraControls } from "../camera/camera";
+import type { ViewportControls } from "../viewport/viewport";
 import {
   fromScreen,
   toScreen,
   type ScreenPoint,
   type View,
-} from "../camera/view";
-import { PIXEL_RATIO } from "../crowd/look";
+} from "../viewport/view";
+import { PIXEL_RATIO } from "../items/paint";
 import { presence } from "../dom";
-import type { Grip } from "../gestures/presses";
-import { gapBetween, shifted } from "../plane/lines";
-import { selectedFootprint, selectedMarker, type HeldItem } from "./heldItem";
-import { measureSketch, outlineSketch, type Sketch } from "./sketches";
+import type { DragTarget } from "../gestures/presses";
+import { pixelDistance, shifted } from "../geometry/lines";
+import {
+  selectedFootprint,
+  selectedMarker,
+  type SelectedItem,
+} from "./selectedItem";
+import { measureGuide, outlineGuide, type Guide } from "./guides";
 
 const REACH_PX = 26;
 
-/** The active tool's own canvas. A drag here repaints none of the crowd. */
+/** The active tool's own canvas. A drag here repaints no tiles. */
 export function createToolLayer(
   element: HTMLElement,
-  camera: CameraControls,
+  viewport: ViewportControls,
   send: Send,
 ) {
   const canvas = document.createElement("canvas");
   const context = canvas.getContext("2d")!;
   const show = presence(element, canvas);
-  const sketches: Partial<Record<"measure" | "outline", Sketch | null>> = {};
-  const items: Partial<Record<"marker" | "footprint", HeldItem | null>> = {};
+  const guides: Partial<Record<"measure" | "outline", Guide | null>> = {};
+  const items: Partial<Record<"marker" | "footprint", SelectedItem | null>> =
+    {};
   /** Kept apart from the item, so that an update from the app never moves what is under the finger. */
-  let carried: { index: number; point: LatLon } | null = null;
+  let dragged: { index: number; point: LatLon } | null = null;
 
-  const held = () => items.marker ?? items.footprint;
+  const selected = () => items.marker ?? items.footprint;
 
-  const screenPoints = (view: View, { points }: HeldItem) =>
+  const screenPoints = (view: View, { points }: SelectedItem) =>
     points.map((point, index) =>
-      toScreen(view, index === carried?.index ? carried.point : point),
+      toScreen(view, index === dragged?.index ? dragged.point : point),
     );
 
-  function draw(view = camera.view()) {
-    const item = held();
-    const sketch = sketches.measure ?? sketches.outline;
-    show(Boolean(item ?? sketch));
-    if (!item && !sketch) return;
+  function draw(view = viewport.view()) {
+    const item = selected();
+    const guide = guides.measure ?? guides.outline;
+    show(Boolean(item ?? guide));
+    if (!item && !guide) return;
 
     const [width, height] = [
       view.width * PIXEL_RATIO,
@@ -53,46 +58,51 @@ export function createToolLayer(
     }
     context.setTransform(PIXEL_RATIO, 0, 0, PIXEL_RATIO, 0, 0);
     context.clearRect(0, 0, view.width, view.height);
-    sketch?.(context, view);
+    guide?.(context, view);
     item?.paint(context, view, screenPoints(view, item));
   }
 
   function handleAt(at: ScreenPoint) {
-    const item = held();
+    const item = selected();
     if (!item) return null;
-    const [nearest] = screenPoints(camera.view(), item)
-      .map((from, index) => ({ item, index, from, gap: gapBetween(from, at) }))
+    const [nearest] = screenPoints(viewport.view(), item)
+      .map((from, index) => ({
+        item,
+        index,
+        from,
+        gap: pixelDistance(from, at),
+      }))
       .filter(({ gap }) => gap <= REACH_PX)
       .sort((a, b) => a.gap - b.gap);
     return nearest ?? null;
   }
 
-  function carry(to: typeof carried) {
-    carried = to;
+  function dragTo(to: typeof dragged) {
+    dragged = to;
     draw();
   }
 
-  function gripAt(at: ScreenPoint): Grip | null {
+  function dragTargetAt(at: ScreenPoint): DragTarget | null {
     const handle = handleAt(at);
     if (!handle) return null;
     const { item, index, from } = handle;
     const after = (travel: ScreenPoint) =>
-      fromScreen(camera.view(), shifted(from, travel));
+      fromScreen(viewport.view(), shifted(from, travel));
     return {
-      onMove: (travel) => carry({ index, point: after(travel) }),
-      onCancel: () => carry(null),
+      onMove: (travel) => dragTo({ index, point: after(travel) }),
+      onCancel: () => dragTo(null),
       onDrop(travel) {
         // It stays where it was dropped while the app takes the edit up.
         item.points[index] = after(travel);
         item.onDrop(index, after(travel));
-        carry(null);
+        dragTo(null);
       },
       onLongPress: () => item.onLongPress?.(index),
     };
   }
 
-  camera.onFrame(draw);
-  camera.offerGrips(gripAt);
+  viewport.onFrame(draw);
+  viewport.addDragTargets(dragTargetAt);
 
   return {
     itemAt: (at: ScreenPoint) => handleAt(at)?.item.ref ?? null,
@@ -103,9 +113,9 @@ export function createToolLayer(
       selectedFootprint: footprint,
     }: Overlays) {
       if (measure !== undefined)
-        sketches.measure = measure && measureSketch(measure);
+        guides.measure = measure && measureGuide(measure);
       if (outline !== undefined)
-        sketches.outline = outline && outlineSketch(outline);
+        guides.outline = outline && outlineGuide(outline);
       if (marker !== undefined)
         items.marker = marker && selectedMarker(marker, send);
       if (footprint !== undefined)

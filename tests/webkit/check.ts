@@ -108,7 +108,7 @@ async function checkPage(webKit: WebKit) {
   } as const;
   await send({ type: "setOverlays", markers: { put: [gate], remove: [] } });
   await step("paints the crowd", async () => {
-    const hasInk = `return [...document.querySelectorAll(".crowd canvas")].some((tile) => {
+    const hasInk = `return [...document.querySelectorAll(".items canvas")].some((tile) => {
       const copy = new OffscreenCanvas(tile.width, tile.height).getContext("2d");
       copy.drawImage(tile, 0, 0);
       return copy.getImageData(0, 0, tile.width, tile.height).data.some(Boolean);

@@ -6,7 +6,7 @@ import { bearingDeg, destination, distanceM } from "./geodesy";
 export type Track = (share: number) => LatLon;
 
 /** A great circle that neared a pole would leave the Mercator world. */
-const SIGHT_LIMIT_LATITUDE = 89;
+const EXTENSION_LIMIT_LATITUDE = 89;
 
 const ray =
   (centre: LatLon, azimuthDeg: number, fromM: number, toM: number): Track =>
@@ -28,10 +28,10 @@ export const centreLine = (centre: LatLon, sector: SectorOverlay) =>
   ray(centre, sector.azimuthDeg, 0, sector.lengthM);
 
 /** The centre line's continuation beyond its end. */
-export function sightLine(centre: LatLon, sector: SectorOverlay): Track {
+export function extensionLine(centre: LatLon, sector: SectorOverlay): Track {
   const reachM = distanceM(
     { lat: Math.abs(centre.lat), lon: 0 },
-    { lat: SIGHT_LIMIT_LATITUDE, lon: 0 },
+    { lat: EXTENSION_LIMIT_LATITUDE, lon: 0 },
   );
   return ray(centre, sector.azimuthDeg, sector.lengthM, reachM);
 }

@@ -1,8 +1,8 @@
 import { expect } from "@playwright/test";
 import { bearingDeg, destination, distanceM } from "../../../utils/geo/geodesy";
 import { test } from "../support/mapPage";
-import { MIDDLE, missAt, square, viewOf } from "./crowdPixels";
-import { DENVER, expectAt, moved, projectionOf } from "./site/scene";
+import { MIDDLE, missAt, square, viewOf } from "../support/itemPixels";
+import { DENVER, expectAt, moved, projectionOf } from "../support/siteMessages";
 
 const VIEW = viewOf(DENVER, 19);
 const CORNERS = square(MIDDLE, 80);

@@ -15,8 +15,8 @@ import {
   nextFrame,
   projectionOf,
   site,
-  surround,
-} from "./scene";
+  layout,
+} from "../../support/siteMessages";
 
 const HANDLE = "[data-sector-handle]";
 const AZIMUTHS = [0, 120, 240];
@@ -68,7 +68,7 @@ test.describe("the handle", () => {
   }) => {
     const landmark = destination(DENVER, 120.7, 9000);
     await map.send(
-      surround(),
+      layout(),
       site(AZIMUTHS, { selected: "S2", lengthM: 20_000 }),
       lookAt(landmark, 16),
     );

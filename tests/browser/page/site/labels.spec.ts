@@ -15,8 +15,8 @@ import {
   middleAt,
   projectionOf,
   site,
-  surround,
-} from "./scene";
+  layout,
+} from "../../support/siteMessages";
 
 const CREDITS_TOP = 844 - 20 - 36;
 
@@ -51,7 +51,7 @@ test("labels keep clear of each other, the pin and the buttons, even on lines th
   page,
   map,
 }) => {
-  await map.send(surround());
+  await map.send(layout());
   for (const azimuths of [
     [0, 120, 240],
     [40, 41, 42],
@@ -69,7 +69,7 @@ test("a label stays beside its line wherever the line crosses the screen, and le
   page,
   map,
 }) => {
-  await map.send(surround());
+  await map.send(layout());
   for (const azimuth of [0, 45, 90, 200, 300]) {
     await map.send(site([azimuth], { lengthM: 20_000 }));
     const along = destination(DENVER, azimuth, 9000);
@@ -88,7 +88,7 @@ test("a label stays beside its line wherever the line crosses the screen, and le
   }
 });
 
-test("the widest label and the longest coordinates fit their plates", async ({
+test("the widest label and the longest coordinates fit their boxes", async ({
   page,
   map,
   fingers,
@@ -98,10 +98,10 @@ test("the widest label and the longest coordinates fit their plates", async ({
   await fingers.press({ x: 195, y: 400 });
   await fingers.slide([{ x: 20, y: 60 }]);
   for (const selector of [labelOf("S1"), "[data-pin-readout]"]) {
-    const spare = await page.locator(selector).evaluate((plate) => {
+    const spare = await page.locator(selector).evaluate((label) => {
       const text = new Range();
-      text.selectNodeContents(plate);
-      return plate.clientWidth - text.getBoundingClientRect().width;
+      text.selectNodeContents(label);
+      return label.clientWidth - text.getBoundingClientRect().width;
     });
     expect(spare).toBeGreaterThan(4);
   }
@@ -117,7 +117,7 @@ test("the scale bar is as long as it says, in metres or feet", async ({
     ["ft", 18, "100 ft", 30.48],
     ["ft", 11, "2 mi", 3218.688],
   ] as const) {
-    await map.send(surround({ units }), lookAt(DENVER, zoom));
+    await map.send(layout({ units }), lookAt(DENVER, zoom));
     await expect(page.locator("[data-scale]")).toHaveText(`N${text}`);
     const project = await projectionOf(map);
     const length = gap(

@@ -24,7 +24,7 @@ import {
   projectionOf,
   site,
   viewOf,
-} from "./scene";
+} from "../../support/siteMessages";
 
 /** S1's vertices after each message, in one trip to the page. */
 const linesAfter = (page: Page, messages: ToPage[]) =>
@@ -95,7 +95,7 @@ for (const lat of [0.05, 60, 75]) {
     for (const [shape, azimuth, metres] of [
       ["line", 100, 7_321],
       ["line", 100, 19_990],
-      ["sight", 100, 43_210],
+      ["extension", 100, 43_210],
       ["wedge", 67.5, 12_345],
       ["wedge", 111.1, 20_000],
     ] as const) {
@@ -188,10 +188,10 @@ test("only the selected sector continues to the screen's edge", async ({
   map,
 }) => {
   await map.send(lookAt(DENVER, 14), site([0, 270], { selected: "S2" }));
-  await expect(page.locator("[data-sector-sight]")).toHaveCount(1);
-  const sight = await drawnPoints(page, "[data-sector-sight=S2]");
-  expectAt(sight[0], (await drawnLine(page, "S2")).at(-1)!);
-  expect(sight.at(-1)!.x).toBeLessThanOrEqual(0);
+  await expect(page.locator("[data-sector-extension]")).toHaveCount(1);
+  const extension = await drawnPoints(page, "[data-sector-extension=S2]");
+  expectAt(extension[0], (await drawnLine(page, "S2")).at(-1)!);
+  expect(extension.at(-1)!.x).toBeLessThanOrEqual(0);
 });
 
 test("what the site no longer has is no longer drawn", async ({

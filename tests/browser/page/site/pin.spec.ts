@@ -12,7 +12,7 @@ import {
   projectionOf,
   site,
   viewOf,
-} from "./scene";
+} from "../../support/siteMessages";
 
 const HANDLE = "[data-sector-handle]";
 const AZIMUTHS = [0, 120, 240];

@@ -11,7 +11,7 @@ import {
   projectionOf,
   site,
   viewOf,
-} from "./scene";
+} from "../../support/siteMessages";
 
 for (const platform of ["ios", "android"] as const) {
   test(`the page answers each message once, sent the ${platform} way`, async ({

@@ -11,7 +11,7 @@ import {
   lookAt,
   projectionOf,
   site,
-} from "./scene";
+} from "../../support/siteMessages";
 
 const isInWedge = (page: Page, point: Point) =>
   page.evaluate(

@@ -11,9 +11,9 @@ import {
   MIDDLE,
   moved,
   site,
-  surround,
+  layout,
   viewOf,
-} from "./scene";
+} from "../../support/siteMessages";
 
 const CONNECT: ToPage = {
   type: "connectImagery",
@@ -82,7 +82,7 @@ test.describe("over imagery that ends at zoom 19", () => {
 
   test("no overlay covers the credits", async ({ context, page, map }) => {
     await serveYandexStandIn(context);
-    await map.send(CONNECT, surround(), lookAt(DENVER, 17));
+    await map.send(CONNECT, layout(), lookAt(DENVER, 17));
     await expect.poll(imageryOf(map)).toBe("shown");
     const credits = () =>
       page.screenshot({ clip: { x: 0, y: 788, width: 390, height: 36 } });

@@ -1,9 +1,12 @@
-import { trackPresses, type Grip } from "../../../../map-page/gestures/presses";
+import {
+  trackPresses,
+  type DragTarget,
+} from "../../../../map-page/gestures/presses";
 
-function setUp(changes: Grip = {}) {
+function setUp(changes: DragTarget = {}) {
   const log: string[] = [];
   let frame: (() => void)[] = [];
-  const grip: Grip = {
+  const dragTarget: DragTarget = {
     onStart: () => log.push("start"),
     onMove: ({ x, y }) => log.push(`move ${x},${y}`),
     onDrop: ({ x, y }) => log.push(`drop ${x},${y}`),
@@ -11,7 +14,7 @@ function setUp(changes: Grip = {}) {
     ...changes,
   };
   const presses = trackPresses({
-    gripAt: () => grip,
+    dragTargetAt: () => dragTarget,
     onTap: ({ x, y }) => log.push(`tap ${x},${y}`),
     nextFrame: (run) => frame.push(run),
   });
@@ -65,10 +68,10 @@ test("another pointer neither moves nor ends a press", () => {
   presses.move(finger(300, 10, 2));
   presses.lift(finger(300, 20, 2));
   expect(log).toEqual([]);
-  expect(presses.holdsMapStill()).toBe(true);
+  expect(presses.blocksPan()).toBe(true);
 });
 
-describe("a grip with a long press", () => {
+describe("a dragTarget with a long press", () => {
   test.each([
     ["a hold is a long press", 100, 700, 1, []],
     ["a short press is a tap", 100, 200, 0, ["tap 100,50"]],

@@ -1,4 +1,4 @@
-import { RETRY_DELAYS_MS } from "../../../../map-page/imagery/patience";
+import { RETRY_DELAYS_MS } from "../../../../map-page/imagery/timeouts";
 import { createRetries } from "../../../../map-page/imagery/retries";
 
 beforeEach(() => void jest.useFakeTimers());

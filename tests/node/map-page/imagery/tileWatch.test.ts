@@ -1,7 +1,7 @@
-import { PATIENCE_MS } from "../../../../map-page/imagery/patience";
+import { TIMEOUT_MS } from "../../../../map-page/imagery/timeouts";
 import { createTileWatch } from "../../../../map-page/imagery/tileWatch";
 
-const ALMOST = PATIENCE_MS.tile - 1;
+const ALMOST = TIMEOUT_MS.tile - 1;
 
 beforeEach(() => void jest.useFakeTimers());
 

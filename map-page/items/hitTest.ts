@@ -1,0 +1,70 @@
+import { LineUtil, point } from "leaflet";
+import { worldSize } from "../viewport/projection";
+import { type ScreenPoint, type View } from "../viewport/view";
+import type { ScreenRect } from "../../types/mapMessages";
+import { squareAround } from "../geometry/rects";
+import { overlapWrapped, shiftTowards } from "./worldWrap";
+import type { Item, FootprintItem } from "./items";
+
+const TOUCH_TARGET = 48;
+const WORLD = worldSize(0);
+
+/** A fingertip, in world pixels at zoom 0. */
+interface Touch extends ScreenPoint {
+  reach: number;
+  box: ScreenRect;
+}
+
+export function touchAt(view: View, at: ScreenPoint): Touch {
+  const scale = 2 ** view.zoom;
+  const x = (view.left + at.x) / scale;
+  const y = (view.top + at.y) / scale;
+  const reach = TOUCH_TARGET / 2 / scale;
+  return { x, y, reach, box: squareAround({ x, y }, reach) };
+}
+
+/** Lower is better: inside beats beside, and then the nearest edge wins, which picks the inner of two. */
+function footprintRank(
+  { corners }: FootprintItem,
+  at: ScreenPoint,
+  reach: number,
+) {
+  let isInside = false;
+  let toEdge = Infinity;
+  corners.forEach((a, index) => {
+    const b = corners[(index + 1) % corners.length]!;
+    const crossingX = a.x + ((at.y - a.y) * (b.x - a.x)) / (b.y - a.y);
+    if (a.y > at.y !== b.y > at.y && at.x < crossingX) isInside = !isInside;
+    const distance = LineUtil.pointToSegmentDistance(
+      point(at),
+      point(a),
+      point(b),
+    );
+    toEdge = Math.min(toEdge, distance);
+  });
+  if (isInside) return toEdge;
+  return toEdge <= reach ? WORLD + toEdge : Infinity;
+}
+
+function rank(item: Item, touch: Touch) {
+  const box =
+    item.group === "footprints" ? item.bounds : squareAround(item.at, 0);
+  if (!overlapWrapped(box, touch.box, WORLD)) return Infinity;
+  const at = { x: touch.x - shiftTowards(box, touch.box, WORLD), y: touch.y };
+  return item.group === "footprints"
+    ? footprintRank(item, at, touch.reach)
+    : Math.hypot(item.at.x - at.x, item.at.y - at.y);
+}
+
+/** The item that a touch most likely means. Of equals it is the last, which is drawn on top. */
+export function touchedItem(items: Iterable<Item>, touch: Touch) {
+  let best: Item | null = null;
+  let bestRank = Number.MAX_VALUE;
+  for (const item of items) {
+    const itemRank = rank(item, touch);
+    if (itemRank > bestRank) continue;
+    best = item;
+    bestRank = itemRank;
+  }
+  return best;
+}

@@ -1,0 +1,108 @@
+import type { ScreenRect } from "../../types/mapMessages";
+import { grown, rectAt } from "../geometry/rects";
+import { createRectIndex } from "./rectIndex";
+import type { PointItem } from "./items";
+import { fitLabel, LABEL_LOOK, type LabelText } from "./paint";
+import { labelShape, type Shape, type ShapeLayer } from "./shapes";
+
+const GAP = 2;
+
+/** An icon that labels keep clear of, with its own label if that has found space. */
+interface LabelledIcon {
+  item: PointItem;
+  box: ScreenRect;
+  label: Label | null;
+}
+
+interface Label extends Shape {
+  anchor: LabelledIcon;
+}
+
+const labelTexts = new WeakMap<PointItem, LabelText>();
+
+function labelTextFor(item: PointItem) {
+  if (!labelTexts.has(item)) labelTexts.set(item, fitLabel(item.label));
+  return labelTexts.get(item)!;
+}
+
+/** Right, left, below and above: the order of preference. */
+function placesBeside(icon: ScreenRect, width: number) {
+  const { height } = LABEL_LOOK;
+  const around = grown(icon, GAP);
+  const centred = around.x + (around.width - width) / 2;
+  const level = around.y + (around.height - height) / 2;
+  return [
+    rectAt(around.x + around.width, level, width, height),
+    rectAt(around.x - width, level, width, height),
+    rectAt(centred, around.y + around.height, width, height),
+    rectAt(centred, around.y - height, width, height),
+  ];
+}
+
+/** Lays out labels at one zoom so that none overlaps another or a marker. A change moves only its neighbours. */
+export function createLabelLayout(layer: ShapeLayer, worldWidth: number) {
+  const anchors = new Map<PointItem, LabelledIcon>();
+  const icons = createRectIndex<LabelledIcon>(worldWidth);
+  const labels = createRectIndex<Label>(worldWidth);
+  const addedMarkers = new Set<LabelledIcon>();
+  const waiting = new Set<LabelledIcon>();
+
+  function removeLabel(label: Label) {
+    labels.delete(label);
+    layer.delete(label);
+    label.anchor.label = null;
+    waiting.add(label.anchor);
+  }
+
+  function place(anchor: LabelledIcon, mayDisplace: boolean) {
+    if (anchor.label || !anchor.item.label) return;
+    const labelText = labelTextFor(anchor.item);
+    const places = placesBeside(anchor.box, labelText.width).filter(
+      (box) => !icons.some(box),
+    );
+    const box =
+      places.find((free) => !labels.some(grown(free, GAP))) ??
+      (mayDisplace ? places[0] : undefined);
+    if (!box) return;
+    if (mayDisplace) labels.within(grown(box, GAP)).forEach(removeLabel);
+    anchor.label = { ...labelShape(labelText, box), anchor };
+    labels.add(anchor.label);
+    layer.add(anchor.label);
+  }
+
+  function retryNeighbours(freed: ScreenRect) {
+    const { maxWidth, height } = LABEL_LOOK;
+    const reach = grown(freed, maxWidth + 2 * GAP, height + 2 * GAP);
+    for (const anchor of icons.within(reach)) waiting.add(anchor);
+  }
+
+  return {
+    add(item: PointItem, box: ScreenRect) {
+      const anchor = { item, box, label: null };
+      anchors.set(item, anchor);
+      icons.add(anchor);
+      labels.within(box).forEach(removeLabel);
+      (item.group === "markers" ? addedMarkers : waiting).add(anchor);
+    },
+    delete(item: PointItem) {
+      const anchor = anchors.get(item);
+      if (!anchor) return;
+      anchors.delete(item);
+      icons.delete(anchor);
+      retryNeighbours(anchor.box);
+      if (anchor.label) {
+        retryNeighbours(anchor.label.box);
+        removeLabel(anchor.label);
+      }
+      addedMarkers.delete(anchor);
+      waiting.delete(anchor);
+    },
+    /** Places labels after a batch of changes. An added or edited marker may displace other labels, so that its own shows. */
+    arrange() {
+      for (const anchor of addedMarkers) place(anchor, true);
+      for (const anchor of waiting) place(anchor, false);
+      addedMarkers.clear();
+      waiting.clear();
+    },
+  };
+}

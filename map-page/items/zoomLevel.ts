@@ -1,0 +1,35 @@
+import { worldSize } from "../viewport/projection";
+import type { Item } from "./items";
+import { createLabelLayout } from "./labelLayout";
+import { shapeOf, type Shape } from "./shapes";
+import { createTileGrid } from "./tileGrid";
+
+/** The items and their labels, as drawn at one whole zoom. */
+export function createZoomLevel(element: HTMLElement, level: number) {
+  const tiles = createTileGrid(element, level);
+  const labels = createLabelLayout(tiles, worldSize(level));
+  const shapes = new Map<Item, Shape>();
+
+  return {
+    level,
+    follow: tiles.follow,
+    release: tiles.release,
+    add(item: Item) {
+      const shape = shapeOf(item, 2 ** level);
+      shapes.set(item, shape);
+      tiles.add(shape);
+      if (item.group !== "footprints" && item.icon !== "public")
+        labels.add(item, shape.box);
+    },
+    delete(item: Item) {
+      tiles.delete(shapes.get(item)!);
+      shapes.delete(item);
+      if (item.group !== "footprints") labels.delete(item);
+    },
+    /** Shows what has been added and deleted. */
+    refresh() {
+      labels.arrange();
+      tiles.refresh();
+    },
+  };
+}

@@ -1,0 +1,143 @@
+import type { ScreenRect } from "../../types/mapMessages";
+import type { SiteOverlay } from "../../types/overlays";
+import { SECTOR_LABELS, type SectorLabel } from "../../types/project";
+import { formatAzimuth } from "../../utils/geo/angles";
+import { formatCoordinates } from "../../utils/geo/formatCoordinates";
+import { destination } from "../../utils/geo/geodesy";
+import { SECTOR_COLOURS } from "../../utils/siteLook";
+import { toScreen, type ScreenPoint, type View } from "../viewport/view";
+import { clipLine } from "../geometry/clip";
+import { shifted, type Line } from "../geometry/lines";
+import {
+  grown,
+  nearestFit,
+  rectAround,
+  type FreeSpace,
+} from "../geometry/rects";
+import type { Drawn } from "./drawing";
+import { createHandle, HANDLE_KNOB, handlePosition } from "./handle";
+import type { SiteDrag } from "./draggedSite";
+import { LABEL_SIZE, placeLabel, type LabelPlace } from "./labelPlacement";
+import { pinBox } from "./pin";
+import { createLabel } from "./label";
+import type { SitePanes } from "./panes";
+
+const CLEARANCE = 3;
+const READOUT_SIZE = { width: 232, height: 28 };
+const READOUT_ABOVE_TIP = 96;
+
+export interface AnnotationInput {
+  site: SiteOverlay | null;
+  drag: SiteDrag | null;
+  view: View;
+  space: FreeSpace;
+  covered: ScreenRect[];
+  /** How far the pane has slid since `drawn` was traced. */
+  slide: ScreenPoint;
+  drawn: Drawn;
+}
+
+/** Where things are on the screen, for a finger to find them. */
+export interface ScreenSite extends Drawn {
+  handle: ScreenPoint | null;
+  labels: Partial<Record<SectorLabel, LabelPlace | null>>;
+}
+
+function onScreen({ drawn, slide, view }: AnnotationInput): Drawn {
+  const screen = { x: 0, y: 0, width: view.width, height: view.height };
+  const visible = (line: Line) =>
+    clipLine(
+      line.map((point) => shifted(point, slide)),
+      screen,
+    );
+  return {
+    tip: drawn.tip && shifted(drawn.tip, slide),
+    sectors: drawn.sectors.map(({ label, line, extension }) => ({
+      label,
+      line: visible(line),
+      extension: visible(extension),
+    })),
+  };
+}
+
+function findHandle(
+  { site, drag, view, space }: AnnotationInput,
+  { sectors }: Drawn,
+) {
+  if (!site) return null;
+  if (drag?.part === "handle")
+    return toScreen(
+      view,
+      destination(site.centre, drag.azimuthDeg, drag.reachM),
+    );
+  const sector = sectors.find(({ label }) => label === site.selected);
+  if (!sector || site.locked || drag) return null;
+  return handlePosition(sector, toScreen(view, site.centre), space);
+}
+
+/** Places what must stay in the clear: the handle, a dragged pin's coordinates and the labels. */
+export function createAnnotations(panes: SitePanes) {
+  const drawHandle = createHandle(panes);
+  const drawReadout = createLabel(panes, READOUT_SIZE, "#fff", {
+    "data-pin-readout": "",
+  });
+  const drawLabels = SECTOR_LABELS.map((label) =>
+    createLabel(panes, LABEL_SIZE, SECTOR_COLOURS[label], {
+      "data-sector-label": label,
+    }),
+  );
+  const labels: ScreenSite["labels"] = {};
+
+  return (input: AnnotationInput): ScreenSite => {
+    const { site, drag, covered, slide } = input;
+    const { tip, sectors } = onScreen(input);
+    const onSheet = (at: ScreenPoint | null) => at && shifted(at, slide, -1);
+
+    // Each thing that is placed leaves less space for the next.
+    const space = { area: input.space.area, taken: [...input.space.taken] };
+    const take = (rect: ScreenRect | null) =>
+      rect && space.taken.push(grown(rect, CLEARANCE));
+    take(tip && pinBox(tip));
+
+    const handle = findHandle(input, { tip, sectors });
+    take(handle && rectAround(handle, HANDLE_KNOB));
+    drawHandle(site && site.selected, onSheet(handle), drag?.part === "handle");
+
+    const dragged = drag?.part === "pin" && tip ? { ...drag, tip } : null;
+    const readout =
+      dragged &&
+      nearestFit(
+        rectAround(
+          { x: dragged.tip.x, y: dragged.tip.y - READOUT_ABOVE_TIP },
+          READOUT_SIZE,
+        ),
+        space,
+      );
+    take(readout);
+    drawReadout(
+      onSheet(readout),
+      dragged ? formatCoordinates(dragged.centre) : "",
+    );
+
+    const lines = sectors.flatMap(({ line, extension }) => [line, extension]);
+    sectors.forEach(({ label, line, extension }, index) => {
+      const place = placeLabel(
+        line.length > 0 ? line : extension,
+        lines.filter((other) => other !== line),
+        space,
+        covered,
+        labels[label]?.side ?? 1,
+      );
+      labels[label] = place;
+      take(place && place.rect);
+      const sector = site?.sectors.find((given) => given.label === label);
+      drawLabels[index]!(
+        onSheet(place && place.rect),
+        sector ? `${label} ${formatAzimuth(sector.azimuthDeg)}` : "",
+        site?.selected === label,
+      );
+    });
+
+    return { tip, sectors, handle, labels };
+  };
+}

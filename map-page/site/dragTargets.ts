@@ -1,0 +1,88 @@
+import { clamp } from "es-toolkit";
+import type { LatLon } from "../../types/geo";
+import type { DragPhase } from "../../types/mapMessages";
+import type { SectorOverlay } from "../../types/overlays";
+import { roundAzimuth } from "../../utils/geo/angles";
+import { bearingDeg, distanceM } from "../../utils/geo/geodesy";
+import { MAX_MAP_LATITUDE } from "../../utils/geo/mapLimits";
+import type { Send } from "../bridge";
+import type { Viewport } from "../viewport/viewport";
+import { fromScreen, toScreen, type ScreenPoint } from "../viewport/view";
+import type { DragTarget } from "../gestures/presses";
+import { pixelDistance, shifted } from "../geometry/lines";
+import type { DraggedSite, SiteDrag } from "./draggedSite";
+
+/** This close to the tower, a finger points nowhere in particular. */
+const DEAD_ZONE_PX = 12;
+
+export function createDragTargets(
+  viewport: Viewport,
+  site: DraggedSite,
+  send: Send,
+) {
+  function report(phase: DragPhase, drag: SiteDrag) {
+    if (drag.part === "pin") {
+      send({ type: "pinDrag", phase, point: drag.centre });
+    } else {
+      const { label, azimuthDeg } = drag;
+      send({ type: "azimuthDrag", phase, label, azimuthDeg });
+    }
+  }
+
+  function draggable(
+    start: SiteDrag,
+    after: (travel: ScreenPoint) => SiteDrag,
+  ): DragTarget {
+    function finish(phase: DragPhase, drag: SiteDrag) {
+      site.drop(drag);
+      report(phase, drag);
+    }
+    return {
+      onStart: () => site.dragTo(start),
+      onMove(travel) {
+        const drag = after(travel);
+        site.dragTo(drag);
+        report("move", drag);
+      },
+      onDrop: (travel) => finish("end", after(travel)),
+      onCancel: () => finish("cancel", start),
+    };
+  }
+
+  return {
+    lockedPin: (): DragTarget => ({
+      pansMap: true,
+      onStart: () => send({ type: "lockedDrag" }),
+    }),
+
+    pin: (centre: LatLon, tip: ScreenPoint) =>
+      draggable({ part: "pin", centre }, (travel) => {
+        const { lat, lon } = fromScreen(viewport.view(), shifted(tip, travel));
+        const shownLat = clamp(lat, -MAX_MAP_LATITUDE, MAX_MAP_LATITUDE);
+        return { part: "pin", centre: { lat: shownLat, lon } };
+      }),
+
+    handle(centre: LatLon, sector: SectorOverlay, knob: ScreenPoint) {
+      const { label, azimuthDeg } = sector;
+      const reachM = distanceM(centre, fromScreen(viewport.view(), knob));
+      let aim: SiteDrag = { part: "handle", label, azimuthDeg, reachM };
+      return draggable(aim, (travel) => {
+        const view = viewport.view();
+        const at = shifted(knob, travel);
+        const target = fromScreen(view, at);
+        const bearing = bearingDeg(centre, target);
+        const isClear =
+          pixelDistance(toScreen(view, centre), at) > DEAD_ZONE_PX;
+        if (bearing !== null && isClear) {
+          aim = {
+            part: "handle",
+            label,
+            azimuthDeg: roundAzimuth(bearing),
+            reachM: distanceM(centre, target),
+          };
+        }
+        return aim;
+      });
+    },
+  };
+}

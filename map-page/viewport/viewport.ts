@@ -1,0 +1,140 @@
+import { clamp } from "es-toolkit";
+import { map as leafletMap } from "leaflet";
+import "leaflet/dist/leaflet.css";
+import type { LatLon } from "../../types/geo";
+import {
+  MAX_MAP_LATITUDE,
+  MAX_ZOOM,
+  MIN_ZOOM,
+} from "../../utils/geo/mapLimits";
+import { watchGestures, type DragTargetFinder } from "../gestures/gestures";
+import { watchPinch } from "../gestures/pinch";
+import { PROJECTION } from "./projection";
+import { centreOf, centreThatPuts, type ScreenPoint, type View } from "./view";
+
+/** What a layer needs in order to follow the map. */
+export interface Viewport {
+  view(): View;
+  /** Each change of view, within the frame that shows it. */
+  onFrame(listener: (view: View) => void): void;
+  /** When a gesture, a jump or a resize has ended; the zoom is then whole. */
+  onRest(listener: (view: View) => void): void;
+  onTap(listener: (at: ScreenPoint) => void): void;
+  moveTo(centre: LatLon, zoom: number): void;
+  /** Stops the user zooming in past this level. It never moves a view that is already deeper. */
+  limitZoom(deepest: number): void;
+}
+
+export interface ViewportControls extends Viewport {
+  zoomBy(levels: number): void;
+  zoomLimit(): number;
+  /** When the limit changes while the map is at rest. */
+  onZoomLimit(listener: (view: View) => void): void;
+  /** Takes up a change of size now, without waiting to be told of it. */
+  measure(): void;
+  addDragTargets(finder: DragTargetFinder): void;
+  onTouch(listener: () => void): void;
+}
+
+/** Without `reset`, Leaflet makes a short jump as a pan, which can end a pixel off. */
+const JUMP = { animate: false, reset: true };
+
+/** A pan that ends past this has left the world. It allows for a pixel's rounding at any zoom. */
+const LOST_LATITUDE = MAX_MAP_LATITUDE + 0.05;
+
+export function createViewport(element: HTMLElement): ViewportControls {
+  const map = leafletMap(element, {
+    crs: PROJECTION,
+    center: [0, 0],
+    zoom: MIN_ZOOM,
+    minZoom: MIN_ZOOM,
+    maxZoom: MAX_ZOOM,
+    // Imagery cannot follow Leaflet's zoom animation.
+    zoomAnimation: false,
+    bounceAtZoomLimits: false,
+    zoomControl: false,
+    attributionControl: false,
+    trackResize: false,
+    // Two quick taps are two taps.
+    doubleClickZoom: false,
+    tapHold: false,
+    boxZoom: false,
+  });
+  let deepestZoom = MAX_ZOOM;
+  let restZoom = MIN_ZOOM;
+  let isMoving = false;
+
+  function view(): View {
+    const { x: left, y: top } = map
+      .containerPointToLayerPoint([0, 0])
+      .add(map.getPixelOrigin());
+    const { x: width, y: height } = map.getSize();
+    return { zoom: map.getZoom(), left, top, width, height };
+  }
+
+  const on = (event: string) => (listener: (view: View) => void) =>
+    void map.on(event, () => listener(view()));
+
+  // Leaflet's own setMaxZoom would pull a deeper view out.
+  function applyZoomLimit() {
+    const reached = Math.max(restZoom, Math.round(map.getZoom()));
+    map.options.maxZoom = Math.max(deepestZoom, reached);
+  }
+
+  function moveTo({ lat, lon }: LatLon, zoom: number) {
+    // A pan under way would carry on from where the map used to be.
+    if (map.dragging.enabled()) map.dragging.disable().enable();
+    map.options.maxZoom = MAX_ZOOM;
+    const shownLat = clamp(lat, -MAX_MAP_LATITUDE, MAX_MAP_LATITUDE);
+    map.setView([shownLat, lon], zoom, JUMP);
+  }
+
+  function measure() {
+    const { x, y } = map.getSize();
+    if (x === element.clientWidth && y === element.clientHeight) return;
+    map.invalidateSize({ debounceMoveend: true });
+  }
+
+  function settle() {
+    const { zoom } = view();
+    // The end of a resize can be announced in mid-pinch.
+    if (!Number.isInteger(zoom)) return;
+
+    // Leaflet ends a pinch on a whole zoom about the screen's middle, which throws the fingers' target aside.
+    const anchor = pinch.takeAnchor();
+    if (anchor)
+      return moveTo(centreThatPuts(anchor.ground, anchor.at, view()), zoom);
+
+    const centre = centreOf(view());
+    if (Math.abs(centre.lat) > LOST_LATITUDE) return moveTo(centre, zoom);
+
+    restZoom = zoom;
+    applyZoomLimit();
+    map.fire("rest");
+    isMoving = false;
+  }
+
+  const pinch = watchPinch(element, view);
+  map.on("movestart", () => (isMoving = true));
+  map.on("move", () => pinch.isReleased() || map.fire("frame"));
+  map.on("moveend", settle);
+  new ResizeObserver(measure).observe(element);
+
+  return {
+    ...watchGestures(map, () => isMoving),
+    view,
+    onFrame: on("frame"),
+    onRest: on("rest"),
+    onZoomLimit: on("zoomlimit"),
+    moveTo,
+    measure,
+    zoomBy: (levels) => map.setZoom(map.getZoom() + levels, { animate: false }),
+    zoomLimit: () => deepestZoom,
+    limitZoom(deepest) {
+      if (deepest === deepestZoom) return;
+      deepestZoom = deepest;
+      applyZoomLimit();
+      if (!isMoving) map.fire("zoomlimit");
+    },
+  };
+}

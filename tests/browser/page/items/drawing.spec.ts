@@ -1,0 +1,169 @@
+import { expect, type Page } from "@playwright/test";
+import {
+  CROWD_ZOOM,
+  crowdOverlays,
+  SITE_CENTRE,
+} from "../../../../bench/support/crowdedSite";
+import type { Overlays } from "../../../../types/overlays";
+import { MARKER_TYPES } from "../../../../types/project";
+import { test } from "../../support/mapPage";
+import {
+  inkNear,
+  MIDDLE,
+  put,
+  shotAround,
+  square,
+  viewOf,
+} from "../../support/itemPixels";
+
+const view = viewOf(SITE_CENTRE, CROWD_ZOOM);
+const draw = (overlays: Overlays) =>
+  ({ type: "setOverlays", ...overlays }) as const;
+const beside = (x: number, y = 0) => ({ x: MIDDLE.x + x, y: MIDDLE.y + y });
+
+/** Gives the arguments of each call of a canvas method from now on. */
+async function watchCanvas<Call>(page: Page, method: string) {
+  await page.evaluate(`{
+    const { prototype } = OffscreenCanvasRenderingContext2D;
+    const original = prototype.${method};
+    window.calls = [];
+    prototype.${method} = function (...call) {
+      calls.push(call.map((value) => (value.nodeName ? "image" : value)));
+      original.apply(this, call);
+    };
+  } 0`);
+  return () => page.evaluate<Call[]>("calls.splice(0)");
+}
+
+test.beforeEach(({ map }) => map.send(view.show));
+
+test("each type of marker and each kind of tower has its own look", async ({
+  page,
+  map,
+}) => {
+  const spot = view.marker("one", MIDDLE);
+  const looks = new Set<string>();
+  const look = async () =>
+    looks.add((await shotAround(page, MIDDLE, 16)).toString("base64"));
+  await look();
+  for (const kind of ["public", "saved"] as const) {
+    await map.send(draw({ towers: put({ ...spot, kind }) }));
+    await look();
+  }
+  for (const type of MARKER_TYPES) {
+    await map.send(draw({ markers: put({ ...spot, type }) }));
+    await look();
+  }
+  expect(looks.size).toBe(9);
+});
+
+test("a footprint is filled only while highlighted, and goes when removed", async ({
+  page,
+  map,
+}) => {
+  for (const highlighted of [true, false]) {
+    const hut = view.footprint("hut", square(MIDDLE, 40), highlighted);
+    await map.send(draw({ footprints: put(hut) }));
+    expect(Boolean(await inkNear(page, "highlight", MIDDLE))).toBe(highlighted);
+    expect(await inkNear(page, "casing", MIDDLE, 50)).not.toBeNull();
+  }
+  await map.send(draw({ footprints: { put: [], remove: ["hut", "unknown"] } }));
+  expect(await inkNear(page, "casing", MIDDLE, 50)).toBeNull();
+});
+
+test("a label is drawn as typed, and a long one is shortened", async ({
+  page,
+  map,
+}) => {
+  const texts = await watchCanvas<[string]>(page, "fillText");
+  const markers = put(
+    view.marker("markup", beside(-150), "<img src=x></script>"),
+    view.marker("long", beside(-150, 60), "W".repeat(40)),
+  );
+  await map.send(draw({ markers }));
+  expect(new Set((await texts()).map(([text]) => text))).toEqual(
+    new Set(["<img src=x></script>", expect.stringMatching(/^W{8,20}…$/)]),
+  );
+  await expect(page.locator("img")).toHaveCount(0);
+});
+
+test("labels give way to each other, and return when there is room", async ({
+  page,
+  map,
+}) => {
+  const ids = ["a", "b", "c", "d", "e"];
+  const texts = await watchCanvas<[string]>(page, "fillText");
+  const painted = async () => new Set((await texts()).map(([text]) => text));
+  const markers = ids.map((id) => view.marker(id, MIDDLE, id));
+  await map.send(draw({ markers: put(...markers) }));
+  // An icon has four sides, and the marker that came last is sure of one.
+  expect(await painted()).toEqual(new Set(["b", "c", "d", "e"]));
+  await map.send(draw({ markers: { put: [], remove: ["e"] } }));
+  expect(await painted()).toContain("a");
+});
+
+test("an edit on a crowded site repaints only its own area, and leaves no trace", async ({
+  page,
+  map,
+}) => {
+  const { towers, footprints } = crowdOverlays();
+  const unlabelled = towers.put.filter(({ kind }) => kind === "public");
+  await map.send(draw({ towers: put(...unlabelled), footprints }));
+  const before = await shotAround(page, MIDDLE, 190);
+  const images = await watchCanvas(page, "drawImage");
+
+  for (const at of [beside(-120, -100), beside(3.3, 0.7), beside(90, 130)]) {
+    await map.send(draw({ markers: put(view.marker("new", at, "Gate")) }));
+    expect((await shotAround(page, MIDDLE, 190)).equals(before)).toBe(false);
+    await map.send(draw({ markers: { put: [], remove: ["new"] } }));
+    // Of the 490 towers, only the few under the marker and its label.
+    expect((await images()).length).toBeLessThan(50);
+  }
+  expect((await shotAround(page, MIDDLE, 190)).equals(before)).toBe(true);
+});
+
+test("a tap finds a marker before a tower, and a tower before a footprint", async ({
+  map,
+  fingers,
+}) => {
+  await map.send(
+    draw({
+      markers: put(
+        view.marker("gate", MIDDLE),
+        view.marker("next", beside(-30)),
+      ),
+      towers: put({ ...view.marker("mast", beside(20)), kind: "public" }),
+      footprints: put(
+        view.footprint("hut", square(beside(0, 70), 20)),
+        view.footprint("yard", square(MIDDLE, 130)),
+      ),
+    }),
+  );
+  const taps = [
+    [beside(22), { group: "markers", id: "gate" }],
+    [beside(-18), { group: "markers", id: "next" }],
+    [beside(27), { group: "towers", id: "mast" }],
+    [beside(0, 70), { group: "footprints", id: "hut" }],
+    [beside(0, -27), { group: "footprints", id: "yard" }],
+    [beside(0, -150), { group: "footprints", id: "yard" }],
+    [beside(0, -160), null],
+  ] as const;
+  for (const [index, [at, item]] of taps.entries()) {
+    await fingers.tap(at);
+    await expect.poll(() => map.received("mapTap")).toHaveLength(index + 1);
+    expect((await map.latest("mapTap"))!.item).toEqual(item);
+  }
+});
+
+test("a tap finds a marker on the far side of the antimeridian", async ({
+  map,
+  fingers,
+}) => {
+  const fiji = viewOf({ lat: -16.8, lon: 179.9999 }, 17);
+  const markers = put(fiji.marker("gate", beside(100)));
+  await map.send(fiji.show, draw({ markers }));
+  await fingers.tap(beside(100));
+  await expect
+    .poll(async () => (await map.latest("mapTap"))?.item?.id)
+    .toBe("gate");
+});
