@@ -26,7 +26,7 @@ module.exports = {
     {
       ...common,
       displayName: "node",
-      setupFiles: ["<rootDir>/tests/support/seed.ts"],
+      setupFiles: ["<rootDir>/tests/node/setup.ts"],
       testMatch: ["<rootDir>/tests/node/**/*.test.ts"],
     },
     phone("ios"),

@@ -16,10 +16,6 @@ import {
   saveProject,
 } from "../../../../services/storage/projects";
 
-jest.mock("@react-native-async-storage/async-storage", () =>
-  jest.requireActual("../../../doubles/phoneStore"),
-);
-
 // Every part differs, and the notes and markers cross iOS's 1,024-character line in opposite ways.
 const OLD = sampleProject({ id: "a", notes: "old ".repeat(500) });
 const BYSTANDER = sampleProject({ id: "ab", name: "Bystander" });

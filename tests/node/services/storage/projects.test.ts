@@ -20,10 +20,6 @@ import {
   saveProject,
 } from "../../../../services/storage/projects";
 
-jest.mock("@react-native-async-storage/async-storage", () =>
-  jest.requireActual("../../../doubles/phoneStore"),
-);
-
 beforeEach(reinstallApp);
 
 const saveNamed = async (id: string, name: string) =>

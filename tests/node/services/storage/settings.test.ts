@@ -11,10 +11,6 @@ import {
   saveSettings,
 } from "../../../../services/storage/settings";
 
-jest.mock("@react-native-async-storage/async-storage", () =>
-  jest.requireActual("../../../doubles/phoneStore"),
-);
-
 beforeEach(reinstallApp);
 
 const CHANGED: Settings = {

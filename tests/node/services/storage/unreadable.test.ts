@@ -14,10 +14,6 @@ import {
   saveProject,
 } from "../../../../services/storage/projects";
 
-jest.mock("@react-native-async-storage/async-storage", () =>
-  jest.requireActual("../../../doubles/phoneStore"),
-);
-
 beforeEach(reinstallApp);
 
 const SOUND = sampleProject({ id: "sound", name: "Sound" });

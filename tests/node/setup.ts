@@ -1,0 +1,5 @@
+import "../support/seed";
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("../doubles/phoneStore"),
+);
