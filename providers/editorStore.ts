@@ -65,6 +65,10 @@ export function createEditor({ projectId, saved, recovered }: OpenedProject) {
     lastFocus: null,
   }));
   const draft = () => draftOf(store.getState());
+  const setterOf =
+    <Key extends keyof EditorState>(key: Key) =>
+    (value: EditorState[Key]) =>
+      store.setState({ [key]: value });
 
   function changeHistory(change: (history: History<Draft>) => History<Draft>) {
     store.setState((state) => {
@@ -106,6 +110,8 @@ export function createEditor({ projectId, saved, recovered }: OpenedProject) {
       });
     },
 
+    cancelToolSwitch: () => store.setState({ awaitedTool: null }),
+
     placeTower(centre: LatLon) {
       edit({ type: "moveTower", centre });
       store.setState(({ mode }) => ({
@@ -131,9 +137,13 @@ export function createEditor({ projectId, saved, recovered }: OpenedProject) {
       if (phase === "end") changeHistory(closeStep);
     },
 
-    /** Changes how the site is being looked at, which is not an edit. */
-    show: (view: Partial<Omit<EditorState, keyof OpenedProject | "history">>) =>
-      store.setState(view),
+    // How the site is being looked at, which is not an edit.
+    selectSector: setterOf("selectedSector"),
+    showCallout: setterOf("callout"),
+    showLayerPicker: setterOf("pickingLayer"),
+    foldPanel: setterOf("panelFolded"),
+    setLocked: setterOf("locked"),
+    noteFocus: setterOf("lastFocus"),
 
     /** Saving may have given or changed the name, which no undo should take back. */
     markSaved(written: Draft, name: string) {

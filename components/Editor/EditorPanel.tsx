@@ -29,10 +29,7 @@ export function EditorPanel() {
   );
 
   const isShrunk = typingIn !== null && typingIn !== "search";
-  const fold = {
-    folded,
-    onChange: (panelFolded: boolean) => editor.show({ panelFolded }),
-  };
+  const fold = { folded, onChange: editor.foldPanel };
   return (
     // The keyboard and the sheet together would leave no map to search on.
     <Panel

@@ -25,7 +25,7 @@ export function SiteHeading() {
         icon={locked ? "lock" : "lock-open-variant-outline"}
         label={locked ? "Unlock" : "Lock"}
         active={locked}
-        onPress={() => editor.show({ locked: !locked })}
+        onPress={() => editor.setLocked(!locked)}
       />
     </View>
   );

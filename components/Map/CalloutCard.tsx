@@ -17,7 +17,7 @@ type CalloutCardProps = {
 export function CalloutCard({ title, detail, actions = [] }: CalloutCardProps) {
   const editor = useEditor();
   const { colors } = useAppTheme();
-  const close = () => editor.show({ callout: null });
+  const close = () => editor.showCallout(null);
   useBackButton(true, close);
   return (
     <Card style={styles.card}>

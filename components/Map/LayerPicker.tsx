@@ -14,7 +14,7 @@ import { Popover } from "./Popover";
 export function LayerPicker() {
   const editor = useEditor();
   const chosen = useDraft((draft) => draft.mapLayer);
-  const close = () => editor.show({ pickingLayer: false });
+  const close = () => editor.showLayerPicker(false);
   const showsTowers = useDraft((draft) => draft.showPublicTowers);
   const hasTowers =
     useSettings().settings.showPublicTowers && buildSettings.towersUrl !== null;

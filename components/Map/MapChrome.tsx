@@ -33,7 +33,7 @@ export function MapChrome() {
   function showPlace({ label, ...point }: Place) {
     clear();
     showAtSiteScale(link, point);
-    editor.show({ callout: { kind: "place", title: label, point } });
+    editor.showCallout({ kind: "place", title: label, point });
   }
 
   return (

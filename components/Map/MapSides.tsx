@@ -54,7 +54,7 @@ export function MapSides() {
           label="Map layers"
           filled={pickingLayer}
           aria-expanded={pickingLayer}
-          onPress={() => editor.show({ pickingLayer: !pickingLayer })}
+          onPress={() => editor.showLayerPicker(!pickingLayer)}
         />
         <LocateButton />
         <FitSiteButton />

@@ -45,7 +45,7 @@ export function LocateButton() {
   const isLocating = useEditorState((state) => state.callout?.kind === "fix");
 
   function locate() {
-    editor.show({ callout: { kind: "fix" } });
+    editor.showCallout({ kind: "fix" });
     if (access !== "granted") void ask();
   }
 

@@ -22,7 +22,10 @@ export function SiteSearch({ onSearch, onChange }: SiteSearchProps) {
         setText(typed);
         onChange();
       }}
-      onFocus={() => editor.show({ lastFocus: "search", pickingLayer: false })}
+      onFocus={() => {
+        editor.noteFocus("search");
+        editor.showLayerPicker(false);
+      }}
       onSubmitEditing={() => onSearch(text)}
     />
   );

@@ -51,7 +51,8 @@ export function SectorInput({ cell, ref, onNext }: SectorInputProps) {
         onChangeText={onChangeText}
         onFocus={() => {
           setFocused(true);
-          editor.show({ lastFocus: cell, selectedSector: cell.label });
+          editor.noteFocus(cell);
+          editor.selectSector(cell.label);
         }}
         onBlur={() => {
           onBlur();

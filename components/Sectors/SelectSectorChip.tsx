@@ -24,7 +24,7 @@ export function SelectSectorChip({
       aria-label={`Select ${text}`}
       selected={selected}
       style={style}
-      onPress={() => editor.show({ selectedSector: selected ? null : label })}
+      onPress={() => editor.selectSector(selected ? null : label)}
     />
   );
 }

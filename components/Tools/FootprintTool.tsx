@@ -22,7 +22,6 @@ export function DrawFootprintTool() {
   const outline = useDraft((draft) => draft.outline);
   const awaitedTool = useEditorState((state) => state.awaitedTool);
   const canClose = outline.length >= MIN_CORNERS;
-  const keepDrawing = () => editor.show({ awaitedTool: null });
   useMapOverlay("outline", outline);
 
   function close() {
@@ -55,10 +54,10 @@ export function DrawFootprintTool() {
         <Dialog
           title="Unfinished footprint"
           text="This outline is not closed yet."
-          onDismiss={keepDrawing}
+          onDismiss={editor.cancelToolSwitch}
           actions={[
             { label: "Discard", emphasis: "danger", onPress: discard },
-            { label: "Keep drawing", onPress: keepDrawing },
+            { label: "Keep drawing", onPress: editor.cancelToolSwitch },
             {
               label: "Close",
               emphasis: "main",

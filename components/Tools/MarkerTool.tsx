@@ -22,7 +22,7 @@ export function PlaceMarkerTool({ markerType }: { markerType: MarkerType }) {
       <TypePicker
         chosen={markerType}
         onChoose={(chosen) =>
-          editor.show({ mode: { kind: "placeMarker", markerType: chosen } })
+          editor.switchTool({ kind: "placeMarker", markerType: chosen })
         }
       />
     </ToolPanel>
@@ -101,7 +101,7 @@ function MarkerField({
       multiline={multiline}
       enterKeyHint="done"
       submitBehavior="blurAndSubmit"
-      onFocus={() => editor.show({ lastFocus: "toolField" })}
+      onFocus={() => editor.noteFocus("toolField")}
       style={styles.field}
     />
   );

@@ -33,7 +33,7 @@ export function MeasureTool({ mode }: { mode: MeasureMode }) {
       aria-label={`Set point ${point}`}
       accessibilityState={{ selected: mode.next === point }}
       emphasis={mode.next === point ? "main" : "tonal"}
-      onPress={() => editor.show({ mode: { ...mode, next: point } })}
+      onPress={() => editor.switchTool({ ...mode, next: point })}
     />
   ));
   return (

@@ -20,6 +20,6 @@ export function useAimedSector(): SectorChoice {
   return {
     site,
     sector: selected ?? firstSector(site),
-    choose: (selectedSector) => editor.show({ selectedSector }),
+    choose: editor.selectSector,
   };
 }

@@ -23,7 +23,7 @@ export function useMapTaps() {
   }
 
   function select({ item, sector }: MessageOf<"mapTap">) {
-    editor.show({ callout: null });
+    editor.showCallout(null);
     if (item?.group === "markers")
       return editor.switchTool({ kind: "editMarker", id: item.id });
     // A line lies over a footprint.
@@ -31,8 +31,8 @@ export function useMapTaps() {
       return editor.switchTool({ kind: "editFootprint", id: item.id });
     editor.switchTool(IDLE);
     if (item?.group === "towers")
-      editor.show({ callout: { kind: "tower", id: item.id } });
-    else editor.show({ selectedSector: sector });
+      editor.showCallout({ kind: "tower", id: item.id });
+    else editor.selectSector(sector);
   }
 
   useMapEvent("mapTap", (tap) => {
