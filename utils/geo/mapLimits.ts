@@ -6,6 +6,8 @@ export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 21;
 /** Close enough to tell a mast from its shelter. */
 export const SITE_ZOOM = 17;
+/** Farther out, a view would need more elevation files than anyone keeps. */
+export const MIN_TERRAIN_ZOOM = 8;
 
 /** The foot of the map holds Yandex's logo, copyright and links, which nothing may cover. */
 export const CREDIT_STRIP_HEIGHT = 36;
