@@ -1,8 +1,10 @@
 import type { ScreenRect } from "../../types/mapMessages";
 import { grown, rectAt, union } from "../geometry/rects";
+import { returnCanvas, takeCanvas, TILE_SIZE } from "../tiles/tileCanvas";
+import type { Mount } from "../tiles/tileGrid";
 import { overlapWrapped, shiftTowards } from "./worldWrap";
 import type { Shape } from "./shapes";
-import { repaint, returnCanvas, takeCanvas, TILE_SIZE } from "./tileCanvas";
+import { repaint } from "./repaint";
 
 /** Antialiasing and snapping to pixels take paint this far past a shape's box. */
 const BLEED = 1;
@@ -13,7 +15,7 @@ export type Tile = ReturnType<typeof createTile>;
 export function createTile(
   frame: ScreenRect,
   worldWidth: number,
-  mount: (canvas: HTMLCanvasElement) => void,
+  mount: Mount,
 ) {
   const shapes = new Set<Shape>();
   const reach = grown(frame, BLEED);

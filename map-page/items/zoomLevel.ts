@@ -2,11 +2,11 @@ import { worldSize } from "../viewport/projection";
 import type { Item } from "./items";
 import { createLabelLayout } from "./labelLayout";
 import { shapeOf, type Shape } from "./shapes";
-import { createTileGrid } from "./tileGrid";
+import { createShapeTiles } from "./shapeTiles";
 
 /** The items and their labels, as drawn at one whole zoom. */
 export function createZoomLevel(element: HTMLElement, level: number) {
-  const tiles = createTileGrid(element, level);
+  const tiles = createShapeTiles(element, level);
   const labels = createLabelLayout(tiles, worldSize(level));
   const shapes = new Map<Item, Shape>();
 

@@ -1,9 +1,6 @@
-import { worldSize } from "../viewport/projection";
-import { type View } from "../viewport/view";
 import type { ScreenRect } from "../../types/mapMessages";
 import { grown, overlap, rectAt } from "../geometry/rects";
-import type { Shape } from "./shapes";
-import { createTile, type Tile } from "./tile";
+import type { View } from "../viewport/view";
 import { TILE_SIZE } from "./tileCanvas";
 
 /** A tile is kept until it is this far out of view, so that a trembling finger repaints nothing. */
@@ -11,10 +8,21 @@ const KEEP_MARGIN = 48;
 /** CSS positions are single precision, so tiles are placed from an origin no farther than this. */
 const ORIGIN_REACH = 100_000;
 
-/** Every shape at one whole zoom, painted on tiles that follow the viewport by one CSS transform. */
-export function createTileGrid(element: HTMLElement, level: number) {
-  const worldWidth = worldSize(level);
-  const shapes = new Set<Shape>();
+/** Puts a tile's canvas in its place. */
+export type Mount = (canvas: HTMLCanvasElement) => void;
+
+interface GridTile {
+  /** In world pixels at the grid's zoom. */
+  frame: ScreenRect;
+  release(): void;
+}
+
+/** The tiles of one whole zoom, which follow the viewport by one CSS transform. */
+export function createTileGrid<Tile extends GridTile>(
+  element: HTMLElement,
+  level: number,
+  createTile: (frame: ScreenRect, mount: Mount) => Tile,
+) {
   const tiles = new Map<string, Tile>();
   let origin = { left: Infinity, top: Infinity };
 
@@ -26,19 +34,14 @@ export function createTileGrid(element: HTMLElement, level: number) {
     }
   }
 
-  function addTile(left: number, top: number) {
-    const frame = rectAt(left, top, TILE_SIZE, TILE_SIZE);
-    const tile = createTile(frame, worldWidth, (canvas) => {
+  const newTile = (left: number, top: number) =>
+    createTile(rectAt(left, top, TILE_SIZE, TILE_SIZE), (canvas) => {
       canvas.style.left = `${left - origin.left}px`;
       canvas.style.top = `${top - origin.top}px`;
       element.append(canvas);
     });
-    for (const shape of shapes) tile.add(shape);
-    tile.refresh();
-    return tile;
-  }
 
-  function cover(seen: ScreenRect) {
+  function coverRect(seen: ScreenRect) {
     const first = {
       left: Math.floor(seen.x / TILE_SIZE) * TILE_SIZE,
       top: Math.floor(seen.y / TILE_SIZE) * TILE_SIZE,
@@ -58,26 +61,27 @@ export function createTileGrid(element: HTMLElement, level: number) {
         left += TILE_SIZE
       ) {
         const key = `${left},${top}`;
-        if (!tiles.has(key)) tiles.set(key, addTile(left, top));
+        if (!tiles.has(key)) tiles.set(key, newTile(left, top));
       }
     }
   }
 
   return {
-    add(shape: Shape) {
-      shapes.add(shape);
-      for (const tile of tiles.values()) tile.add(shape);
-    },
-    delete(shape: Shape) {
-      shapes.delete(shape);
-      for (const tile of tiles.values()) tile.delete(shape);
-    },
-    refresh() {
-      for (const tile of tiles.values()) tile.refresh();
-    },
-    follow({ zoom, left, top, width, height }: View) {
+    tiles: () => tiles.values(),
+    /** Makes the tiles within `aheadPx` of the view, and drops those that it has left. */
+    cover({ zoom, left, top, width, height }: View, aheadPx = 0) {
       const scale = 2 ** (zoom - level);
-      cover(rectAt(left / scale, top / scale, width / scale, height / scale));
+      const seen = rectAt(
+        left / scale,
+        top / scale,
+        width / scale,
+        height / scale,
+      );
+      coverRect(grown(seen, aheadPx));
+    },
+    /** Slides and stretches the tiles that there are. */
+    align({ zoom, left, top }: View) {
+      const scale = 2 ** (zoom - level);
       // Between device pixels, a canvas is blurred.
       const [x, y] = [origin.left * scale - left, origin.top * scale - top].map(
         (offset) => Math.round(offset * devicePixelRatio) / devicePixelRatio,

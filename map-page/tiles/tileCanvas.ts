@@ -1,0 +1,28 @@
+/** In CSS pixels. */
+export const TILE_SIZE = 256;
+
+// Canvases are reused because iOS counts a dropped one against its limit until it is collected.
+const spares: HTMLCanvasElement[] = [];
+
+export function takeCanvas() {
+  const spare = spares.pop();
+  if (spare) return spare;
+  const canvas = document.createElement("canvas");
+  canvas.style.cssText = `position:absolute;width:${TILE_SIZE}px;height:${TILE_SIZE}px`;
+  return canvas;
+}
+
+export function returnCanvas(canvas: HTMLCanvasElement) {
+  canvas.remove();
+  spares.push(canvas);
+}
+
+/**
+ * Tiles are painted elsewhere and shown as finished bitmaps. Chromium hands every 2D canvas in the
+ * document to its compositor again on each frame, changed or not, which makes every frame dearer.
+ */
+export function showBitmap(canvas: HTMLCanvasElement, bitmap: ImageBitmap) {
+  if (canvas.width !== bitmap.width || canvas.height !== bitmap.height)
+    canvas.width = canvas.height = bitmap.width;
+  canvas.getContext("bitmaprenderer")!.transferFromImageBitmap(bitmap);
+}
