@@ -4,7 +4,7 @@ import {
   ALIGN_TOLERANCE_DEG,
   AR_LINE_THICKNESS_PX,
   AR_PIN_SIZE,
-} from "../../utils/fields/settingsRules";
+} from "../../types/settings";
 import { StepperRow } from "../form/StepperRow";
 
 /** Shown in Settings and in the camera's menu. */

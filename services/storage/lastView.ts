@@ -1,5 +1,6 @@
+import * as v from "valibot";
 import type { LatLon } from "../../types/geo";
-import { asPoint, ensure } from "../../utils/storage/checkedValues";
+import { pointSchema, within } from "../../types/project";
 import { MAX_ZOOM } from "../../utils/geo/mapLimits";
 import { LAST_VIEW_KEY } from "../../utils/storage/storedKeys";
 import { loadFields, saveFields } from "./smallRecord";
@@ -9,18 +10,16 @@ export interface LastView {
   zoom: number;
 }
 
+const storedView = v.object({
+  ...pointSchema.entries,
+  zoom: within({ min: 0, max: MAX_ZOOM }),
+});
+
 /** Where the user last looked. Never rejects: null when it is unknown or damaged. */
 export async function loadLastView(): Promise<LastView | null> {
-  const { lat, lon, zoom } = await loadFields(LAST_VIEW_KEY);
-  try {
-    ensure(
-      typeof zoom === "number" && zoom >= 0 && zoom <= MAX_ZOOM,
-      "The zoom is not one that the map has",
-    );
-    return { centre: asPoint(lat, lon), zoom };
-  } catch {
-    return null;
-  }
+  const view = await loadFields(LAST_VIEW_KEY);
+  if (!v.is(storedView, view)) return null;
+  return { centre: { lat: view.lat, lon: view.lon }, zoom: view.zoom };
 }
 
 export const saveLastView = ({ centre, zoom }: LastView): Promise<void> =>

@@ -33,3 +33,6 @@ export async function readValues(keys: string[]) {
   }
   return values;
 }
+
+export const readValue = async (key: string) =>
+  (await readValues([key])).get(key);

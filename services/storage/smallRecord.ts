@@ -1,15 +1,22 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { asFields } from "../../utils/storage/checkedValues";
+import * as v from "valibot";
+import {
+  fieldsSchema,
+  FORMAT,
+  knownFormat,
+  migrate,
+} from "../../utils/storage/migrate";
+import { readValue } from "./readValues";
+
+const stored = v.fallback(v.pipe(v.string(), v.parseJson(), fieldsSchema), {});
 
 /** The fields stored under a key: none when it is missing or cannot be read. */
 export async function loadFields(key: string) {
-  try {
-    return asFields(JSON.parse((await AsyncStorage.getItem(key)) ?? "{}"));
-  } catch {
-    return {};
-  }
+  const { format, ...fields } = v.parse(stored, await readValue(key));
+  // A newer version's fields are still worth trying, one by one.
+  return v.is(knownFormat, format) ? migrate(format, fields) : fields;
 }
 
 /** One write of a short value, which is atomic on both phones. */
 export const saveFields = (key: string, fields: object) =>
-  AsyncStorage.setItem(key, JSON.stringify({ format: 1, ...fields }));
+  AsyncStorage.setItem(key, JSON.stringify({ format: FORMAT, ...fields }));

@@ -1,5 +1,6 @@
 import * as fc from "fast-check";
 import {
+  BLANK_SECTOR,
   MAP_LAYERS,
   MARKER_TYPES,
   type Footprint,
@@ -8,8 +9,8 @@ import {
   type Sector,
   type Site,
 } from "../../types/project";
-import { BLANK_SECTOR } from "../../utils/editing/newDraft";
-import { encodeProject, type Entry } from "../../utils/storage/storedFormat";
+import type { Entry } from "../../utils/storage/parts";
+import { encodeProject } from "../../utils/storage/storedFormat";
 
 const sectorAt = (azimuthDeg: number): Sector => ({
   ...BLANK_SECTOR,

@@ -1,17 +1,6 @@
 import type { Draft } from "../../types/draft";
-import type { Sector, Site } from "../../types/project";
+import { BLANK_SECTOR, type Site } from "../../types/project";
 import type { Settings } from "../../types/settings";
-
-export const BLANK_SECTOR: Sector = {
-  azimuthDeg: null,
-  beamwidthDeg: null,
-  lineLengthM: null,
-  visible: true,
-  antennaModel: "",
-  band: "",
-  mechTiltDeg: null,
-  elecTiltDeg: null,
-};
 
 export const newDraft = ({
   defaultLayer,

@@ -1,12 +1,12 @@
 import type { Draft } from "../../types/draft";
-import type { Edit } from "./edits";
 import {
   countCorners,
-  LIMIT_MESSAGES,
   MAX_CORNERS,
   MAX_MARKERS,
   MIN_CORNERS,
-} from "../fields/rules";
+} from "../../types/project";
+import type { Edit } from "./edits";
+import { LIMIT_MESSAGES } from "../fields/rules";
 
 /** Why an edit would leave a project that cannot be saved, or null if it is allowed. */
 export function refusalOf(draft: Draft, edit: Edit): string | null {

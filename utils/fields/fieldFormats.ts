@@ -1,17 +1,11 @@
 import { ValidationError, type Schema } from "yup";
 import type { SectorField } from "../../types/draft";
+import { MAX_LENGTHS, RANGES, type Range } from "../../types/project";
 import type { Units } from "../../types/settings";
 import { roundAzimuth, roundToTenth } from "../geo/angles";
 import { inUnits } from "../geo/units";
 import { isAmbiguousLength, readDegrees, readMetres } from "./numberText";
-import {
-  LINE_LENGTH_M,
-  lineLengthRule,
-  markerRules,
-  nameRule,
-  notesRule,
-  sectorRules,
-} from "./rules";
+import { nameRule, rangeRule, textRule } from "./rules";
 
 export type Reading<Value> = { value: Value } | { problem: string };
 
@@ -31,31 +25,33 @@ function check<Value>(rule: Schema, value: Value): Reading<Value> {
   }
 }
 
-export const textFormat = (rule: Schema): FieldFormat<string> => ({
-  read: (text) => check(rule, text),
-  write: (value) => value,
-});
+function textFormat(name: string, most: number): FieldFormat<string> {
+  const rule = textRule(name, most);
+  return { read: (text) => check(rule, text), write: String };
+}
 
-export const degreesFormat = (
-  rule: Schema,
+function degreesFormat(
+  name: string,
+  range: Range,
   round = roundToTenth,
   write: (value: number) => string = String,
-): FieldFormat<number> => ({
-  read(text) {
-    const reading = check(rule, readDegrees(text));
-    return "value" in reading ? { value: round(reading.value) } : reading;
-  },
-  write: (value) => write(value),
-});
+): FieldFormat<number> {
+  const rule = rangeRule(name, range, "°");
+  return {
+    read(text) {
+      const reading = check(rule, readDegrees(text));
+      return "value" in reading ? { value: round(reading.value) } : reading;
+    },
+    write,
+  };
+}
 
 /** A length stored in metres, and typed and shown in the user's units. */
-export function lengthFormat(
-  rule: Schema,
-  name: string,
-  { min, max }: { min: number; max: number },
-): FieldFormat<number> {
-  const feet = [Math.ceil(inUnits(min, "ft")), Math.floor(inUnits(max, "ft"))];
-  const ruleInFeet = `${name} must be ${feet.map((bound) => bound.toLocaleString("en-US")).join(" to ")} ft`;
+export function lengthFormat(name: string, range: Range): FieldFormat<number> {
+  const rule = rangeRule(name, range, " m");
+  const min = Math.ceil(inUnits(range.min, "ft"));
+  const max = Math.floor(inUnits(range.max, "ft"));
+  const ruleInFeet = `${name} must be ${[min, max].map((bound) => bound.toLocaleString("en-US")).join(" to ")} ft`;
   return {
     read(text, units) {
       if (isAmbiguousLength(text))
@@ -80,35 +76,28 @@ const optional = (format: FieldFormat<number>): FieldFormat<number | null> => ({
   write: (value, units) => (value === null ? "" : format.write(value, units)),
 });
 
-export const lineLengthFormat = lengthFormat(
-  lineLengthRule,
-  "Length",
-  LINE_LENGTH_M,
-);
+export const lineLengthFormat = lengthFormat("Length", RANGES.lineLengthM);
 
 export const siteFormats = {
-  name: {
-    ...textFormat(nameRule),
-    read: (text: string) => check(nameRule, text.trim()),
-  },
-  notes: textFormat(notesRule),
+  name: { read: (text: string) => check(nameRule, text.trim()), write: String },
+  notes: textFormat("Notes", MAX_LENGTHS.notes),
 };
 
 export const markerFormats = {
-  label: textFormat(markerRules.label),
-  note: textFormat(markerRules.note),
+  label: textFormat("Label", MAX_LENGTHS.label),
+  note: textFormat("Note", MAX_LENGTHS.note),
 };
 
 export const sectorFormats = {
   azimuthDeg: optional(
-    degreesFormat(sectorRules.azimuthDeg, roundAzimuth, (degrees) =>
+    degreesFormat("Azimuth", RANGES.azimuthDeg, roundAzimuth, (degrees) =>
       degrees.toFixed(1),
     ),
   ),
-  beamwidthDeg: optional(degreesFormat(sectorRules.beamwidthDeg)),
+  beamwidthDeg: optional(degreesFormat("Beamwidth", RANGES.beamwidthDeg)),
   lineLengthM: optional(lineLengthFormat),
-  antennaModel: textFormat(sectorRules.antennaModel),
-  band: textFormat(sectorRules.band),
-  mechTiltDeg: optional(degreesFormat(sectorRules.mechTiltDeg)),
-  elecTiltDeg: optional(degreesFormat(sectorRules.elecTiltDeg)),
+  antennaModel: textFormat("Antenna model", MAX_LENGTHS.antennaModel),
+  band: textFormat("Band", MAX_LENGTHS.band),
+  mechTiltDeg: optional(degreesFormat("Mechanical tilt", RANGES.mechTiltDeg)),
+  elecTiltDeg: optional(degreesFormat("Electrical tilt", RANGES.elecTiltDeg)),
 } satisfies Record<SectorField, unknown>;

@@ -1,17 +1,11 @@
 import type { Units } from "../../types/settings";
 import { METRES_PER } from "../geo/units";
 import { lengthFormat } from "../fields/fieldFormats";
-import { rangeRule } from "../fields/rules";
 
-const NAME = "Pin height";
 const RANGE_M = { min: 0, max: 200 } as const;
 const STEP = { m: 5, ft: 10 } as const;
 
-const format = lengthFormat(
-  rangeRule(NAME, RANGE_M.min, RANGE_M.max, " m"),
-  NAME,
-  RANGE_M,
-);
+const format = lengthFormat("Pin height", RANGE_M);
 
 /** Text that is blank or breaks the rule leaves the pin on the horizon. */
 export function readPinHeight(text: string, units: Units) {

@@ -1,37 +1,21 @@
 export const SETTINGS_KEY = "settings";
 export const LAST_VIEW_KEY = "last-view";
 
-const RECORD_PREFIX = "project:";
-const PART_PREFIX = "revision:";
+export const recordKey = (id: string) => `project:${id}`;
+export const workKey = (id: string) => `unsaved:${id}`;
 
-const PARTS = ["details", "sectors", "markers", "footprints"] as const;
-export type Part = (typeof PARTS)[number];
-
-export const recordKey = (id: string) => RECORD_PREFIX + id;
-
-export const partKey = (id: string, revision: string, part: Part) =>
-  `${PART_PREFIX}${id}:${revision}:${part}`;
-
-export const revisionKeys = (id: string, revision: string) =>
-  PARTS.map((part) => partKey(id, revision, part));
-
-/** The project whose record this key holds, or null for any other key. */
-export const idOfRecordKey = (key: string) =>
-  key.startsWith(RECORD_PREFIX) ? key.slice(RECORD_PREFIX.length) : null;
-
-/** The project that this part of a revision belongs to, or null for any other key. */
-export const idOfPartKey = (key: string) =>
-  key.startsWith(PART_PREFIX)
-    ? key.slice(PART_PREFIX.length, key.indexOf(":", PART_PREFIX.length))
-    : null;
-
-const WORK_PREFIX = "unsaved:";
-
-export const workKey = (id: string) => WORK_PREFIX + id;
+export const revisionKeys = (id: string, revision: string) => ({
+  details: `revision:${id}:${revision}:details`,
+  sectors: `revision:${id}:${revision}:sectors`,
+  markers: `revision:${id}:${revision}:markers`,
+  footprints: `revision:${id}:${revision}:footprints`,
+});
 
 export const workPartKey = (id: string, revision: string, field: string) =>
   `${workKey(id)}:${revision}:${field}`;
 
-/** The project whose unsaved work this key holds a record or a part of, or null for any other key. */
-export const idOfWorkKey = (key: string) =>
-  key.startsWith(WORK_PREFIX) ? (key.split(":")[1] ?? null) : null;
+// Each gives the project that a key of its kind belongs to, and nothing for any other key.
+export const idOfRecordKey = (key: string) => /^project:(.*)/.exec(key)?.[1];
+export const idOfWorkKey = (key: string) => /^unsaved:([^:]*)$/.exec(key)?.[1];
+export const idOfPartKey = (key: string) =>
+  /^(?:revision|unsaved):([^:]*):/.exec(key)?.[1];

@@ -1,4 +1,4 @@
-import { MAX_NAME_LENGTH } from "../fields/rules";
+import { MAX_LENGTHS } from "../../types/project";
 
 /** Equal for two names that count as the same. Upper case first, so that ß meets SS. */
 const comparable = (name: string) =>
@@ -32,7 +32,7 @@ export class TakenNames {
     const firstCopy = Number(COPY_SUFFIX.exec(name)?.[1] ?? 2);
     for (let copy = firstCopy; !this.isFreeFor(id, name); copy++) {
       const suffix = ` (${copy})`;
-      const stem = characters.slice(0, MAX_NAME_LENGTH - suffix.length);
+      const stem = characters.slice(0, MAX_LENGTHS.name - suffix.length);
       name = stem.join("").trimEnd() + suffix;
     }
     return name;

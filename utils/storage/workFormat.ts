@@ -1,105 +1,85 @@
-import type { Draft, InvalidEntry } from "../../types/draft";
-import { checkedPoint, SITE_CHECKS } from "./checkedSite";
+import { mapValues } from "es-toolkit";
+import * as v from "valibot";
+import type { Draft } from "../../types/draft";
 import {
-  asChoice,
-  asFields,
-  asId,
-  asList,
-  asTime,
-  checkedFields,
-  ensure,
-  type Checks,
-} from "./checkedValues";
+  idSchema,
+  pointSchema,
+  SECTOR_LABELS,
+  siteSchema,
+  timeSchema,
+} from "../../types/project";
 import { sectorFormats } from "../fields/fieldFormats";
-import { encodePart, packFootprints, unpackFootprints } from "./storedFormat";
+import { FORMAT, knownFormat } from "./migrate";
+import { decodeParts, encodePart, type PartIndex } from "./parts";
+import { workPartKey } from "./storedKeys";
 
-// The stored form of unsaved work: one part for each field of the draft that differs from the saved project.
-const FORMAT = 1;
+// Unsaved work has one part for each field of the draft that differs from the saved project.
 
 /** Far past every field's limit, and short enough that one huge paste cannot keep the rest from being stored. */
 const MAX_INVALID_TEXT = 20_000;
 
 const FIELD_KEY = new RegExp(
-  `^(name|notes|S[123]\\.(${Object.keys(sectorFormats).join("|")})|marker\\.[\\w-]+\\.(label|note))$`,
+  `^(name|notes|(${SECTOR_LABELS.join("|")})\\.(${Object.keys(sectorFormats).join("|")})|marker\\.[\\w-]+\\.(label|note))$`,
 );
 
-export type DraftKey = keyof Draft;
+const draftFields = {
+  ...siteSchema.entries,
+  name: v.union([v.literal(""), siteSchema.entries.name]),
+  centre: v.nullable(pointSchema),
+  outline: v.array(pointSchema),
+  invalid: v.record(
+    v.pipe(v.string(), v.regex(FIELD_KEY)),
+    v.object({ text: v.string(), problem: v.string() }),
+  ),
+} satisfies Record<keyof Draft, unknown>;
 
-export interface WorkRecord {
-  editedAt: string;
-  revisions: [field: DraftKey, revision: string][];
-}
+export const DRAFT_FIELDS = Object.keys(draftFields) as (keyof Draft)[];
 
-function asText(value: unknown) {
-  ensure(typeof value === "string", "A text is missing");
-  return value;
-}
+const storedRecord = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.object({
+    format: knownFormat,
+    editedAt: timeSchema,
+    revisions: v.record(v.picklist(DRAFT_FIELDS), idSchema),
+  }),
+);
 
-function checkedInvalid(value: unknown): Draft["invalid"] {
-  const entries = Object.entries(asFields(value)).map(([key, entry]) => {
-    ensure(FIELD_KEY.test(key), "An entry belongs to no field");
-    return [
-      key,
-      checkedFields<InvalidEntry>({ text: asText, problem: asText }, entry),
-    ];
-  });
-  return Object.fromEntries(entries);
-}
-
-const DRAFT_CHECKS: Checks<Draft> = {
-  ...SITE_CHECKS,
-  name: (value) => (value === "" ? value : SITE_CHECKS.name(value)),
-  centre: (value) => (value === null ? value : checkedPoint(value)),
-  footprints: (value) => SITE_CHECKS.footprints(unpackFootprints(value)),
-  outline: (value) => asList(value).map(checkedPoint),
-  invalid: checkedInvalid,
-};
-
-const DRAFT_FIELDS = Object.keys(DRAFT_CHECKS) as DraftKey[];
-
-/** By identity, which an edit keeps for all that it leaves alone. */
-export const changedFields = (saved: Draft, draft: Draft) =>
-  DRAFT_FIELDS.filter((field) => draft[field] !== saved[field]);
+const storedChanges = v.partial(v.object(draftFields));
 
 const clipped = (invalid: Draft["invalid"]) =>
-  Object.fromEntries(
-    Object.entries(invalid).map(([key, entry]) => [
-      key,
-      { ...entry, text: entry?.text.slice(0, MAX_INVALID_TEXT) },
-    ]),
-  );
+  mapValues(invalid, (entry) => ({
+    ...entry,
+    text: entry?.text.slice(0, MAX_INVALID_TEXT),
+  }));
 
-export function encodeWorkPart(draft: Draft, field: DraftKey) {
-  if (field === "footprints")
-    return encodePart(field, packFootprints(draft.footprints));
-  return encodePart(
+export const encodeWorkPart = (draft: Draft, field: keyof Draft) =>
+  encodePart(
     field,
     field === "invalid" ? clipped(draft.invalid) : draft[field],
   );
-}
 
-/** Throws if the part is damaged. */
-export const decodeWorkPart = (field: DraftKey, text: string) =>
-  DRAFT_CHECKS[field](JSON.parse(text));
-
-export const encodeWorkRecord = ({ editedAt, revisions }: WorkRecord) =>
-  JSON.stringify({
-    format: FORMAT,
-    editedAt,
-    revisions: Object.fromEntries(revisions),
-  });
+export const encodeWorkRecord = (revisions: object, editedAt: string) =>
+  JSON.stringify({ format: FORMAT, editedAt, revisions });
 
 /** Null if the record is damaged or from a newer version. */
-export function decodeWorkRecord(text: string): WorkRecord | null {
+export function decodeWorkRecord(id: string, text: string | undefined) {
+  const { success, output } = v.safeParse(storedRecord, text);
+  if (!success) return null;
+  const partKeys = mapValues(
+    output.revisions as Record<string, string>,
+    (revision, field) => workPartKey(id, revision, field),
+  );
+  return { ...output, partKeys };
+}
+
+/** Null if a part is missing or damaged. */
+export function decodeChanges(record: PartIndex, values: Map<string, string>) {
   try {
-    const stored = asFields(JSON.parse(text));
-    ensure(stored.format === FORMAT, "Unknown format");
-    return {
-      editedAt: asTime(stored.editedAt),
-      revisions: Object.entries(asFields(stored.revisions)).map(
-        ([field, revision]) => [asChoice(DRAFT_FIELDS, field), asId(revision)],
-      ),
-    };
+    return v.parse(
+      storedChanges,
+      decodeParts(record, values),
+    ) as Partial<Draft>;
   } catch {
     return null;
   }

@@ -2,7 +2,7 @@ import { fireEvent, screen } from "expo-router/testing-library";
 import { ScrollView, View } from "react-native";
 import { openProject } from "../../../services/storage/projects";
 import { loadSettings } from "../../../services/storage/settings";
-import { DEFAULT_SETTINGS } from "../../../utils/fields/settingsRules";
+import { DEFAULT_SETTINGS } from "../../../types/settings";
 import { sampleProject } from "../../support/sampleSites";
 import {
   field,

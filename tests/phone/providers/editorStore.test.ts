@@ -1,5 +1,5 @@
 import { sampleSite } from "../../support/sampleSites";
-import { DEFAULT_SETTINGS } from "../../../utils/fields/settingsRules";
+import { DEFAULT_SETTINGS } from "../../../types/settings";
 import { draftFrom, newDraft } from "../../../utils/editing/newDraft";
 import { drawnSectors } from "../../../utils/editing/sectorAim";
 import {

@@ -34,8 +34,8 @@ function installWith(key: string, value: string | null) {
 }
 
 test.each([
-  ['{"format":2,"name":"Next"}', "Next", "newer"],
-  ['{"format":2}', null, "newer"],
+  ['{"format":99,"name":"Next"}', "Next", "newer"],
+  ['{"format":99}', null, "newer"],
   ['{"format":1,"name":"Half"}', "Half", "damaged"],
   ['{"format":1,"na', null, "damaged"],
   ["", null, "damaged"],
@@ -48,7 +48,7 @@ test.each([
 });
 
 test.each([
-  ["a newer record", RECORD, '{"format":2}', "newer version"],
+  ["a newer record", RECORD, '{"format":99}', "newer version"],
   ["a cut record", RECORD, '{"format":1,"na', "damaged"],
   ["a record too large to read", RECORD, TOO_LARGE, "damaged"],
   ["a cut part", MARKERS, '[{"id":', "damaged"],
@@ -71,6 +71,6 @@ test.each([
 });
 
 test("an unreadable project keeps its name", async () => {
-  installWith(RECORD, '{"format":2,"name":"Next"}');
+  installWith(RECORD, '{"format":99,"name":"Next"}');
   expect((await renameProject("sound", "Next")).name).toBe("Next (2)");
 });

@@ -11,8 +11,11 @@ import {
 import type { Draft } from "../../../../types/draft";
 import { enterText } from "../../../../utils/editing/draftFields";
 import { draftFrom, newDraft } from "../../../../utils/editing/newDraft";
-import { DEFAULT_SETTINGS } from "../../../../utils/fields/settingsRules";
-import { deleteProject } from "../../../../services/storage/projects";
+import { DEFAULT_SETTINGS } from "../../../../types/settings";
+import {
+  deleteProject,
+  listProjects,
+} from "../../../../services/storage/projects";
 import {
   discardUnsavedWork,
   listUnsavedWork,
@@ -42,8 +45,11 @@ const SECOND: Draft = {
 
 const storedKeys = () => Object.keys(phoneStore.contents());
 
+beforeEach(reinstallApp);
+
 async function draftAfterRestart(saved = SAVED) {
   restartApp();
+  await listProjects();
   const ids = await listUnsavedWork();
   const work = await loadUnsavedWork("a");
   expect(ids).toEqual(work ? ["a"] : []);
@@ -154,7 +160,7 @@ test("format 1 can be read", async () => {
 });
 
 test.each([
-  { "unsaved:a": '{"format":2}' },
+  { "unsaved:a": '{"format":99}' },
   { "unsaved:a:r1:outline": '[{"lat":91,"lon":2}]' },
   { "unsaved:a:r2:invalid": '{"S4.band":{"text":"x","problem":"y"}}' },
 ])("work with %j is listed, not loaded, and left as it is", async (damage) => {

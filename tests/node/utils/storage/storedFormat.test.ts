@@ -1,10 +1,10 @@
 import * as fc from "fast-check";
 import type { Project } from "../../../../types/project";
+import type { Entry } from "../../../../utils/storage/parts";
 import {
   decodeProject,
   decodeRecord,
   encodeProject,
-  type Entry,
 } from "../../../../utils/storage/storedFormat";
 
 // What format 1 left on phones. Never edit it: every later version must still read it.

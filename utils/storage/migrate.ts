@@ -1,0 +1,20 @@
+import * as v from "valibot";
+
+/** Stored fields that no schema has checked yet: a site's, some of a draft's, or the settings. */
+export type Fields = Record<string, unknown>;
+
+export const fieldsSchema = v.record(v.string(), v.unknown());
+
+/** The first takes format 1 to 2, and so on. Each leaves alone a document that lacks its fields. */
+const MIGRATIONS: ((document: Fields) => Fields)[] = [];
+
+/** The format that this version writes. */
+export const FORMAT = MIGRATIONS.length + 1;
+
+const anyFormat = v.pipe(v.number(), v.integer(), v.minValue(1));
+export const knownFormat = v.pipe(anyFormat, v.maxValue(FORMAT));
+export const newerFormat = v.pipe(anyFormat, v.gtValue(FORMAT));
+
+/** Brings a document in a known format up to this version's. Throws if it is too damaged for that. */
+export const migrate = (format: number, document: Fields) =>
+  MIGRATIONS.slice(format - 1).reduce((older, step) => step(older), document);
