@@ -21,7 +21,13 @@ export function receive(handle: (message: ToPage) => void) {
     ({ data, source }) => {
       const isFromHost = source === null || source === window.parent;
       const message = isFromHost ? readToPage(data) : null;
-      if (message) handle(message);
+      try {
+        if (message) handle(message);
+      } catch (error) {
+        // What is drawn may no longer be the site.
+        send({ type: "failed" });
+        throw error;
+      }
     },
     { capture: true },
   );

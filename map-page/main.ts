@@ -2,7 +2,7 @@ import { receive, send } from "./bridge";
 import { createViewport } from "./viewport/viewport";
 import { createMoves } from "./viewport/moves";
 import { describeView } from "./viewport/describeView";
-import { fromScreen, type View } from "./viewport/view";
+import { fromScreen } from "./viewport/view";
 import { createItemLayer } from "./items/itemLayer";
 import { addDiv } from "./dom";
 import { createImagery } from "./imagery/imagery";
@@ -47,12 +47,9 @@ function setLayout(layout: Layout) {
   site.setLayout(layout);
 }
 
-function reportView(view: View) {
-  send({ type: "viewChanged", view: describeView(view, viewport.zoomLimit()) });
-}
-
-viewport.onRest(reportView);
-viewport.onZoomLimit(reportView);
+viewport.onRest((view) =>
+  send({ type: "viewChanged", view: describeView(view) }),
+);
 viewport.onTap((at) => {
   const url = imagery.linkAt(at);
   if (url) return send({ type: "openLink", url });

@@ -5,17 +5,21 @@ import {
   type FromPage,
   type ImageryStatus,
   type MapView,
+  type MessageOf,
   type ToPage,
 } from "../types/mapMessages";
 
 export interface MapState {
+  page: "starting" | "ready" | "failed";
+  /** The frame's React key. Remounting is the only reload that works on iOS. */
+  frameKey: number;
   /** How many times the page has started. It holds no state, so each start needs everything again. */
   pageStarts: number;
   view: MapView | null;
   /** The view that the page had before it last started. */
   viewAtStart: MapView | null;
   imagery: ImageryStatus;
-  blockedHost: string | null;
+  blocked: MessageOf<"hostBlocked"> | null;
 }
 
 export interface MapFrameHandle {
@@ -25,11 +29,13 @@ export interface MapFrameHandle {
 /** The app's end of the bridge to the map page. */
 export function createMapLink() {
   const store = createStore<MapState>(() => ({
+    page: "starting",
+    frameKey: 0,
     pageStarts: 0,
     view: null,
     viewAtStart: null,
     imagery: { state: "loading" },
-    blockedHost: null,
+    blocked: null,
   }));
   const listeners = new Set<(message: FromPage) => void>();
   let frame: MapFrameHandle | null = null;
@@ -37,6 +43,7 @@ export function createMapLink() {
   function remember(message: FromPage) {
     if (message.type === "ready") {
       store.setState(({ pageStarts, view }) => ({
+        page: "ready",
         pageStarts: pageStarts + 1,
         viewAtStart: view,
         imagery: { state: "loading" },
@@ -45,8 +52,8 @@ export function createMapLink() {
     if (message.type === "viewChanged") store.setState({ view: message.view });
     if (message.type === "imageryChanged")
       store.setState({ imagery: message.status });
-    if (message.type === "hostBlocked")
-      store.setState({ blockedHost: message.host });
+    if (message.type === "hostBlocked") store.setState({ blocked: message });
+    if (message.type === "failed") store.setState({ page: "failed" });
   }
 
   return {
@@ -54,6 +61,11 @@ export function createMapLink() {
     attach(handle: MapFrameHandle | null) {
       frame = handle;
     },
+    reload: () =>
+      store.setState(({ frameKey }) => ({
+        page: "starting",
+        frameKey: frameKey + 1,
+      })),
     post: (message: ToPage) => frame?.postMessage(JSON.stringify(message)),
     receive(data: unknown) {
       const message = readFromPage(data);

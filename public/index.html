@@ -6,8 +6,11 @@
       name="viewport"
       content="width=device-width, initial-scale=1, interactive-widget=resizes-content"
     />
-    <!-- The map's frame is inline, so this only stops it from navigating away. -->
-    <meta http-equiv="Content-Security-Policy" content="frame-src 'none'" />
+    <!-- The map's frame is inline and inherits this, so it can hold or go to Yandex's frames only. -->
+    <meta
+      http-equiv="Content-Security-Policy"
+      content="frame-src https://api-maps.yandex.ru https://enterprise.api-maps.yandex.ru"
+    />
     <title>%WEB_TITLE%</title>
     <style>
       html,

@@ -2,6 +2,7 @@ import { buildSync } from "esbuild";
 import { createHash } from "node:crypto";
 import { mkdirSync, writeFileSync } from "node:fs";
 import { contentPolicy } from "../map-page/imagery/contentPolicy";
+import { API_HOSTS } from "../map-page/imagery/yandex";
 
 const { outputFiles } = buildSync({
   entryPoints: ["map-page/main.ts"],
@@ -37,4 +38,7 @@ const html = `<!doctype html>
 </html>`;
 
 mkdirSync("assets/generated", { recursive: true });
-writeFileSync("assets/generated/mapPage.json", JSON.stringify({ html }));
+writeFileSync(
+  "assets/generated/mapPage.json",
+  JSON.stringify({ html, frameHosts: API_HOSTS }),
+);

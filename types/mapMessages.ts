@@ -89,6 +89,7 @@ const mapView = v.object({
 
 const fromPage = v.variant("type", [
   message("ready", {}),
+  message("failed", {}),
   message("viewChanged", { view: mapView }),
   /** `sector` and `item` are what lay under the finger, if anything. */
   message("mapTap", {
@@ -108,7 +109,7 @@ const fromPage = v.variant("type", [
   message("cornerDrag", { ...corner, point: latLon }),
   message("cornerLongPress", corner),
   message("imageryChanged", { status: imageryStatus }),
-  message("hostBlocked", { host: v.string() }),
+  message("hostBlocked", { host: v.string(), directive: v.string() }),
   message("openLink", { url: v.string() }),
 ]);
 

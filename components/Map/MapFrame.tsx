@@ -1,9 +1,9 @@
 import Constants from "expo-constants";
-import { useState } from "react";
+
 import { Platform, StyleSheet } from "react-native";
 import { WebView } from "react-native-webview";
-import { html } from "../../assets/generated/mapPage.json";
-import { useMapLink } from "../../providers/mapLink";
+import { frameHosts, html } from "../../assets/generated/mapPage.json";
+import { useMapLink, useMapState } from "../../providers/mapLink";
 
 const appId =
   Platform.OS === "ios"
@@ -20,30 +20,43 @@ const EVERY_ORIGIN = ["*"];
 const isOwnPage = ({ url }: { url: string }) =>
   [ORIGIN, SOURCE.baseUrl, "about:blank"].includes(url);
 
+/** iOS asks about the frames inside the page too. */
+const isProviderFrame = ({
+  url,
+  isTopFrame,
+}: {
+  url: string;
+  isTopFrame: boolean;
+}) =>
+  !isTopFrame && frameHosts.some((host) => url.startsWith(`https://${host}/`));
+
 /** Hosts the map page on a phone. */
 export function MapFrame() {
-  const { attach, receive } = useMapLink();
-  const [life, setLife] = useState(0);
-  const revive = () => setLife(life + 1);
+  const { attach, receive, reload } = useMapLink();
+  const frameKey = useMapState((state) => state.frameKey);
   return (
     <WebView
-      key={life}
+      key={frameKey}
       ref={attach}
       testID="map"
       source={SOURCE}
       onMessage={({ nativeEvent }) => receive(nativeEvent.data)}
-      onRenderProcessGone={revive}
-      onContentProcessDidTerminate={revive}
+      onRenderProcessGone={reload}
+      onContentProcessDidTerminate={reload}
       originWhitelist={EVERY_ORIGIN}
-      onShouldStartLoadWithRequest={isOwnPage}
+      onShouldStartLoadWithRequest={(request) =>
+        isOwnPage(request) || isProviderFrame(request)
+      }
       // Android lets a navigation through when the handler above is slow.
       onLoadStart={({ nativeEvent }) =>
-        /^https?:/.test(nativeEvent.url) && !isOwnPage(nativeEvent) && revive()
+        /^https?:/.test(nativeEvent.url) && !isOwnPage(nativeEvent) && reload()
       }
       // Without a handler, iOS loads a new window's address in place.
       onOpenWindow={() => {}}
       allowsLinkPreview={false}
       automaticallyAdjustContentInsets={false}
+      // It would put back the style that the status bar had when the map opened.
+      autoManageStatusBarEnabled={false}
       bounces={false}
       overScrollMode="never"
       scrollEnabled={false}

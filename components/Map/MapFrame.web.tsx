@@ -1,6 +1,6 @@
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useRef } from "react";
 import { html } from "../../assets/generated/mapPage.json";
-import { useMapLink } from "../../providers/mapLink";
+import { useMapLink, useMapState } from "../../providers/mapLink";
 
 const FILL = {
   position: "absolute",
@@ -11,10 +11,10 @@ const FILL = {
 
 /** Hosts the map page in a browser. The sandbox keeps Yandex's script away from stored projects. */
 export function MapFrame() {
-  const { attach, receive } = useMapLink();
+  const { attach, receive, reload } = useMapLink();
   const frame = useRef<HTMLIFrameElement>(null);
-  const loadedLife = useRef(-1);
-  const [life, setLife] = useState(0);
+  const loadedKey = useRef(-1);
+  const frameKey = useMapState((state) => state.frameKey);
 
   useEffect(() => {
     const onMessage = ({ source, data }: MessageEvent) => {
@@ -28,15 +28,15 @@ export function MapFrame() {
     return () => window.removeEventListener("message", onMessage);
   }, [attach, receive]);
 
-  // A second load is a navigation, which index.html's policy has turned into an error page.
+  // A second load is a navigation, away from the map.
   function onLoad() {
-    if (loadedLife.current === life) setLife(life + 1);
-    loadedLife.current = life;
+    if (loadedKey.current === frameKey) reload();
+    loadedKey.current = frameKey;
   }
 
   return (
     <iframe
-      key={life}
+      key={frameKey}
       ref={frame}
       title="Site map"
       sandbox="allow-scripts"

@@ -7,12 +7,20 @@ import { Icon, type IconName } from "./Icon";
 export type NoticeProps = {
   icon: IconName;
   text: string;
+  /** The cause, or what to do about it. */
+  detail?: string | undefined;
   tone?: "warning" | "plain";
   action?: { label: string; onPress: () => void } | undefined;
 };
 
 /** A strip that stays for as long as what it says is true. */
-export function Notice({ icon, text, tone = "plain", action }: NoticeProps) {
+export function Notice({
+  icon,
+  text,
+  detail,
+  tone = "plain",
+  action,
+}: NoticeProps) {
   const { colors } = useAppTheme();
   const [backgroundColor, color] =
     tone === "warning"
@@ -34,6 +42,11 @@ export function Notice({ icon, text, tone = "plain", action }: NoticeProps) {
           {text}
         </Text>
       </View>
+      {detail && (
+        <Text variant="bodySmall" style={{ color }}>
+          {detail}
+        </Text>
+      )}
       {action && <ActionButton emphasis="main" {...action} />}
     </View>
   );

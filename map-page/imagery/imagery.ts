@@ -9,13 +9,15 @@ import { watchBlockedHosts } from "./contentPolicy";
 import { createMaxZooms } from "./maxZooms";
 import "./imagery.css";
 import { linkNear } from "./links";
+import { replaceStorage } from "./memoryStorage";
 import { createRetries } from "./retries";
 import { createScriptLoader } from "./scriptLoader";
 import { openImagerySession, type ImagerySession } from "./session";
 import { imageryOutcome, type ImageryOutcome } from "./status";
-import { scriptUrl, startProvider } from "./yandex";
+import { forgetProvider, scriptUrl, startProvider } from "./yandex";
 
 export interface Imagery {
+  /** Also tries a refused layer again. */
   setLayer(layer: MapLayer): void;
   /** Starts the imagery, and retries whatever has failed. */
   connect(connection: Connection): void;
@@ -31,13 +33,14 @@ export function createImagery(
   viewport: Viewport,
   send: Send,
 ): Imagery {
-  const script = createScriptLoader(startProvider, update);
+  const script = createScriptLoader(startProvider, forgetProvider, update);
   const maxZooms = createMaxZooms(update);
   const retries = createRetries(recover);
-  const refused = new Set<MapType>();
 
   let connection: Connection | null = null;
   let chosen: MapType = "satellite";
+  /** Street takes the place of a refused type. "failed" means that it gave no tiles either. */
+  let fallback: "none" | "street" | "failed" = "none";
   let insets: Insets = { top: 0, right: 0, bottom: 0, left: 0 };
   let resting = viewport.view();
   let session: ImagerySession | null = null;
@@ -46,7 +49,7 @@ export function createImagery(
   let deepestZoom = MAX_ZOOM;
   let outcome: ImageryOutcome | null = null;
 
-  const mapType = () => (refused.has(chosen) ? "street" : chosen);
+  const mapType = () => (fallback === "street" ? "street" : chosen);
 
   /** The provider's logo and links lie along its map's bottom edge, and no documented call moves them. */
   const withinInsets = (view: View): View => ({
@@ -66,7 +69,7 @@ export function createImagery(
   function onRefused(refusedType: MapType) {
     closeSession();
     if (refusedType === "street") isBroken = true;
-    else refused.add(refusedType);
+    else if (refusedType === chosen) fallback = "street";
     update();
   }
 
@@ -88,8 +91,18 @@ export function createImagery(
     }
   }
 
+  /** A refusal may come as tiles that fail, which only trying Street can tell from a dead network. */
+  function onBlank() {
+    if (fallback === "street") fallback = "failed";
+    else if (fallback === "none" && chosen !== "street") {
+      fallback = "street";
+      closeSession();
+    }
+  }
+
   function update() {
     if (!connection) return;
+    if (connection.online && session?.isBlank()) onBlank();
     const provider = script.api();
     if (provider && !isBroken) syncSession(provider);
     const maxZoom = maxZooms.known(mapType(), centreOf(resting));
@@ -100,7 +113,7 @@ export function createImagery(
         isOnline: connection.online,
         hasProviderFailed: script.hasFailed() || isBroken,
         session: session?.facts() ?? null,
-        isLayerRefused: refused.has(chosen),
+        isLayerRefused: fallback === "street",
         zoom: Math.round(resting.zoom),
         deepestZoom,
         isMaxZoomAwaited: maxZoom === null,
@@ -140,7 +153,10 @@ export function createImagery(
   }
 
   element.classList.add("imagery");
-  watchBlockedHosts((host) => send({ type: "hostBlocked", host }));
+  replaceStorage();
+  watchBlockedHosts((host, directive) =>
+    send({ type: "hostBlocked", host, directive }),
+  );
   viewport.onFrame(follow);
   viewport.onRest((view) => {
     resting = view;
@@ -151,15 +167,16 @@ export function createImagery(
   return {
     setLayer(layer) {
       // Yandex has no terrain map.
-      const next = layer === "terrain" ? "street" : layer;
-      if (next !== chosen) refused.delete(next);
-      chosen = next;
+      chosen = layer === "terrain" ? "street" : layer;
+      fallback = "none";
       update();
     },
     connect(next) {
       connection = next;
-      if (next.online) refused.clear();
-      else hasBeenOffline = true;
+      if (!next.online) hasBeenOffline = true;
+      // Tiles that failed with no network say nothing of a refusal.
+      else if (session?.isBlank()) closeSession();
+      if (next.online) fallback = "none";
       retries.startOver();
       recover();
     },

@@ -1,11 +1,12 @@
 import { TIMEOUT_MS } from "./timeouts";
 
 /**
- * Loads a third party's script, which runs at most once however often `load` is called.
- * `start` gives what the script offers, or null if it has not run.
+ * Loads a third party's script, and again only if it has failed to start.
+ * `start` gives the script's API, or null if it has not run; `forget` undoes a run.
  */
 export function createScriptLoader<Api>(
   start: () => Promise<Api> | null,
+  forget: () => void,
   onChange: () => void,
 ) {
   const underWay = new Set<HTMLScriptElement>();
@@ -55,7 +56,8 @@ export function createScriptLoader<Api>(
     load(url: string) {
       if (api || timer !== undefined) return;
       timer = setTimeout(fail, TIMEOUT_MS.script);
-      if (!tryToStart()) request(url);
+      forget();
+      request(url);
     },
   };
 }

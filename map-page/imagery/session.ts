@@ -62,6 +62,7 @@ export function openImagerySession(
   return {
     follow: viewSync.follow,
     reloadTiles: baseMap.reloadTiles,
+    isBlank: () => tiles.progress() === "failed" && !tiles.hasReadyTile(),
     show(mapType: MapType) {
       wanted = mapType;
       void switchMapType();

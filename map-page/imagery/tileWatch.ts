@@ -21,6 +21,7 @@ export function createTileWatch(onChange: () => void) {
 
   return {
     progress: () => progress,
+    hasReadyTile: () => last.ready > 0,
     stop,
     count({ ready, total }: TileCount) {
       const isComplete = ready >= total;

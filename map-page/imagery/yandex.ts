@@ -33,15 +33,15 @@ interface Ymaps {
 const FREE_HOST = "api-maps.yandex.ru";
 const PAID_HOST = "enterprise.api-maps.yandex.ru";
 
+export const API_HOSTS = [FREE_HOST, PAID_HOST];
 export const PROVIDER_HOSTS = [
   FREE_HOST,
-  PAID_HOST,
+  `*.${FREE_HOST}`,
   "yastatic.net",
   "*.maps.yandex.net",
 ];
-
-/** The map works with these blocked. */
-export const TELEMETRY_HOSTS = ["log.api-maps.yandex.ru", "yandex.ru"];
+/** It only counts clicks, so it stays blocked. */
+export const TELEMETRY_HOST = "yandex.ru";
 
 const TYPES: Record<MapType, string> = {
   satellite: "yandex#satellite",
@@ -116,6 +116,10 @@ export function startProvider(): Promise<Provider> | null {
   const { ymaps } = window as { ymaps?: Ymaps };
   return ymaps ? whenReady(ymaps) : null;
 }
+
+/** A script whose modules failed to load may never become ready, so it makes way for a new one. */
+export const forgetProvider = () =>
+  void Object.assign(window, { ymaps: undefined });
 
 async function whenReady(ymaps: Ymaps): Promise<Provider> {
   await ymaps.ready();

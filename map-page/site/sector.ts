@@ -106,7 +106,7 @@ export function createSector(panes: SitePanes, label: SectorLabel) {
     const { centre, given, isSelected, transform, screenPx } = sector;
     const shape = shapeOf(centre, given);
     const whole = shape.line(transform);
-    const end = whole.at(-1)!;
+    const end = whole[whole.length - 1]!;
     const visible = {
       label,
       line: clipLine(whole, transform.window),

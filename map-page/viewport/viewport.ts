@@ -21,15 +21,13 @@ export interface Viewport {
   onRest(listener: (view: View) => void): void;
   onTap(listener: (at: ScreenPoint) => void): void;
   moveTo(centre: LatLon, zoom: number): void;
-  /** Stops the user zooming in past this level. It never moves a view that is already deeper. */
+  /** Stops a pinch past this level. It never moves a view that is already deeper. */
   limitZoom(deepest: number): void;
 }
 
 export interface ViewportControls extends Viewport {
   zoomBy(levels: number): void;
-  zoomLimit(): number;
-  /** When the limit changes while the map is at rest. */
-  onZoomLimit(listener: (view: View) => void): void;
+
   /** Takes up a change of size now, without waiting to be told of it. */
   measure(): void;
   addDragTargets(finder: DragTargetFinder): void;
@@ -125,16 +123,17 @@ export function createViewport(element: HTMLElement): ViewportControls {
     view,
     onFrame: on("frame"),
     onRest: on("rest"),
-    onZoomLimit: on("zoomlimit"),
+
     moveTo,
     measure,
-    zoomBy: (levels) => map.setZoom(map.getZoom() + levels, { animate: false }),
-    zoomLimit: () => deepestZoom,
+    zoomBy(levels) {
+      map.options.maxZoom = MAX_ZOOM;
+      map.setZoom(map.getZoom() + levels, { animate: false });
+    },
     limitZoom(deepest) {
       if (deepest === deepestZoom) return;
       deepestZoom = deepest;
       applyZoomLimit();
-      if (!isMoving) map.fire("zoomlimit");
     },
   };
 }

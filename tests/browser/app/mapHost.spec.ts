@@ -54,13 +54,21 @@ test("a page that tries to navigate away asks for nothing and comes back as it w
   expect(requested).toEqual([]);
 });
 
-test("the page that Yandex's script shares cannot read stored projects", async ({
+test("in the sandbox, a script that needs storage, a frame and a worker runs, and cannot reach stored projects", async ({
   app,
+  page,
+  yandex,
 }) => {
+  await yandex.setMode("needsMore");
   await app.startIn(sampleProject());
-  await expect(
-    (await app.map()).evaluate(() => localStorage.length),
-  ).rejects.toThrow(/sandboxed/);
+  await expect.poll(() => shownType(page)).toBe("yandex#satellite");
+  const frame = await app.map();
+  expect(
+    await frame.evaluate(() => [localStorage.length, localStorage.key(0)]),
+  ).toEqual([1, "seen"]);
+  await expect(frame.evaluate(() => parent.localStorage)).rejects.toThrow(
+    /SecurityError/,
+  );
 });
 
 test("a tap on Yandex's terms opens them outside the app", async ({

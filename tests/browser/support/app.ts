@@ -16,7 +16,7 @@ import { serveTowers, type TowerServer } from "../../doubles/towerServer";
 
 /** The browser logs each request that a test fails on purpose, and Yandex's blocked telemetry. */
 const EXPECTED_LOG =
-  /^Failed to load resource|^[^']*'https:\/\/(log\.api-maps\.yandex\.ru|yandex\.ru\/clck)/;
+  /^Failed to load resource|^[^']*'https:\/\/yandex\.ru\/clck/;
 
 /** Serves a web export on a free loopback port. */
 export async function serveExport(folder = "build/e2e") {

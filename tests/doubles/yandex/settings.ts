@@ -7,8 +7,11 @@ export type Mode =
   | "scriptFails"
   /** The script is held back until the mode changes. */
   | "scriptHangs"
-  /** The script loads, but `ymaps.ready` rejects. */
+  /** The script loads, but `ymaps.ready` of that load rejects for good. */
   | "modulesFail"
+  | "modulesHang"
+  /** The script also uses storage, cookies, a frame, a worker, a font and a subdomain. */
+  | "needsMore"
   | "mapThrows"
   | "tilesFail"
   /** Tiles are held back until the mode changes. */
@@ -16,6 +19,8 @@ export type Mode =
   /** Any type but the street map is rejected, and leaves the map blank for good. */
   | "layerRefused"
   | "layerThrows"
+  /** `setType` succeeds, but only street tiles arrive. */
+  | "layerTilesFail"
   | "layerHangs"
   | "zoomRangeHangs"
   /** The map stays one zoom level short of what it is asked for. */

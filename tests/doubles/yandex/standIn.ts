@@ -5,6 +5,9 @@ import { DEFAULT_SETTINGS, type Mode, type Settings } from "./settings";
 const SCRIPT_URL = /^https:\/\/(enterprise\.)?api-maps\.yandex\.ru\/2\.1\/\?/;
 const TILE_URL = /^https:\/\/[\w-]+\.maps\.yandex\.net\//;
 
+const OTHER_URL =
+  /^https:\/\/(yastatic\.net\/|\w+\.api-maps\.yandex\.ru\/|api-maps\.yandex\.ru\/frame)/;
+
 /** Only says that the tile has arrived: the stand-in paints the ground itself. */
 const TILE = `<svg xmlns="http://www.w3.org/2000/svg" width="1" height="1"/>`;
 
@@ -58,11 +61,23 @@ export async function serveYandexStandIn(
   }
 
   async function answerTile(route: Route) {
+    const isStreet = route.request().url().includes("l=map");
     if (settings.mode === "tilesHang") held.push(() => answerTile(route));
-    else if (settings.mode === "tilesFail") await route.abort();
+    else if (
+      settings.mode === "tilesFail" ||
+      (settings.mode === "layerTilesFail" && !isStreet)
+    )
+      await route.abort();
     else await route.fulfill({ contentType: "image/svg+xml", body: TILE });
   }
 
+  await context.route(OTHER_URL, (route) =>
+    route.fulfill({
+      contentType: "text/html",
+      headers: { "Access-Control-Allow-Origin": "*" },
+      body: `<script>parent.postMessage("frame", "*")</script>`,
+    }),
+  );
   await context.route(TILE_URL, answerTile);
   await context.route(SCRIPT_URL, (route) => {
     scriptRequests.push(new URL(route.request().url()));

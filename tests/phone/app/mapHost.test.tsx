@@ -9,6 +9,7 @@ import {
   setOnline,
   startIn,
   type,
+  wait,
 } from "../support/phone";
 import { webView } from "../../doubles/webView";
 
@@ -51,6 +52,23 @@ test("a killed WebView comes back with the same view and draft", async () => {
   expect(mapPage.heard("connectImagery")).toHaveLength(1);
 });
 
+test("a page that never starts, however often it is killed, or that throws, offers Retry", async () => {
+  await startIn(sampleProject());
+  for (let kills = 0; kills < 3; kills++) {
+    expect(screen.queryByText("The map stopped")).toBeNull();
+    await fireEvent(mapPage.host(), "renderProcessGone");
+    await wait(4000);
+  }
+  const { mounts } = webView;
+  await press("Retry");
+  expect(webView.mounts).toBe(mounts + 1);
+  await mapPage.start();
+  await wait(20_000);
+  expect(screen.queryByText("The map stopped")).toBeNull();
+  await mapPage.says({ type: "failed" });
+  expect(screen.getByText("The map stopped")).toBeOnTheScreen();
+});
+
 test("the page is sent only what is drawn, and only what changed", async () => {
   const { sectors } = sampleSite();
   const S1 = { ...sectors.S1, antennaModel: "Panel 9", band: "n78" };
@@ -79,7 +97,13 @@ test("the page cannot navigate away, and only its web links reach the system bro
   const { source, onShouldStartLoadWithRequest: allows } = mapPage.host().props;
   expect(source.baseUrl).toBe("http://app.cellsiteazimuth.ymapapp/");
   expect(allows({ url: source.baseUrl })).toBe(true);
-  expect(allows({ url: "https://elsewhere.test/" })).toBe(false);
+  const frame = "https://api-maps.yandex.ru/frame";
+  expect([
+    allows({ url: frame, isTopFrame: false }),
+    allows({ url: frame, isTopFrame: true }),
+    allows({ url: "https://elsewhere.test/", isTopFrame: false }),
+  ]).toEqual([true, false, false]);
+  expect(mapPage.host().props.autoManageStatusBarEnabled).toBe(false);
 
   const { mounts } = webView;
   await fireEvent(mapPage.host(), "loadStart", {
@@ -102,7 +126,19 @@ test("imagery is retried on reconnecting and on return to the foreground", async
   await startIn(sampleProject());
   await setOnline(false);
   expect(screen.getByText("Offline – imagery unavailable")).toBeOnTheScreen();
+  expect(screen.queryByText(/Yandex is not answering/)).toBeNull();
   await setOnline(true);
+  await mapPage.says({
+    type: "imageryChanged",
+    status: { state: "unavailable" },
+  });
+  expect(screen.getByText(/Yandex is not answering/)).toBeOnTheScreen();
+  await mapPage.says({
+    type: "hostBlocked",
+    host: "a.test",
+    directive: "img-src",
+  });
+  expect(screen.getByText(/a\.test \(img-src\)/)).toBeOnTheScreen();
   await setAppState("background");
   await setAppState("active");
   expect(mapPage.heard("connectImagery").map(({ online }) => online)).toEqual([
@@ -118,10 +154,7 @@ test("each state of the imagery has its own message", async () => {
   const messages: [ImageryStatus, string][] = [
     [{ state: "noKey" }, "No imagery – this build has no Yandex Maps key"],
     [{ state: "unavailable" }, "Offline – imagery unavailable"],
-    [
-      { state: "layerRefused" },
-      "Yandex refused Satellite for this key; showing Street",
-    ],
+    [{ state: "layerRefused" }, "No Satellite; showing Street"],
     [
       { state: "outOfStep" },
       "Imagery hidden – it was out of step with the map",

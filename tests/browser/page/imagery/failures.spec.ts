@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 import {
-  PATIENCE_MS,
+  TIMEOUT_MS,
   RETRY_DELAYS_MS,
 } from "../../../../map-page/imagery/timeouts";
 import { test } from "../../support/imageryPage";
@@ -99,7 +99,14 @@ for (const mode of ["tilesFail", "tilesHang", "layerHangs"] as const) {
       .locator(`[data-yandex-type="${type}"]`)
       .waitFor({ state: "attached" });
     await map.expectState("loading", null);
-    await map.wait(Math.max(PATIENCE_MS.tile, PATIENCE_MS.picture));
+    await map.wait(Math.max(TIMEOUT_MS.tile, TIMEOUT_MS.mapType));
+    if (mode !== "layerHangs") {
+      await page
+        .locator(`[data-yandex-type="yandex#map"]`)
+        .waitFor({ state: "attached" });
+      expect(await map.states()).not.toContain("unavailable");
+      await map.wait(TIMEOUT_MS.tile);
+    }
     await map.expectState("unavailable", null);
     await map.yandex.setMode("working");
     await map.wait(FIRST_RETRY_MS + RETRY_DELAYS_MS[1]!);
@@ -107,6 +114,22 @@ for (const mode of ["tilesFail", "tilesHang", "layerHangs"] as const) {
     expect(map.yandex.scriptRequests()).toHaveLength(1);
   });
 }
+
+test("a layer whose tiles alone fail gives way to Street, until it is asked for again", async ({
+  open,
+  page,
+}) => {
+  const map = await open({ mode: "layerTilesFail", fakeClock: true });
+  await page
+    .locator(`[data-yandex-type="${SATELLITE}"]`)
+    .waitFor({ state: "attached" });
+  await map.wait(TIMEOUT_MS.tile);
+  await map.expectState("layerRefused", "yandex#map");
+  expect(await map.states()).not.toContain("unavailable");
+  await map.yandex.setMode("working");
+  await map.send({ type: "setLayer", layer: "satellite" });
+  await map.expectState("shown", SATELLITE);
+});
 
 for (const mode of ["layerRefused", "layerThrows"] as const) {
   test(`${mode} shows Street, and the choice returns once it is allowed`, async ({
@@ -143,7 +166,7 @@ test("imagery that stops following is hidden, then replaced", async ({
   await map.expectState("shown", SATELLITE);
   await map.yandex.setMode("frozen");
   await fingers.drag({ x: 200, y: 300 }, { x: 120, y: 500 });
-  await map.wait(PATIENCE_MS.move);
+  await map.wait(TIMEOUT_MS.move);
   await map.expectState("outOfStep", null);
   await map.yandex.setMode("working");
   await map.wait(FIRST_RETRY_MS);

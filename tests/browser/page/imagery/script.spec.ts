@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 import {
-  PATIENCE_MS,
+  TIMEOUT_MS,
   RETRY_DELAYS_MS,
 } from "../../../../map-page/imagery/timeouts";
 import { test } from "../../support/imageryPage";
@@ -8,14 +8,23 @@ import { test } from "../../support/imageryPage";
 const SATELLITE = "yandex#satellite";
 const FIRST_RETRY_MS = RETRY_DELAYS_MS[0]!;
 
-for (const mode of ["scriptFails", "modulesFail", "mapThrows"] as const) {
-  test(`recovers by itself once ${mode} has passed`, async ({ open }) => {
+for (const [mode, loads] of [
+  ["scriptFails", 1],
+  ["modulesFail", 2],
+  ["modulesHang", 2],
+  ["mapThrows", 1],
+] as const) {
+  test(`recovers by itself once ${mode} has passed`, async ({ open, page }) => {
     const map = await open({ mode, fakeClock: true });
+    if (mode === "modulesHang") {
+      await expect(page.locator("html")).toHaveAttribute("data-yandex-runs");
+      await map.wait(TIMEOUT_MS.script);
+    }
     await map.expectState("unavailable", null);
     await map.yandex.setMode("working");
     await map.wait(FIRST_RETRY_MS + RETRY_DELAYS_MS[1]!);
     await map.expectState("shown", SATELLITE);
-    expect(map.yandex.scriptLoads()).toBe(1);
+    expect(map.yandex.scriptLoads()).toBe(loads);
   });
 }
 
@@ -44,7 +53,7 @@ test("a hung script is reported, and works when it arrives late", async ({
   await map.expectState("loading", null);
   // Paused, so that no retry can be what succeeds.
   await page.clock.pauseAt(
-    (await page.evaluate(() => Date.now())) + PATIENCE_MS.script,
+    (await page.evaluate(() => Date.now())) + TIMEOUT_MS.script,
   );
   await map.expectState("unavailable", null);
   await map.yandex.setMode("working");
@@ -61,7 +70,7 @@ test("a retry overtakes a hung script, which then never runs", async ({
   const map = await open({ mode: "scriptHangs", fakeClock: true });
   await expect.poll(map.yandex.scriptRequests).toHaveLength(1);
   await map.yandex.setMode("working", { keepHanging: true });
-  await map.wait(PATIENCE_MS.script);
+  await map.wait(TIMEOUT_MS.script);
   await map.wait(FIRST_RETRY_MS);
   await map.expectState("shown", SATELLITE);
 

@@ -149,7 +149,7 @@ test("a line pointing north passes over the pin", async ({ page, map }) => {
   await map.send(lookAt(DENVER, 16), site([0]));
   await page.addStyleTag({
     content:
-      ".ink * { pointer-events: painted } .leaflet-container { pointer-events: none }",
+      ".site-svg * { pointer-events: painted } .leaflet-container { pointer-events: none }",
   });
   const topmost = (point: Point) =>
     page.evaluate(({ x, y }) => {

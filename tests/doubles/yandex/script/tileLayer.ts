@@ -71,7 +71,7 @@ export function createTileLayer(type: MapType) {
       },
       () => {
         // Whether Yandex counts a failed tile as ready is unknown, so both are played.
-        tile.isReady = live().mode !== "tilesFail";
+        tile.isReady = !["tilesFail", "layerTilesFail"].includes(live().mode);
         announce();
       },
     );
