@@ -16,7 +16,7 @@ export function MapSides() {
   const canUndo = useEditorState((state) => state.history.past.length > 0);
   const canRedo = useEditorState((state) => state.history.future.length > 0);
   const pickingLayer = useEditorState((state) => state.pickingLayer);
-  const { showsPublicTowers, mayBeOutdated } = useNearbyTowers();
+  const { showsPublicTowers, towerWarning } = useNearbyTowers();
   const [height, setHeight] = useState(Infinity);
   return (
     <View
@@ -41,11 +41,8 @@ export function MapSides() {
       </ButtonColumns>
       <Cover style={styles.notices}>
         <MapNotices />
-        {mayBeOutdated && (
-          <Notice
-            icon="clock-alert-outline"
-            text="Tower data may be outdated"
-          />
+        {towerWarning && (
+          <Notice icon="clock-alert-outline" text={towerWarning} />
         )}
       </Cover>
       <ButtonColumns height={height}>

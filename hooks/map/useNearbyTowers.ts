@@ -48,9 +48,9 @@ export function useNearbyTowers() {
 
   const isAllowed = useSettings().settings.showPublicTowers;
   const isWanted = useDraft((draft) => draft.showPublicTowers) && isAllowed;
-  const { towers, mayBeOutdated } = usePublicTowers(isWanted ? view : null);
+  const { towers, warning } = usePublicTowers(isWanted ? view : null);
 
   useMapItems("towers", saved, savedOverlay);
   useMapItems("towers", towers, publicOverlay);
-  return { showsPublicTowers: towers.length > 0, mayBeOutdated };
+  return { showsPublicTowers: towers.length > 0, towerWarning: warning };
 }

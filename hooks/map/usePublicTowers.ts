@@ -1,6 +1,6 @@
 import { skipToken, useQuery, useQueryClient } from "@tanstack/react-query";
 import pLimit from "p-limit";
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import {
   RATE_LIMIT_PAUSE_MS,
   type TowerSource,
@@ -38,6 +38,8 @@ export function useCachedTower(id: string) {
 export function usePublicTowers(view: MapView | null) {
   const client = useQueryClient();
   const online = useOnline();
+  // It outlasts a retry and a pan, so that the notice stays until the server answers.
+  const [hasFailed, setFailed] = useState(false);
   const box = useMemo(
     () =>
       towerSource && view && view.zoom >= TOWERS_FROM_ZOOM
@@ -62,14 +64,19 @@ export function usePublicTowers(view: MapView | null) {
   ) {
     const cached = () => client.getQueryData<Lookup[]>(CACHE_KEY) ?? [];
     const isMissing = () => !isAnswered(cached(), wanted, Date.now());
-    if (!isMissing()) return "current";
-    if (!online) return "offline";
+    if (!isMissing() || !online) return null;
 
     await new Promise((rested) => setTimeout(rested, REST_MS));
     // A request that is under way runs on after the view has moved, since its answer is worth caching.
     await oneAtATime(async () => {
       if (signal.aborted || !isMissing()) return;
-      const towers = await source.fetchTowers(boundsOf(wanted));
+      const towers = await source
+        .fetchTowers(boundsOf(wanted))
+        .catch((error: unknown) => {
+          setFailed(true);
+          throw error;
+        });
+      setFailed(false);
       const next = withLookup(cached(), {
         box: wanted,
         timeMs: Date.now(),
@@ -78,11 +85,11 @@ export function usePublicTowers(view: MapView | null) {
       client.setQueryData(CACHE_KEY, next);
       void saveTowerCache(next);
     });
-    return "current";
+    return null;
   }
 
   const source = towerSource;
-  const { data: outcome, isError } = useQuery({
+  useQuery({
     queryKey: ["towerLookup", box, online],
     queryFn:
       source && box && cache
@@ -97,8 +104,14 @@ export function usePublicTowers(view: MapView | null) {
     () => (cache && box ? towersNear(cache, box) : []),
     [cache, box],
   );
-  return {
-    towers,
-    mayBeOutdated: isError || (outcome === "offline" && towers.length > 0),
-  };
+  const [openedMs] = useState(Date.now);
+  const isStale = useMemo(
+    () => cache && box && !isAnswered(cache, box, openedMs),
+    [cache, box, openedMs],
+  );
+  const warning =
+    towers.length > 0
+      ? (hasFailed || !online) && "Tower data may be outdated"
+      : hasFailed && online && "No tower data could be loaded";
+  return { towers, warning: isStale && warning };
 }

@@ -9,6 +9,9 @@ import {
 
 export const RATE_LIMIT_PAUSE_MS = 30_000;
 
+/** Overpass may queue a query this long before it runs it. */
+const QUEUE_S = 15;
+
 export interface TowerSource {
   fetchTowers(bounds: Bounds): Promise<PublicTower[]>;
 }
@@ -23,12 +26,12 @@ interface OverpassOptions {
 export function createOverpassClient({
   url,
   userAgent,
-  timeoutMs = (SERVER_TIMEOUT_S + 5) * 1000,
+  timeoutMs = (QUEUE_S + SERVER_TIMEOUT_S + 5) * 1000,
 }: OverpassOptions): TowerSource {
   let pausedUntil = 0;
   return {
     async fetchTowers(bounds) {
-      if (Date.now() < pausedUntil)
+      if (performance.now() < pausedUntil)
         throw new Error("The tower server asked for a pause");
       try {
         const reply = await ky
@@ -46,7 +49,7 @@ export function createOverpassClient({
         return readTowerReply(reply, new Date().toISOString());
       } catch (error) {
         if (isHTTPError(error) && error.response.status === 429)
-          pausedUntil = Date.now() + RATE_LIMIT_PAUSE_MS;
+          pausedUntil = performance.now() + RATE_LIMIT_PAUSE_MS;
         throw error;
       }
     },

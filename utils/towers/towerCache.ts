@@ -1,3 +1,4 @@
+import { maxBy, sumBy } from "es-toolkit";
 import * as v from "valibot";
 import { finite, latLon } from "../../types/overlays";
 import type { PublicTower } from "../../types/towers";
@@ -14,9 +15,9 @@ export const MAX_TOWERS = 500;
 export const TOWERS_FROM_ZOOM = 13;
 
 const FRESH_FOR_MS = 7 * 24 * 60 * 60 * 1000;
-const MAX_LOOKUPS = 60;
-/** At three bytes a character, this stays under what Android can read back. */
-export const MAX_CACHE_CHARACTERS = 240_000;
+const MAX_LOOKUPS = 500;
+/** Under what Android can read back. */
+export const MAX_CACHE_BYTES = 750_000;
 
 /** One reply, and the box that it answers. The cache is a list of them, newest first. */
 export interface Lookup {
@@ -74,13 +75,19 @@ export function isAnswered(
   );
 }
 
-/** Adds a lookup, and drops the oldest ones that no longer fit. */
+/** Adds a lookup. To make room, older ones go by size times age, so that a dense city costs other sites nothing. */
 export function withLookup(cache: Lookup[], lookup: Lookup): Lookup[] {
-  let characters = 1;
-  return [lookup, ...cache].slice(0, MAX_LOOKUPS).filter((each) => {
-    characters += JSON.stringify(each).length + 1;
-    return characters <= MAX_CACHE_CHARACTERS;
-  });
+  const encoder = new TextEncoder();
+  let kept = [lookup, ...cache].slice(0, MAX_LOOKUPS).map((each, age) => ({
+    lookup: each,
+    age,
+    bytes: encoder.encode(JSON.stringify(each)).length + 2,
+  }));
+  while (sumBy(kept, ({ bytes }) => bytes) > MAX_CACHE_BYTES) {
+    const dropped = maxBy(kept, ({ bytes, age }) => bytes * age);
+    kept = kept.filter((each) => each !== dropped);
+  }
+  return kept.map((each) => each.lookup);
 }
 
 /** The towers known in and around a box, however old, with those inside it first. */

@@ -77,8 +77,26 @@ test("a hanging server gets one request at a time, and holds up no save", async 
   expect((await openProject("ridge-road"))?.sectors.S1.azimuthDeg).toBe(33);
   expect(fetch).toHaveBeenCalledTimes(1);
 
-  await wait(30_000);
+  await wait(40_000);
+  expect(fetch).toHaveBeenCalledTimes(1);
+  await wait(5000);
   expect(mapPage.drawn("towers")?.put).toHaveLength(1);
+});
+
+test("while the server hangs, the notice stays through retries and pans, and says whether any towers are known", async () => {
+  await lookAt(-105);
+  await wait(1000);
+  fetch.mockImplementation(() => new Promise(() => {}));
+  await lookAt(-104.99);
+  await wait(46_000);
+  for (let round = 0; round < 4; round++) {
+    expect(screen.getByText("Tower data may be outdated")).toBeOnTheScreen();
+    await wait(20_000);
+  }
+  await lookAt(-100);
+  expect(screen.getByText("No tower data could be loaded")).toBeOnTheScreen();
+  await lookAt(-105);
+  expect(screen.queryByText(/tower data/i)).toBeNull();
 });
 
 test("offline nothing is asked, and cached towers near an unasked area come with a warning", async () => {

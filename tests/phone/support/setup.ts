@@ -1,4 +1,5 @@
 import "react-native-gesture-handler/jestSetup";
+import { View } from "react-native";
 import { reinstallApp } from "../../support/appLife";
 import "../../support/seed";
 import { camera } from "../../doubles/camera";
@@ -37,6 +38,11 @@ jest.mock("expo-constants", () => ({
   __esModule: true,
   default: { expoConfig: jest.requireActual("../../../app.config").default },
 }));
+
+// A phone's views have this, and the preset's lack it.
+Object.assign(View.prototype, {
+  getBoundingClientRect: () => ({ x: 0, y: 0, width: 0, height: 0 }),
+});
 
 beforeEach(() => {
   reinstallApp();

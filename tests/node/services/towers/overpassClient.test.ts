@@ -174,13 +174,16 @@ test.each([
   );
 });
 
-test("after a 429 nothing is asked for 30 seconds", async () => {
+test("after a 429 nothing is asked for 30 seconds, whatever the clock is set to", async () => {
   const client = clientOf(errorPage(429));
   await expect(client.fetchTowers(BOX)).rejects.toThrow("429");
   answer = json({ elements: [] });
   await expect(client.fetchTowers(BOX)).rejects.toThrow("pause");
   expect(requests).toHaveLength(1);
 
-  jest.spyOn(Date, "now").mockReturnValue(Date.now() + RATE_LIMIT_PAUSE_MS);
+  jest.spyOn(Date, "now").mockReturnValue(0);
+  jest
+    .spyOn(performance, "now")
+    .mockReturnValue(performance.now() + RATE_LIMIT_PAUSE_MS);
   expect(await client.fetchTowers(BOX)).toEqual([]);
 });

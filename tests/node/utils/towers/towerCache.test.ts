@@ -9,7 +9,7 @@ import {
 } from "../../../../utils/towers/cellBox";
 import {
   isAnswered,
-  MAX_CACHE_CHARACTERS,
+  MAX_CACHE_BYTES,
   readCache,
   towersNear,
   withLookup,
@@ -113,13 +113,18 @@ test("at most 500 show, those in view first", () => {
   expect(near[0]?.id).toBe("in view");
 });
 
-test("the cache stays within its size by dropping the oldest, and reads back", () => {
-  let cache: Lookup[] = [];
-  for (let west = 0; west < 12; west++)
+test("the cache stays within its size by dropping old dense replies, not other sites', and reads back", () => {
+  const sites = Array.from({ length: 100 }, (_, site) =>
+    lookup(-site - 1, fullReply(-site - 0.99).slice(0, 8)),
+  );
+  let cache = sites;
+  for (let west = 0; west < 30; west++)
     cache = withLookup(cache, lookup(west, fullReply(west)));
+  expect(cache).toEqual(expect.arrayContaining(sites));
   const text = JSON.stringify(cache);
-  expect(text.length).toBeLessThanOrEqual(MAX_CACHE_CHARACTERS);
-  expect([11, 0].map((west) => isAnswered(cache, box(west), 0))).toEqual([
+  expect(text.length).toBeLessThanOrEqual(MAX_CACHE_BYTES);
+  expect([29, 24, 0].map((west) => isAnswered(cache, box(west), 0))).toEqual([
+    true,
     true,
     false,
   ]);
