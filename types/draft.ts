@@ -1,7 +1,12 @@
 import type { LatLon } from "./geo";
 import type { Sector, SectorLabel, Site } from "./project";
 
-export type SectorField = Exclude<keyof Sector, "visible">;
+/** The fields of a sector that are typed in. */
+export type SectorField = {
+  [Field in keyof Sector]: Sector[Field] extends string | number | null
+    ? Field
+    : never;
+}[keyof Sector];
 
 /** Every field of a site that is typed in. */
 export type FieldKey =

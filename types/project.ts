@@ -15,6 +15,7 @@ export const MARKER_TYPES = [
   "generator",
   "gate",
   "cabinet",
+  "landmark",
   "other",
 ] as const;
 export type MarkerType = (typeof MARKER_TYPES)[number];
@@ -27,6 +28,7 @@ export const RANGES = {
   lineLengthM: { min: 10, max: 20_000 },
   mechTiltDeg: { min: -20, max: 20 },
   elecTiltDeg: { min: 0, max: 20 },
+  antennaDistanceM: { min: 0, max: 1000 },
 };
 
 /** In code points, so that an emoji is not two characters. */
@@ -80,6 +82,13 @@ const sector = v.object({
   band: text(MAX_LENGTHS.band),
   mechTiltDeg: v.nullable(within(RANGES.mechTiltDeg)),
   elecTiltDeg: v.nullable(within(RANGES.elecTiltDeg)),
+  /** From the pin, so that the antenna moves with it, and unrounded. Null is at the pin. */
+  antennaOffset: v.nullable(
+    v.object({
+      azimuthDeg: azimuth,
+      distanceM: within(RANGES.antennaDistanceM),
+    }),
+  ),
 });
 
 export const BLANK_SECTOR: Sector = {
@@ -91,6 +100,7 @@ export const BLANK_SECTOR: Sector = {
   band: "",
   mechTiltDeg: null,
   elecTiltDeg: null,
+  antennaOffset: null,
 };
 
 const marker = v.object({

@@ -30,6 +30,11 @@ export const MARKER_LOOK = {
     glyph: "locker",
     path: "M5 2h14v20H5ZM8 5v2h8V5ZM8 9v2h8V9ZM8 14v4h2.5v-4Z",
   },
+  landmark: {
+    name: "Landmark",
+    glyph: "star",
+    path: "M12 1.5l3.1 6.9 7.4.8-5.5 5 1.5 7.4-6.5-3.8-6.5 3.8L7 14.2l-5.5-5 7.4-.8Z",
+  },
   other: {
     name: "Other",
     glyph: "flag",

@@ -133,7 +133,7 @@ function TypePicker({
 }
 
 const styles = StyleSheet.create({
-  types: { flexDirection: "row" },
+  types: { flexDirection: "row", flexWrap: "wrap" },
   type: { flexGrow: 1 },
   field: { minHeight: 48 },
 });

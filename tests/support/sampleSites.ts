@@ -118,6 +118,9 @@ const anySector = record<Sector>({
   band: anyText(30),
   mechTiltDeg: fc.option(between(-20, 20)),
   elecTiltDeg: fc.option(between(0, 20)),
+  antennaOffset: fc.option(
+    record({ azimuthDeg: between(0, 359.999), distanceM: between(0, 1000) }),
+  ),
 });
 
 /** Any valid site, with awkward text in every text field. */

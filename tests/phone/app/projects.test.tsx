@@ -57,7 +57,7 @@ test("search, rename, duplicate and delete, with no second reading of the list",
 
 test("unreadable projects and work are reported, and go only on the user's word", async () => {
   phoneStore.seed([
-    ["project:later", '{"format":2,"name":"Later"}'],
+    ["project:later", '{"format":99,"name":"Later"}'],
     ["project:torn", "{"],
     ["unsaved:torn", "{"],
   ]);

@@ -54,7 +54,7 @@ test("each type of marker and each kind of tower has its own look", async ({
     await map.send(draw({ markers: put({ ...spot, type }) }));
     await look();
   }
-  expect(looks.size).toBe(9);
+  expect(looks.size).toBe(3 + MARKER_TYPES.length);
 });
 
 test("a footprint is filled only while highlighted, and goes when removed", async ({

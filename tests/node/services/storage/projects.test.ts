@@ -9,7 +9,7 @@ import {
   sampleSite,
   storedEntries,
 } from "../../../support/sampleSites";
-import type { Site } from "../../../../types/project";
+import { BLANK_SECTOR, type Site } from "../../../../types/project";
 import { newId } from "../../../../utils/newId";
 import {
   deleteProject,
@@ -110,6 +110,18 @@ test.each<[string, Partial<Site>]>([
   ["notes", { notes: "x".repeat(5001) }],
   ["centre.lat", { centre: { lat: NaN, lon: 0 } }],
   ["lineLengthM", { lineLengthM: Infinity }],
+  [
+    "sectors.S2.antennaOffset.distanceM",
+    {
+      sectors: {
+        ...sampleSite().sectors,
+        S2: {
+          ...BLANK_SECTOR,
+          antennaOffset: { azimuthDeg: 0, distanceM: 1001 },
+        },
+      },
+    },
+  ],
   ["markers", { markers: Array(501).fill(sampleMarker()) }],
   ["footprints.0.corners", { footprints: [sampleFootprint({ corners: [] })] }],
   [

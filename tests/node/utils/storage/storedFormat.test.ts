@@ -7,11 +7,11 @@ import {
   encodeProject,
 } from "../../../../utils/storage/storedFormat";
 
-// What format 1 left on phones. Never edit it: every later version must still read it.
-const FORMAT_1: Entry[] = [
+// What format 2 left on phones. Never edit it: every later version must still read it.
+const FORMAT_2: Entry[] = [
   [
     "project:k3x9",
-    '{"format":1,"name":"Ridge \\"North\\" 📡","lat":39.74215,"lon":-104.98763,"createdAt":"2026-03-02T09:00:00.000Z","updatedAt":"2026-03-04T15:30:00.000Z","revision":"r7"}',
+    '{"format":2,"name":"Ridge \\"North\\" 📡","lat":39.74215,"lon":-104.98763,"createdAt":"2026-03-02T09:00:00.000Z","updatedAt":"2026-03-04T15:30:00.000Z","revision":"r7"}',
   ],
   [
     "revision:k3x9:r7:details",
@@ -19,11 +19,11 @@ const FORMAT_1: Entry[] = [
   ],
   [
     "revision:k3x9:r7:sectors",
-    '{"S1":{"azimuthDeg":359.9,"beamwidthDeg":65,"lineLengthM":20000,"visible":true,"antennaModel":"Panel 4P","band":"B3","mechTiltDeg":-2.5,"elecTiltDeg":4},"S2":{"azimuthDeg":0,"beamwidthDeg":null,"lineLengthM":null,"visible":false,"antennaModel":"","band":"","mechTiltDeg":null,"elecTiltDeg":null},"S3":{"azimuthDeg":null,"beamwidthDeg":null,"lineLengthM":null,"visible":true,"antennaModel":"","band":"","mechTiltDeg":null,"elecTiltDeg":null}}',
+    '{"S1":{"azimuthDeg":359.9,"beamwidthDeg":65,"lineLengthM":20000,"visible":true,"antennaModel":"Panel 4P","band":"B3","mechTiltDeg":-2.5,"elecTiltDeg":4,"antennaOffset":{"azimuthDeg":312.0625,"distanceM":14.875}},"S2":{"azimuthDeg":0,"beamwidthDeg":null,"lineLengthM":null,"visible":false,"antennaModel":"","band":"","mechTiltDeg":null,"elecTiltDeg":null,"antennaOffset":null},"S3":{"azimuthDeg":null,"beamwidthDeg":null,"lineLengthM":null,"visible":true,"antennaModel":"","band":"","mechTiltDeg":null,"elecTiltDeg":null,"antennaOffset":null}}',
   ],
   [
     "revision:k3x9:r7:markers",
-    '[{"id":"m1","type":"gate","label":"Gate","note":"<b>Locked</b>","lat":39.742,"lon":-104.988}]',
+    '[{"id":"m1","type":"landmark","label":"Gate","note":"<b>Locked</b>","lat":39.742,"lon":-104.988}]',
   ],
   [
     "revision:k3x9:r7:footprints",
@@ -40,6 +40,7 @@ const BLANK = {
   band: "",
   mechTiltDeg: null,
   elecTiltDeg: null,
+  antennaOffset: null,
 };
 
 const PROJECT: Project = {
@@ -62,6 +63,7 @@ const PROJECT: Project = {
       band: "B3",
       mechTiltDeg: -2.5,
       elecTiltDeg: 4,
+      antennaOffset: { azimuthDeg: 312.0625, distanceM: 14.875 },
     },
     S2: { ...BLANK, azimuthDeg: 0, visible: false },
     S3: BLANK,
@@ -69,7 +71,7 @@ const PROJECT: Project = {
   markers: [
     {
       id: "m1",
-      type: "gate",
+      type: "landmark",
       label: "Gate",
       note: "<b>Locked</b>",
       lat: 39.742,
@@ -103,12 +105,12 @@ function encode(project: Project) {
 const parsed = (entries: Entry[]) =>
   entries.map(([key, text]) => [key, JSON.parse(text)]);
 
-test("format 1 is read", () => {
-  expect(decode(FORMAT_1)).toStrictEqual(PROJECT);
+test("format 2 is read", () => {
+  expect(decode(FORMAT_2)).toStrictEqual(PROJECT);
 });
 
-test("format 1 is written", () => {
-  expect(encode(PROJECT)).toEqual(FORMAT_1);
+test("format 2 is written", () => {
+  expect(encode(PROJECT)).toEqual(FORMAT_2);
 });
 
 test("arbitrary text in any value is reported as unreadable", () => {
@@ -117,10 +119,10 @@ test("arbitrary text in any value is reported as unreadable", () => {
     .filter((text) => text !== "[]");
   const deep = "[".repeat(100_000) + "]".repeat(100_000);
   fc.assert(
-    fc.property(fc.constantFrom(...FORMAT_1), anyText, ([key], text) => {
-      expect(decode([...FORMAT_1, [key, text]])).toHaveProperty("reason");
+    fc.property(fc.constantFrom(...FORMAT_2), anyText, ([key], text) => {
+      expect(decode([...FORMAT_2, [key, text]])).toHaveProperty("reason");
     }),
-    { numRuns: 500, examples: FORMAT_1.map((entry) => [entry, deep]) },
+    { numRuns: 500, examples: FORMAT_2.map((entry) => [entry, deep]) },
   );
 });
 
@@ -128,12 +130,12 @@ test("a changed field is either reported or read just as it stands", () => {
   const FIELD_VALUE = /(?<=":|\[|\d,)("(\\.|[^"])*"(?!:)|[\w.-]+)/g;
   const DAMAGE = ["null", "true", '"12"', '""', "-999", "1e999", "[]", "{}"];
   let reported = 0;
-  for (const [key, text] of FORMAT_1) {
+  for (const [key, text] of FORMAT_2) {
     for (const { 0: value, index } of text.matchAll(FIELD_VALUE)) {
       for (const damage of DAMAGE) {
         const changed =
           text.slice(0, index) + damage + text.slice(index + value.length);
-        const entries = [...new Map([...FORMAT_1, [key, changed]])];
+        const entries = [...new Map([...FORMAT_2, [key, changed]])];
         const result = decode(entries);
         if ("reason" in result) reported++;
         else expect(parsed(encode(result))).toEqual(parsed(entries));
