@@ -2,15 +2,18 @@ const { transformIgnorePatterns } = require("jest-expo/jest-preset");
 
 const ES_MODULES = "ky|nanoid|p-limit|p-timeout|yocto-queue|geodesy";
 
-const common = {
+const common = (platform) => ({
+  transform: {
+    "\\.[jt]sx?$": ["<rootDir>/tests/support/transform.js", { platform }],
+  },
   modulePathIgnorePatterns: ["<rootDir>/(build|dist)/"],
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace("(?!(", `(?!(${ES_MODULES}|`),
   ),
-};
+});
 
 const phone = (platform) => ({
-  ...common,
+  ...common(platform),
   displayName: platform,
   preset: `jest-expo/${platform}`,
   // Without this resolver, Reanimated silently loads as an empty object.
@@ -24,7 +27,7 @@ module.exports = {
   testTimeout: 120_000,
   projects: [
     {
-      ...common,
+      ...common("ios"),
       displayName: "node",
       setupFiles: ["<rootDir>/tests/node/setup.ts"],
       testMatch: ["<rootDir>/tests/node/**/*.test.ts"],
