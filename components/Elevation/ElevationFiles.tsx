@@ -1,0 +1,75 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { useElevationFiles } from "../../hooks/elevation/useElevationFiles";
+import {
+  useImportProgress,
+  useRemoveElevationFile,
+} from "../../hooks/elevation/useElevationImport";
+import type { ElevationFile } from "../../types/elevation";
+import { fileSize, hgtName } from "../../utils/elevation/hgt";
+import { formatBytes } from "../../utils/files/bytes";
+import { Dialog } from "../ui/Dialog";
+import { IconButton } from "../ui/IconButton";
+import { LabelWithNote } from "../ui/LabelWithNote";
+import { AddElevation } from "./AddElevation";
+
+const SPACING = { 1201: "3 arc-seconds", 3601: "1 arc-second" };
+
+export function ElevationFiles() {
+  const files = useElevationFiles();
+  return (
+    <>
+      <Text variant="bodyMedium">
+        Terrain and ground heights come from SRTM .hgt files, zipped or not.
+        They serve every project, with no signal.
+      </Text>
+      <AddElevation />
+      {files?.map((file) => <FileRow key={file.name} file={file} />)}
+    </>
+  );
+}
+
+function FileRow({ file }: { file: ElevationFile }) {
+  const remove = useRemoveElevationFile();
+  const isImporting = useImportProgress((progress) => progress !== null);
+  const [isAsking, setAsking] = useState(false);
+  const close = () => setAsking(false);
+  const name = hgtName(file);
+  return (
+    <View style={styles.row}>
+      <LabelWithNote
+        label={name}
+        note={`${formatBytes(fileSize(file.samples))} · ${SPACING[file.samples]}`}
+      />
+      <IconButton
+        icon="delete-outline"
+        label={`Remove ${name}`}
+        disabled={isImporting}
+        onPress={() => setAsking(true)}
+      />
+      {isAsking && (
+        <Dialog
+          title={`Remove ${name}?`}
+          text="Sites in its square lose their terrain and ground heights until you add it again."
+          onDismiss={close}
+          actions={[
+            { label: "Cancel", onPress: close },
+            {
+              label: "Remove",
+              emphasis: "danger",
+              onPress() {
+                close();
+                remove(file);
+              },
+            },
+          ]}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: 8 },
+});
