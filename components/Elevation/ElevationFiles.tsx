@@ -25,7 +25,9 @@ export function ElevationFiles() {
         They serve every project, with no signal.
       </Text>
       <AddElevation />
-      {files?.map((file) => <FileRow key={file.name} file={file} />)}
+      {files?.map((file) => (
+        <FileRow key={file.name} file={file} />
+      ))}
     </>
   );
 }

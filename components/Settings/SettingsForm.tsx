@@ -4,6 +4,7 @@ import { useSettings } from "../../providers/SettingsProvider";
 import { buildSettings } from "../../services/buildSettings";
 import { MAP_LAYERS } from "../../types/project";
 import { THEME_CHOICES, UNITS } from "../../types/settings";
+import { ElevationFiles } from "../Elevation/ElevationFiles";
 import { ChoiceRow } from "../form/ChoiceRow";
 import { ScrollingForm } from "../form/ScrollingForm";
 import { Section } from "../form/Section";
@@ -62,6 +63,9 @@ export function SettingsForm() {
         />
         {/* Text typed in one unit must not be shown as the other. */}
         <DefaultLengthField key={settings.units} />
+      </Section>
+      <Section title="Elevation files">
+        <ElevationFiles />
       </Section>
       <Section title="Camera alignment">
         <CameraOptions />

@@ -52,7 +52,8 @@ const totalSize = (incoming: Incoming[]) =>
   sumBy(incoming, ({ entry }) => entry.size);
 
 async function checkRoomFor(incoming: Incoming[]) {
-  const missing = totalSize(incoming) + SPARE_BYTES - (await folder.freeBytes());
+  const missing =
+    totalSize(incoming) + SPARE_BYTES - (await folder.freeBytes());
   if (missing > 0) {
     throw new FileProblem(
       `There is not enough storage. Free ${formatBytes(missing)}, and try again.`,
@@ -98,7 +99,10 @@ export const importElevationFiles = (
       await write(incoming, nextRevision, options);
     } catch (error) {
       // The storage may have filled meanwhile, which each system reports in its own words.
-      if (!(error instanceof FileProblem) && (await folder.freeBytes()) < SPARE_BYTES) {
+      if (
+        !(error instanceof FileProblem) &&
+        (await folder.freeBytes()) < SPARE_BYTES
+      ) {
         throw new FileProblem("The storage is full. Free some, and try again.");
       }
       throw error;

@@ -17,7 +17,9 @@ export const unfinishedMark = (revision: number) => `${revision}.unfinished`;
 const revisionOf = ({ name }: FileInfo) => parseInt(name, 10);
 
 export async function readFolder() {
-  const entries = (await folder.list()).filter((entry) => revisionOf(entry) > 0);
+  const entries = (await folder.list()).filter(
+    (entry) => revisionOf(entry) > 0,
+  );
   const names = new Set(entries.map(({ name }) => name));
   const committed = entries.flatMap((entry): ElevationFile | [] => {
     const revision = revisionOf(entry);

@@ -41,10 +41,7 @@ const wrongSize = (entry: Entry, size: string) =>
 const exactly = (size: number) => `${size.toLocaleString("en-US")} bytes`;
 
 /** Unpacks an entry, and stops as soon as it shows itself to be no elevation file. */
-export async function unpackHeights(
-  entry: Entry,
-  sink: ByteSink,
-) {
+export async function unpackHeights(entry: Entry, sink: ByteSink) {
   let size = 0;
   await unpack(entry, async (bytes) => {
     const kind = size === 0 && kindOf(bytes);
@@ -97,7 +94,8 @@ async function entriesOfZip(zip: ReadableFile): Promise<Entry[]> {
   const heights = named(HGT_IN_ZIP);
   if (heights.length > MAX_FILES_AT_ONCE) throw tooMany();
   // With no .hgt, what the user took for one is checked, so that the refusal can name it.
-  const wanted = heights.length > 0 ? heights : named(REFUSED_IN_ZIP).slice(0, 1);
+  const wanted =
+    heights.length > 0 ? heights : named(REFUSED_IN_ZIP).slice(0, 1);
   if (wanted.length === 0) {
     throw new FileProblem(`${zip.name} holds no .hgt file.`);
   }

@@ -63,10 +63,7 @@ function decoderFor(entry: Entry, emit: (bytes: Uint8Array) => void): Decode {
  * Gives the content to `sink` in pieces, and the sink may throw to stop it.
  * fflate checks neither size nor checksum, so both are checked here, at the end.
  */
-export async function unpack(
-  entry: Entry,
-  sink: ByteSink,
-) {
+export async function unpack(entry: Entry, sink: ByteSink) {
   const { source, packed } = entry;
   const step = entry.packing === "none" ? PIECE_BYTES : PUSH_BYTES;
   let parts: Uint8Array[] = [];
@@ -78,7 +75,7 @@ export async function unpack(
     size += bytes.length;
   });
 
-  for (let done = 0; done < packed.length; ) {
+  for (let done = 0; done < packed.length;) {
     const length = Math.min(READ_BYTES, packed.length - done);
     const block = await source.read({ offset: packed.offset + done, length });
     if (block.length !== length) throw damaged(source.name);

@@ -73,7 +73,8 @@ function recordAt({ bytes, u16, u32, u64 }: Fields, at: number) {
   const extrasEnd = nameEnd + u16(at + 30);
 
   let extra = nameEnd;
-  while (extra + 4 <= extrasEnd && u16(extra) !== 1) extra += 4 + u16(extra + 2);
+  while (extra + 4 <= extrasEnd && u16(extra) !== 1)
+    extra += 4 + u16(extra + 2);
   let widened = 0;
   const wide = (value: number) =>
     value === SEE_ZIP64 ? u64(extra + 4 + 8 * widened++) : value;

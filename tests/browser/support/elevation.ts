@@ -1,12 +1,8 @@
 import { expect, type Page } from "@playwright/test";
-
-export interface FileToPick {
-  name: string;
-  buffer: Buffer;
-}
+import type { NamedBytes } from "../../support/archives";
 
 /** Taps "Add elevation file" on the open screen, and picks these files. */
-export async function pickElevation(page: Page, ...files: FileToPick[]) {
+export async function pickElevation(page: Page, ...files: NamedBytes[]) {
   const chooser = page.waitForEvent("filechooser");
   await page.getByRole("button", { name: "Add elevation file" }).tap();
   const mimeType = "application/octet-stream";
@@ -14,7 +10,7 @@ export async function pickElevation(page: Page, ...files: FileToPick[]) {
 }
 
 /** From the list of projects, through Settings, and back to the list. */
-export async function addElevation(page: Page, ...files: FileToPick[]) {
+export async function addElevation(page: Page, ...files: NamedBytes[]) {
   await page.getByRole("tab", { name: "Settings" }).tap();
   await pickElevation(page, ...files);
   await expect(page.getByText(/^Added /)).toBeVisible({ timeout: 60_000 });
