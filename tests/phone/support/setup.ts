@@ -3,12 +3,20 @@ import { View } from "react-native";
 import { reinstallApp } from "../../support/appLife";
 import "../../support/seed";
 import { camera } from "../../doubles/camera";
+import { documentPicker } from "../../doubles/documentPicker";
+import { phoneDisk } from "../../doubles/fileSystem";
 import { location } from "../../doubles/location";
 import { sensors } from "../../doubles/sensors";
 
 // What only a phone provides. Each stand-in is beside this file.
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("../../doubles/phoneStore"),
+);
+jest.mock("expo-file-system", () =>
+  jest.requireActual("../../doubles/fileSystem"),
+);
+jest.mock("expo-document-picker", () =>
+  jest.requireActual("../../doubles/documentPicker"),
 );
 jest.mock("expo-network", () => jest.requireActual("../../doubles/network"));
 jest.mock("expo-sensors", () => jest.requireActual("../../doubles/sensors"));
@@ -46,5 +54,6 @@ Object.assign(View.prototype, {
 
 beforeEach(() => {
   reinstallApp();
-  for (const part of [camera, location, sensors]) part.reset();
+  for (const part of [camera, documentPicker, location, phoneDisk, sensors])
+    part.reset();
 });
