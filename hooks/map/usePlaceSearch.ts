@@ -2,11 +2,13 @@ import { useRef, useState } from "react";
 import { Platform } from "react-native";
 import { geocode } from "../../services/geocoder";
 import type { LatLon, Place } from "../../types/geo";
-import { readCoordinates } from "../../utils/geo/coordinateText";
+import {
+  MAX_SEARCH_LENGTH,
+  readCoordinates,
+} from "../../utils/geo/coordinateText";
 import { formatCoordinates } from "../../utils/geo/formatCoordinates";
 import { useOnline } from "../device/useDevice";
 
-const MAX_QUERY_LENGTH = 300;
 const NEEDS_INTERNET = "Address search needs internet; coordinates still work";
 const NO_GEOCODER =
   Platform.OS === "web"
@@ -51,10 +53,6 @@ export function usePlaceSearch(onCoordinates: (point: LatLon) => void) {
     clear();
     const query = text.trim();
     if (!query) return;
-    if (query.length > MAX_QUERY_LENGTH)
-      return setOutcome(
-        saying(`A search can have at most ${MAX_QUERY_LENGTH} characters`),
-      );
 
     const reading = readCoordinates(query);
     if (reading.kind === "point")
@@ -66,6 +64,10 @@ export function usePlaceSearch(onCoordinates: (point: LatLon) => void) {
         : [];
       return setOutcome(saying(`Invalid coordinates. ${reason}`, ...swaps));
     }
+    if (query.length > MAX_SEARCH_LENGTH)
+      return setOutcome(
+        saying(`A search can have at most ${MAX_SEARCH_LENGTH} characters`),
+      );
     if (!online) return setOutcome(saying(NEEDS_INTERNET));
 
     const turn = newest.current;

@@ -12,12 +12,16 @@ const LENGTH_UNITS: [RegExp, keyof typeof METRES_PER][] = [
   [/^(?:mi|miles?)$/, "mi"],
 ];
 
-const tidy = (text: string) =>
+/** Keypads set to Arabic or Persian type their own digits, whose last hex digit is their value. */
+export const withLatinDigits = (text: string) =>
   text
-    .replace(/[\u200B-\u200F\u202A-\u202E]/g, "")
-    // Keypads set to Arabic or Persian type their own digits, whose last hex digit is their value.
     .replace(/[٠-٩۰-۹０-９]/g, (digit) => String(digit.charCodeAt(0) % 16))
-    .replace(/٫/g, ",")
+    .replace(/٫/g, ",");
+
+const tidy = (text: string) =>
+  withLatinDigits(text)
+    .replace(/[\u200B-\u200F\u202A-\u202E]/g, "")
+
     .replace(/[−–—‐‑]/g, "-")
     .replace(/\s+/g, " ")
     .trim()

@@ -1,81 +1,75 @@
-import { parseAngle, parsePairs } from "./coordinates/grammar";
-import {
-  looksLikeAttempt,
-  looksLikeHalf,
-  looksLikePair,
-} from "./coordinates/plausibility";
+import { readBarePair } from "./coordinates/barePair";
+import { decodeLink, LINK, readLink, refuseLink } from "./coordinates/links";
 import {
   invalid,
-  meaningOf,
+  SEVERAL_POSITIONS,
   type CoordinateReading,
 } from "./coordinates/meaning";
-import { normalise } from "./coordinates/normalise";
-import { tokenise } from "./coordinates/tokenise";
+import { readPairInText } from "./coordinates/pairInText";
+import { refuseOtherSystem, refuseTraces } from "./coordinates/unreadForms";
+import { distanceM } from "./geodesy";
 
 export type { CoordinateReading };
 
-/** Longer text is no pair, so the work is bounded whatever is pasted. */
-const MAX_LENGTH = 300;
+export const MAX_SEARCH_LENGTH = 300;
+/** A map's link can be longer. Text past its limit is not looked at, so the work is bounded. */
+const MAX_LENGTH_WITH_LINKS = 2000;
+/** A message may give a position twice, rounded differently. */
+const SAME_PLACE_M = 2;
 
-const GEO_URI = /^geo:([+-]?[\d.]+, ?[+-]?[\d.]+)(?:,-?[\d.]+)?([;?].*)?$/i;
+const GEO_URI = /\bgeo:([+-]?[\d.]+, ?[+-]?[\d.]+)(?:,-?[\d.]+)?(.*)/i;
 
-/** The pair in a geo: URI, where a query outranks the position before it. Other text is unchanged. */
-function withoutGeoUri(text: string) {
+/** A pair in its query outranks its position, which is 0,0 when the query is an address. */
+function readGeoUri(text: string): CoordinateReading | null {
   const [, position, rest = ""] = GEO_URI.exec(text) ?? [];
-  if (!position || /;crs=(?!wgs84)/i.test(rest)) return text;
-  const query = /[?&]q=([^&(]*)/i.exec(rest)?.[1];
-  return query?.replace(/%2c/gi, ",").replace(/%20/g, " ") ?? position;
+  if (!position) return null;
+  const query = /[?&]q=([^&(]*)/i.exec(decodeLink(rest))?.[1];
+  if (query === undefined) return readBarePair(position);
+  return (
+    readPlain(query) ?? (/[1-9]/.test(position) ? readBarePair(position) : null)
+  );
 }
 
 /** A spreadsheet can print −104.9 as (104.9). A hemisphere letter settles it. */
 const hasBracketedValue = (text: string) =>
-  /\(\d+\.\d+\)/.test(text) && !/\b[nsew]\b|\d[nsew]/i.test(text);
+  /\(\d+[.,]\d+\)/.test(text) && !/\b[nsew]\b|\d[nsew]/i.test(text);
 
-const withDecimalPoints = (text: string) => text.replace(/(\d),(?=\d)/g, "$1.");
-
-/** Each spelling in which one comma between digits parts the pair, and the others are decimal. */
-const withOneSeparatingComma = (text: string) =>
-  Array.from(text.matchAll(/\d,(?=\d)/g), ({ index }) =>
-    withDecimalPoints(`${text.slice(0, index + 2)} ${text.slice(index + 2)}`),
-  );
-
-function readingsOf(text: string): CoordinateReading[] {
-  const tokens = tokenise(text);
-  if (!tokens) return [];
-  const alone = parseAngle(tokens);
-  if (alone && looksLikeHalf(alone)) {
-    return [invalid("Both a latitude and a longitude are needed.")];
-  }
-  const pairs = parsePairs(tokens);
-  return pairs.some((pair) => looksLikePair(pair, text))
-    ? pairs.map(meaningOf)
-    : [];
-}
-
-/**
- * Reads a position in decimal degrees, decimal minutes or DMS, as people type and paste it.
- * Anything else is "text", for the geocoder. What could be read in two ways is never a point.
- */
-export function readCoordinates(typed: string): CoordinateReading {
-  const trimmed = typed.replace(/\s+/g, " ").trim();
-  if (trimmed.length > MAX_LENGTH) return { kind: "text" };
-  const text = normalise(withoutGeoUri(trimmed));
-
-  const asDecimals = readingsOf(withDecimalPoints(text));
-  const [reading, ...others] =
-    asDecimals.length > 0
-      ? asDecimals
-      : withOneSeparatingComma(text).flatMap(readingsOf);
-  if (others.length > 0) {
-    return invalid("It is unclear where the first value ends.");
-  }
-  if (reading?.kind === "point" && hasBracketedValue(trimmed)) {
+function readPlain(text: string): CoordinateReading | null {
+  if (text.length > MAX_SEARCH_LENGTH) return null;
+  const reading =
+    refuseOtherSystem(text) ?? readBarePair(text) ?? readPairInText(text);
+  if (reading?.kind === "point" && hasBracketedValue(text))
     return invalid(
       "Brackets around one value may mean a minus. Type its sign.",
     );
-  }
-  if (reading) return reading;
-  return tokenise(text) && looksLikeAttempt(text)
-    ? invalid("Give one latitude and one longitude, like 39.74, -104.99.")
-    : { kind: "text" };
+  return reading ?? refuseTraces(text);
+}
+
+function readWithLinks(text: string, links: string[]): CoordinateReading {
+  const readings = [
+    ...links.map(readLink),
+    readPlain(text.replace(LINK, " ").trim()),
+  ].filter((reading) => reading !== null);
+  const [point, ...others] = readings.filter(
+    (reading) => reading.kind === "point",
+  );
+  if (!point) return readings[0] ?? refuseLink(links.join(" "));
+  return others.every((other) => distanceM(point, other) < SAME_PLACE_M)
+    ? point
+    : SEVERAL_POSITIONS;
+}
+
+/**
+ * Reads a position in decimal degrees, decimal minutes or DMS: alone, in a map's link, or in other text.
+ * Only what holds neither a position nor a link is "text", for the geocoder. What could be read in two ways is never a point.
+ */
+export function readCoordinates(typed: string): CoordinateReading {
+  const text = typed.replace(/\s+/g, " ").trim();
+  if (text.length > MAX_LENGTH_WITH_LINKS) return { kind: "text" };
+  const links = text.match(LINK);
+  if (links) return readWithLinks(text, links);
+  const reading = GEO_URI.test(text)
+    ? (refuseOtherSystem(text) ?? readGeoUri(text))
+    : readPlain(text);
+  return reading ?? { kind: "text" };
 }

@@ -11,6 +11,10 @@ export type CoordinateReading =
 export const invalid = (reason: string) =>
   ({ kind: "invalid", reason }) as const;
 
+export const SEVERAL_POSITIONS = invalid(
+  "There is more than one position. Give one.",
+);
+
 const axisOfLetter = (letter: string) => (/[ns]/.test(letter) ? "lat" : "lon");
 
 const axisOf = ({ label, letter }: Angle) =>

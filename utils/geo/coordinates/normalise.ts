@@ -1,3 +1,5 @@
+import { withLatinDigits } from "../../fields/numberText";
+
 type Rewrite = readonly [pattern: RegExp, plain: string];
 
 const LOOK_ALIKES: Rewrite[] = [
@@ -11,12 +13,14 @@ const LOOK_ALIKES: Rewrite[] = [
 ];
 
 const WORDS: Rewrite[] = [
+  // A keyboard's space after each stop.
+  [/(\d\.) (\d{3,}\D+\d{1,3}\.) (?=\d{3})/g, "$1$2"],
   // A stop after a word or at the very end is punctuation.
   [/([a-z])\.|\.$/g, "$1 "],
   [/\b(wgs|nad)[ -]?8[34]\b|^(gps|coord(inate)?s?|location|position)\b/g, ""],
   [/lat(itude)?/g, "lat"],
   [/longitude|long|lng/g, "lon"],
-  [/^[ ,]*lat[ ,/&]*lon/, ""],
+  [/(^|[a-z] )[ ,]*lat[ ,/&]*lon/, "$1"],
   [/(n)orth|(s)outh|(e)ast|(w)est/g, "$1$2$3$4"],
   [/deg(rees?)?/g, "°"],
   [/min(ute)?s?/g, "'"],
@@ -25,6 +29,16 @@ const WORDS: Rewrite[] = [
   [/(\d) ?[do](?= ?[\d.,]+ ?['m])/g, "$1°"],
   [/(° ?[\d.,]+) ?m/g, "$1'"],
   [/([°']) ?,(?= ?[\d.]+ ?['"])/g, "$1"],
+  // 39.44.31N, and with no marks at all 394431.7N 1045915.5W or 3944.529N 10459.258W.
+  [/\b(\d{1,3})\.(\d\d?)\.(?=\d\d?(\.\d+)? ?[nsew]\b)/g, "$1 $2 "],
+  [
+    /\b(\d\d)(\d\d)(\d\d(?:\.\d+)?)([ ,]*[ns][ ,/]*)(\d{3})(\d\d)(\d\d(?:\.\d+)?[ ,]*[ew])\b/g,
+    "$1 $2 $3$4$5 $6 $7",
+  ],
+  [
+    /\b(\d\d)(\d\d\.\d+)[ ,]*([ns])[ ,/]*(\d{3})(\d\d\.\d+)[ ,]*([ew])\b/g,
+    "$1 $2$3 $4 $5$6",
+  ],
   [/ +/g, " "],
   [/^[ ,;]+|[ ,;]+$/g, ""],
 ];
@@ -53,6 +67,12 @@ function withSecondMarks(text: string) {
 
 /** One spelling for each sign and word: lower case, single spaces, ° ' " - lat lon n s e w. */
 export function normalise(text: string) {
-  const plain = rewritten(toHalfWidth(text), LOOK_ALIKES).trim();
+  const plain = rewritten(
+    withLatinDigits(toHalfWidth(text)),
+    LOOK_ALIKES,
+  ).trim();
   return rewritten(withSecondMarks(unquoted(plain)).toLowerCase(), WORDS);
 }
+
+export const withDecimalPoints = (text: string) =>
+  text.replace(/(\d),(?=\d)/g, "$1.");

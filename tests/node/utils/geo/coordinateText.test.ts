@@ -1,4 +1,5 @@
 import cases from "./coordinates/cases.json";
+import pasted from "./coordinates/pasted.json";
 import { readCoordinates } from "../../../../utils/geo/coordinateText";
 
 type Case = [text: string, lat: number, lon: number];
@@ -13,9 +14,11 @@ const CHICAGO = [41.877055556, -87.635888889] as const;
 
 test.each<Case>([
   ...(cases.mustRead as Case[]),
+  ...(pasted.mustRead as Case[]),
   ["36N 115W", 36, -115],
   ["36 N, 115 W", 36, -115],
   ["36 -115", 36, -115],
+  ["39.7, -104.9, 1609", 39.7, -104.9],
   ["40,74", 40, 74],
   ["52,48173,13,36429", 52.48173, 13.36429],
   [".5, -.25", 0.5, -0.25],
@@ -47,6 +50,16 @@ test("reads no rarer form as another point", () => {
   }
 });
 
+test.each(pasted.readOrRefuse as Case[])(
+  "reads or refuses %j",
+  (text, lat, lon) => {
+    const reading = readCoordinates(text);
+    expect(reading).toMatchObject(
+      reading.kind === "point" ? pointNear(lat, lon) : { kind: "invalid" },
+    );
+  },
+);
+
 test("gives zero no sign", () => {
   expect(readCoordinates("0° S, 0° W")).toEqual({
     kind: "point",
@@ -57,6 +70,7 @@ test("gives zero no sign", () => {
 
 test.each([
   ...cases.notCoordinates,
+  ...pasted.notCoordinates,
   "",
   "114 55",
   "00-950",
@@ -68,14 +82,12 @@ test.each([
   "192.168.1.1",
   "Long Beach",
   "4D",
-  "40.4, 3.7 O",
-  "41-52-37.4 N, 087-38-09.2 W (NAD27)",
-  "geo:35.1,-106.6;crs=nad27",
 ])("leaves %j to the geocoder", (text) => {
   expect(readCoordinates(text)).toEqual({ kind: "text" });
 });
 
 test.each([
+  ...(pasted.refuse as [string, string][]),
   ["91, 10", "Latitude must be within ±90°"],
   ["90.0001, 0", "Latitude must be within ±90°"],
   ["90°03'11\"S 23°04'17\"E", "Latitude must be within ±90°"],
@@ -99,7 +111,7 @@ test.each([
   ["52,5,13", "unclear"],
   ["N41 52 12 13E", "unclear"],
   ['41°37"N 87°9"W', "one latitude and one longitude"],
-  ["39.7, -104.9, 1609", "one latitude and one longitude"],
+
   ["lon, lat: 13.3, 52.4", "one latitude and one longitude"],
 ])("refuses %j", (text, reason) => {
   expect(readCoordinates(text)).toMatchObject({
