@@ -5,11 +5,16 @@ import { draftOf, hasUnsavedChanges, type Editor } from "./editorStore";
 
 /** Long enough that a drag or a typed number is one write. */
 const PAUSE_MS = 400;
+/** Steady typing never pauses, and a kill may lose only its last two seconds. */
+const MAX_WAIT_MS = 1500;
+
+type Timer = ReturnType<typeof setTimeout> | undefined;
 
 /** Keeps a copy of the editor's unsaved changes, for when the system kills the app. */
 export function createWorkBackup({ store }: Editor) {
   const write = unsavedWorkWriter(store.getState().projectId);
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let pause: Timer;
+  let deadline: Timer;
   let isBehind = false;
   let hasWarned = false;
 
@@ -23,14 +28,14 @@ export function createWorkBackup({ store }: Editor) {
   }
 
   function catchUp() {
-    clearTimeout(timer);
+    clearTimeout(pause);
+    clearTimeout(deadline);
+    deadline = undefined;
     if (!isBehind) return;
     isBehind = false;
     const state = store.getState();
-    write(state.saved, draftOf(state)).then(
-      () => (hasWarned = false),
-      onFailure,
-    );
+    const draft = hasUnsavedChanges(state) ? draftOf(state) : state.saved;
+    write(state.saved, draft).then(() => (hasWarned = false), onFailure);
   }
 
   function start() {
@@ -39,8 +44,9 @@ export function createWorkBackup({ store }: Editor) {
       if (isSameBase && draftOf(state) === draftOf(before)) return;
       isBehind = true;
       if (!isSameBase || !hasUnsavedChanges(state)) return catchUp();
-      clearTimeout(timer);
-      timer = setTimeout(catchUp, PAUSE_MS);
+      clearTimeout(pause);
+      pause = setTimeout(catchUp, PAUSE_MS);
+      deadline ??= setTimeout(catchUp, MAX_WAIT_MS);
     });
     const stopWatching = watchForeground(catchUp);
     return () => {

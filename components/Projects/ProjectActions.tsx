@@ -4,8 +4,10 @@ import {
   useDeleteProject,
   useDuplicateProject,
   useRenameProject,
+  useUndeleteProject,
 } from "../../hooks/projects/useProjects";
 import { toasts } from "../../services/toasts";
+import type { Entry } from "../../utils/storage/parts";
 import { ActionButton } from "../ui/ActionButton";
 import { Dialog } from "../ui/Dialog";
 import { listedName, WHY_UNREADABLE, type Listed } from "./listed";
@@ -13,49 +15,44 @@ import { NameDialog } from "./NameDialog";
 
 type ProjectActionsProps = {
   project: Listed;
-  /** A renamed project or a copy has gone to the top of the list. */
-  onWritten: () => void;
   onClose: () => void;
 };
 
 /** Rename, duplicate and delete. After a failure the dialog stays, with what was typed. */
-export function ProjectActions({
-  project,
-  onWritten,
-  onClose,
-}: ProjectActionsProps) {
+export function ProjectActions({ project, onClose }: ProjectActionsProps) {
   const [step, setStep] = useState<"choose" | "rename" | "delete">("choose");
   const rename = useRenameProject(project.id);
   const duplicate = useDuplicateProject(project.id);
   const remove = useDeleteProject(project.id);
+  const undelete = useUndeleteProject();
   const name = listedName(project);
   const cancel = { label: "Cancel", onPress: onClose };
 
-  const report = (outcome: Promise<string>) =>
-    outcome.then(
-      (message) => {
-        toasts.tell(message);
-        onClose();
-      },
-      (error: Error) => toasts.warn(error.message),
-    );
+  const finish = (action: Promise<unknown>) =>
+    action.then(onClose, (error: Error) => toasts.warn(error.message));
 
   async function renameTo(wanted: string) {
     const renamed = await rename.mutateAsync(wanted);
-    onWritten();
-    return `Renamed to “${renamed.name}”`;
+    toasts.tell(`Renamed to “${renamed.name}”`);
   }
 
   async function makeCopy() {
     const copy = await duplicate.mutateAsync();
-    onWritten();
-    return `Duplicated as “${copy.name}”`;
+    toasts.tell(`Duplicated as “${copy.name}”`);
   }
 
-  async function deleteForGood() {
-    await remove.mutateAsync();
-    return `Deleted “${name}”`;
+  function offerUndo(message: string, removed: Entry[]) {
+    const undo = () =>
+      undelete.mutateAsync(removed).then(
+        () => toasts.tell(`Restored “${name}”`),
+        // Nothing else holds the project now, so the offer stands.
+        (error: Error) => offerUndo(error.message, removed),
+      );
+    toasts.tell(message, { label: "Undo", onPress: () => void undo() });
   }
+
+  const deleteWithUndo = async () =>
+    offerUndo(`Deleted “${name}”`, await remove.mutateAsync());
 
   if (step === "rename") {
     return (
@@ -63,7 +60,7 @@ export function ProjectActions({
         title="Rename project"
         name={name}
         onSubmit={async (wanted) =>
-          wanted === name ? onClose() : report(renameTo(wanted))
+          wanted === name ? onClose() : finish(renameTo(wanted))
         }
         onCancel={onClose}
       />
@@ -74,7 +71,7 @@ export function ProjectActions({
       <Dialog
         key={step}
         title={`Delete “${name}”?`}
-        text="Its sectors, markers and footprints go with it. This cannot be undone."
+        text="Its sectors, markers and footprints go with it. You can undo this for a few seconds."
         onDismiss={onClose}
         actions={[
           cancel,
@@ -82,7 +79,7 @@ export function ProjectActions({
             label: "Delete",
             emphasis: "danger",
             disabled: remove.isPending,
-            onPress: () => void report(deleteForGood()),
+            onPress: () => void finish(deleteWithUndo()),
           },
         ]}
       />
@@ -109,7 +106,7 @@ export function ProjectActions({
               icon="content-copy"
               style={styles.choice}
               disabled={duplicate.isPending}
-              onPress={() => void report(makeCopy())}
+              onPress={() => void finish(makeCopy())}
             />
           </>
         )}

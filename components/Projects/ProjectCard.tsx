@@ -12,11 +12,13 @@ import { listedName, WHY_UNREADABLE, type Listed } from "./listed";
 
 type ProjectCardProps = {
   project: Listed;
+  today: number;
   onActions: (project: Listed) => void;
 };
 
 export const ProjectCard = memo(function ProjectCard({
   project,
+  today,
   onActions,
 }: ProjectCardProps) {
   const { colors } = useAppTheme();
@@ -56,7 +58,7 @@ export const ProjectCard = memo(function ProjectCard({
           </Text>
           {isReadable && (
             <Text variant="bodySmall" style={muted}>
-              {lastEdited(project.updatedAt)}
+              {lastEdited(project.updatedAt, today)}
             </Text>
           )}
         </View>
@@ -83,5 +85,5 @@ const styles = StyleSheet.create({
   card: { flexDirection: "row", marginBottom: 10 },
   summary: { flex: 1, gap: 2, paddingLeft: 16, paddingVertical: 14 },
   heading: { flexDirection: "row", alignItems: "baseline", gap: 12 },
-  name: { flex: 1, fontSize: 18 },
+  name: { flex: 1, minWidth: 0, fontSize: 18 },
 });

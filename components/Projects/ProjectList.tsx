@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useMemo, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 import {
   FlatList,
   StyleSheet,
@@ -9,6 +9,7 @@ import {
 import { SafeAreaView } from "react-native-safe-area-context";
 import { useKeyboardOpen } from "../../hooks/device/useKeyboardOpen";
 import { useProjectList } from "../../hooks/projects/useProjects";
+import { useToday } from "../../hooks/projects/useToday";
 import { SHADOW } from "../ui/theme";
 import { searchByName } from "../../utils/fields/nameSearch";
 import { newId } from "../../utils/newId";
@@ -36,6 +37,7 @@ export function ProjectList({ query, onShowAll }: ProjectListProps) {
   const { data, error, refetch } = useProjectList();
   const [chosen, setChosen] = useState<Listed | null>(null);
   const isTyping = useKeyboardOpen();
+  const today = useToday();
   const list = useRef<FlatList<Listed>>(null);
   const found = useMemo(
     () =>
@@ -43,6 +45,16 @@ export function ProjectList({ query, onShowAll }: ProjectListProps) {
       searchByName<Listed>([...data.projects, ...data.unreadable], query),
     [data, query],
   );
+
+  // A project that was just written is at the top, and no search left in the field may hide it.
+  const written = data?.written;
+  const reveal = useEffectEvent((project: Listed) => {
+    if (found?.includes(project)) list.current?.scrollToOffset({ offset: 0 });
+    else onShowAll();
+  });
+  useEffect(() => {
+    if (written) reveal(written);
+  }, [written]);
 
   if (error) {
     return (
@@ -79,8 +91,9 @@ export function ProjectList({ query, onShowAll }: ProjectListProps) {
           key={query}
           ref={list}
           data={found}
+          extraData={today}
           renderItem={({ item }) => (
-            <ProjectCard project={item} onActions={setChosen} />
+            <ProjectCard project={item} today={today} onActions={setChosen} />
           )}
           windowSize={5}
           keyboardShouldPersistTaps="handled"
@@ -97,11 +110,7 @@ export function ProjectList({ query, onShowAll }: ProjectListProps) {
       )}
       {!isTyping && <NewProjectButton style={styles.floating} />}
       {chosen && (
-        <ProjectActions
-          project={chosen}
-          onWritten={() => list.current?.scrollToOffset({ offset: 0 })}
-          onClose={() => setChosen(null)}
-        />
+        <ProjectActions project={chosen} onClose={() => setChosen(null)} />
       )}
     </SafeAreaView>
   );

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { create } from "zustand";
 import { useRecoverableDrafts } from "../../hooks/projects/useRecoverableDrafts";
+import { useToday } from "../../hooks/projects/useToday";
 import { useSettings } from "../../providers/SettingsProvider";
 import { lastEdited } from "../../utils/lastEdited";
 import type { ActionButtonProps } from "../ui/ActionButton";
@@ -13,6 +14,7 @@ const useKeptIds = create<{ ids: string[] }>(() => ({ ids: [] }));
 export function RecoveryPrompt() {
   const { drafts, discard, isPending } = useRecoverableDrafts();
   const { noticeAcknowledged } = useSettings().settings;
+  const today = useToday();
   const { ids } = useKeptIds();
   const draft = drafts.find(
     ({ projectId, editedAt }) => editedAt || !ids.includes(projectId),
@@ -30,7 +32,7 @@ export function RecoveryPrompt() {
   return editedAt ? (
     <Dialog
       title="Restore unsaved work?"
-      text={`The app closed before your changes to ${site} were saved.\nLast change: ${lastEdited(editedAt)}`}
+      text={`The app closed before your changes to ${site} were saved.\nLast change: ${lastEdited(editedAt, today)}`}
       actions={[
         discardAction,
         {

@@ -8,16 +8,23 @@ import {
   openProject,
   renameProject,
   saveProject,
+  undeleteProject,
   type ProjectList,
 } from "../../services/storage/projects";
 import { loadUnsavedWork } from "../../services/storage/unsavedWork";
-import type { Project, Site } from "../../types/project";
+import type { Project, ProjectSummary, Site } from "../../types/project";
 import { draftFrom, newDraft } from "../../utils/editing/newDraft";
+import type { Entry } from "../../utils/storage/parts";
 
 const LIST_KEY = ["projects"];
 
+interface CachedList extends ProjectList {
+  /** The project that was saved, renamed or copied last, until the list next changes. */
+  written?: ProjectSummary;
+}
+
 export const useProjectList = () =>
-  useQuery({
+  useQuery<CachedList>({
     queryKey: LIST_KEY,
     queryFn: listProjects,
     staleTime: Infinity,
@@ -51,12 +58,10 @@ const without = (list: ProjectList, gone: string): ProjectList => ({
 function withOnTop(
   list: ProjectList,
   { id, name, centre, updatedAt }: Project,
-) {
+): CachedList {
   const { projects, unreadable } = without(list, id);
-  return {
-    projects: [{ id, name, centre, updatedAt }, ...projects],
-    unreadable,
-  };
+  const written = { id, name, centre, updatedAt };
+  return { projects: [written, ...projects], unreadable, written };
 }
 
 /** Mirrors a write in the list, which is read again only after a failure, when the store may hold either version. */
@@ -86,7 +91,15 @@ export const useDuplicateProject = (id: string) =>
   useListedWrite<void, Project>(() => duplicateProject(id), withOnTop);
 
 export const useDeleteProject = (id: string) =>
-  useListedWrite<void, void>(
+  useListedWrite<void, Entry[]>(
     () => deleteProject(id),
     (list) => without(list, id),
   );
+
+export function useUndeleteProject() {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: undeleteProject,
+    onSettled: () => client.invalidateQueries({ queryKey: LIST_KEY }),
+  });
+}

@@ -10,7 +10,7 @@ import { removeOrphans } from "./commit";
 import { readValues } from "./readValues";
 
 /** What a save must know of the other projects, kept in memory so that it reads none of them. */
-let remembered: { names: TakenNames } | null = null;
+let remembered: { names: TakenNames; lastSaveOrder: number } | null = null;
 
 /** Reads every project record, renews the catalogue, and removes what interrupted writes left. */
 export async function surveyStore() {
@@ -20,11 +20,16 @@ export async function surveyStore() {
   const records = ids.map((id) =>
     decodeRecord(id, values.get(recordKey(id)) ?? ""),
   );
-  const catalogue = { names: new TakenNames() };
+  const catalogue = { names: new TakenNames(), lastSaveOrder: 0 };
   // Any part of a project that cannot be read may be the one that could restore it.
   const damaged = new Set<string | undefined>();
   for (const record of records) {
     if (record.name !== null) catalogue.names.give(record.id, record.name);
+    if ("saveOrder" in record)
+      catalogue.lastSaveOrder = Math.max(
+        catalogue.lastSaveOrder,
+        record.saveOrder,
+      );
     const isWhole =
       "partKeys" in record &&
       Object.values(record.partKeys).every((key) => keys.delete(key));

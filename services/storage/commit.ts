@@ -17,7 +17,7 @@ let neededOnDisk: string[] = [];
 const onFlushed = () => (neededOnDisk = []);
 
 /** The parts that a project's two records name. Null if either cannot be read, since it may name any. */
-async function namedParts(id: string) {
+export async function namedParts(id: string) {
   const named: string[] = [];
   for (const [key, text] of await readValues([recordKey(id), workKey(id)])) {
     const decode = key === workKey(id) ? decodeWorkRecord : decodeRecord;

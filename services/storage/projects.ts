@@ -1,6 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { partition } from "es-toolkit";
 import type { Project, ProjectSummary, Site } from "../../types/project";
 import { newId } from "../../utils/newId";
+import type { Entry } from "../../utils/storage/parts";
 import {
   decodeProject,
   decodeRecord,
@@ -14,8 +16,9 @@ import {
   workKey,
 } from "../../utils/storage/storedKeys";
 import { currentCatalogue, forgetCatalogue, surveyStore } from "./catalogue";
-import { commit, removeOrphans } from "./commit";
+import { commit, namedParts, removeOrphans } from "./commit";
 import { inTurn } from "./inTurn";
+import { makingRoom } from "./makeRoom";
 import { readValue, readValues } from "./readValues";
 
 export type { UnreadableProject };
@@ -53,8 +56,24 @@ const failWith = (problem: string) => (cause: unknown) => {
   throw new Error(problem, { cause });
 };
 
+const NO_ROOM =
+  "The phone could not store the project. Free some space and try again.";
+
+/** A shorter part costs less to write again than to name. */
+const MIN_REUSED_LENGTH = 200;
+
+async function storedPartsByText(id: string) {
+  const parts = await readValues((await namedParts(id)) ?? []);
+  return new Map(
+    [...parts]
+      .filter(([, text]) => text.length >= MIN_REUSED_LENGTH)
+      .map(([key, text]) => [text, key]),
+  );
+}
+
 async function store(id: string, site: Site, createdAt?: string) {
-  const { names } = await currentCatalogue();
+  const { names, lastSaveOrder } = await currentCatalogue();
+  const saveOrder = Math.max(Date.now(), lastSaveOrder + 1);
   const now = new Date().toISOString();
   const project = parseProject({
     ...site,
@@ -63,36 +82,41 @@ async function store(id: string, site: Site, createdAt?: string) {
     createdAt: createdAt ?? now,
     updatedAt: now,
   });
-  const { record, parts } = encodeProject(project, newId());
-  await commit(id, record, parts).catch(
-    failWith(
-      "The phone could not store the project. Free some space and try again.",
-    ),
-  );
-  names.give(id, project.name);
+  const { record, parts } = encodeProject(project, newId(), saveOrder);
+  // The unsaved copy cannot be removed to make room, but the save can take over its parts.
+  async function commitWithStoredParts() {
+    const stored = await storedPartsByText(id);
+    const lean = encodeProject(project, newId(), saveOrder, stored);
+    await commit(id, lean.record, lean.parts);
+  }
+  await commit(id, record, parts)
+    .catch(() => makingRoom(commitWithStoredParts))
+    .catch(failWith(NO_ROOM));
+  const catalogue = await currentCatalogue();
+  catalogue.names.give(id, project.name);
+  catalogue.lastSaveOrder = saveOrder;
   return project;
 }
 
-// ISO times sort as plain text, and localeCompare is slow on Hermes.
-const descending = (a: string, b: string) => (a < b ? 1 : a > b ? -1 : 0);
+// localeCompare is slow on Hermes.
+const byId = (a: { id: string }, b: { id: string }) => (a.id < b.id ? 1 : -1);
 
-/** Newest first. Reads project records only, so damage to a revision shows on opening. */
+/** Last saved first. Reads project records only, so damage to a part shows on opening. */
 export const listProjects = (): Promise<ProjectList> =>
   inTurn(async () => {
-    const list: ProjectList = { projects: [], unreadable: [] };
-    for (const record of (await surveyStore()).records) {
-      if ("reason" in record) {
-        list.unreadable.push(record);
-      } else {
-        const { id, name, centre, updatedAt } = record;
-        list.projects.push({ id, name, centre, updatedAt });
-      }
-    }
-    list.projects.sort(
-      (a, b) => descending(a.updatedAt, b.updatedAt) || descending(a.id, b.id),
-    );
-    list.unreadable.sort((a, b) => descending(a.id, b.id));
-    return list;
+    const { records } = await surveyStore();
+    return {
+      projects: records
+        .filter((record) => "saveOrder" in record)
+        .sort((a, b) => b.saveOrder - a.saveOrder || byId(a, b))
+        .map(({ id, name, centre, updatedAt }) => ({
+          id,
+          name,
+          centre,
+          updatedAt,
+        })),
+      unreadable: records.filter((record) => "reason" in record).sort(byId),
+    };
   });
 
 /** Null when there is no such project. Rejects when it is damaged or from a newer version. */
@@ -119,18 +143,31 @@ export const duplicateProject = (id: string): Promise<Project> =>
     return store(newId(), { ...project, markers, footprints });
   });
 
-/** Removes a project and its unsaved work, whether or not they can be read. */
-export const deleteProject = (id: string): Promise<void> =>
+/** Removes a project and its unsaved work, readable or not. Gives what `undeleteProject` needs. */
+export const deleteProject = (id: string): Promise<Entry[]> =>
   inTurn(async () => {
     const { names } = await currentCatalogue();
     const keys = await AsyncStorage.getAllKeys();
+    const parts = keys.filter((key) => idOfPartKey(key) === id);
+    const removed = await readValues([...parts, recordKey(id), workKey(id)]);
     // Work goes first, so that changes never outlive the project that they change.
     for (const key of [workKey(id), recordKey(id)])
-      if (keys.includes(key))
+      if (removed.has(key))
         await commit(id, [key, null]).catch(
           failWith("The phone could not delete the project. Try again."),
         );
     names.release(id);
-    const left = await AsyncStorage.getAllKeys();
-    await removeOrphans(left.filter((key) => idOfPartKey(key) === id));
+    await removeOrphans(parts);
+    return [...removed];
+  });
+
+/** Puts back exactly what a delete removed. */
+export const undeleteProject = (removed: Entry[]): Promise<void> =>
+  inTurn(async () => {
+    const [parts, records] = partition(removed, ([key]) => !!idOfPartKey(key));
+    await makingRoom(async () => {
+      if (parts.length > 0) await AsyncStorage.multiSet(parts);
+      await AsyncStorage.multiSet(records);
+    }).catch(failWith(NO_ROOM));
+    forgetCatalogue();
   });

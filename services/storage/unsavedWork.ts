@@ -16,6 +16,7 @@ import {
 } from "../../utils/storage/workFormat";
 import { commit } from "./commit";
 import { inTurn } from "./inTurn";
+import { makingRoom } from "./makeRoom";
 import { readValue, readValues } from "./readValues";
 
 const readRecord = async (id: string) =>
@@ -65,6 +66,6 @@ export function unsavedWorkWriter(id: string) {
         revisions[field] = part.revision;
       }
       const record = encodeWorkRecord(revisions, new Date().toISOString());
-      await commit(id, [workKey(id), record], parts);
+      await makingRoom(() => commit(id, [workKey(id), record], parts));
     });
 }

@@ -2,6 +2,7 @@
 // - Android writes a large value but cannot read it back, and it fails every read that includes it.
 // - iOS keeps short values in one manifest and long ones in files, and changes the files first.
 //   So a batch is not atomic, and a value that shrinks or is removed loses its file early.
+// - Android refuses a whole batch that would not fit in the store.
 // - On iOS a failed write stays in memory, and reaches the disk with the next one that succeeds.
 
 const MAX_INLINE_CHARACTERS = 1024;
@@ -21,7 +22,8 @@ export type Fault = (typeof FAULTS)[number];
 let manifest = new Map<string, string | typeof IN_FILE>();
 let manifestOnDisk = new Map(manifest);
 const files = new Map<string, string>();
-let planned: { write: number; fault: Fault } | null = null;
+let planned: { write: number; fault: Fault; count: number } | null = null;
+let capacity = Infinity;
 let isDead = false;
 let writeCount = 0;
 let keysRead: string[] = [];
@@ -37,11 +39,26 @@ function change(key: string, value: string | null) {
   else manifest.set(key, value);
 }
 
+const sizeOf = (key: string, value: string | null) =>
+  value === null ? 0 : key.length + value.length;
+
 async function write(changes: readonly (readonly [string, string | null])[]) {
   await Promise.resolve();
   if (isDead) throw new Error("The app was killed");
+  const growth = changes.reduce(
+    (sum, [key, value]) => sum + sizeOf(key, value) - sizeOf(key, valueAt(key)),
+    0,
+  );
+  if (
+    growth > 0 &&
+    capacity < Infinity &&
+    phoneStore.size() + growth > capacity
+  )
+    throw new Error("database or disk is full");
   for (const [key, value] of changes) {
-    const fault = ++writeCount === planned?.write ? planned.fault : null;
+    const since = ++writeCount - (planned?.write ?? Infinity);
+    const fault =
+      planned && since >= 0 && since < planned.count ? planned.fault : null;
     if (fault !== "refused") change(key, value);
     if (fault === "killed") isDead = true;
     // iOS still records the entries before the one that it refused.
@@ -71,6 +88,7 @@ export const phoneStore = {
   reset() {
     manifestOnDisk.clear();
     files.clear();
+    capacity = Infinity;
     phoneStore.restart();
   },
   /** Keeps only what reached the disk. */
@@ -81,10 +99,19 @@ export const phoneStore = {
     writeCount = 0;
     keysRead = [];
   },
-  /** Fails the nth write from now, counting from 1. Each key of a batch is one write. */
-  failWrite(nth: number, fault: Fault = "refused") {
-    planned = { write: writeCount + nth, fault };
+  /** Fails the nth write from now, counting from 1, and `count` - 1 after it. Each key of a batch is one write. */
+  failWrite(nth: number, fault: Fault = "refused", count = 1) {
+    planned = { write: writeCount + nth, fault, count };
   },
+  /** Fills the store, but for this many characters. It stays so after a restart. */
+  leaveRoom(characters: number) {
+    capacity = phoneStore.size() + characters;
+  },
+  size: (): number =>
+    [...manifest.keys()].reduce(
+      (sum, key) => sum + sizeOf(key, valueAt(key)),
+      0,
+    ),
   seed(entries: Iterable<Pair>) {
     for (const [key, value] of entries) change(key, value);
     manifestOnDisk = new Map(manifest);

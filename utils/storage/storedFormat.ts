@@ -1,3 +1,4 @@
+import { omit } from "es-toolkit";
 import * as v from "valibot";
 import {
   idSchema,
@@ -12,6 +13,8 @@ import { recordKey, revisionKeys } from "./storedKeys";
 
 export interface ProjectRecord extends ProjectSummary, PartIndex {
   createdAt: string;
+  /** Rises with every save, even when the clock has been set back. */
+  saveOrder: number;
 }
 
 export interface UnreadableProject {
@@ -19,6 +22,8 @@ export interface UnreadableProject {
   name: string | null;
   reason: "damaged" | "newer";
 }
+
+const LARGE_FIELDS = ["notes", "markers", "footprints"] as const;
 
 const storedRecord = v.pipe(
   v.string(),
@@ -28,6 +33,8 @@ const storedRecord = v.pipe(
     ...v.pick(projectSchema, ["name", "createdAt", "updatedAt"]).entries,
     ...pointSchema.entries,
     revision: idSchema,
+    saveOrder: v.optional(v.number()),
+    reused: v.optional(v.record(v.picklist(LARGE_FIELDS), v.string())),
   }),
 );
 
@@ -49,18 +56,38 @@ export function parseProject(document: unknown): Project {
   throw new Error(`The project's ${field} is missing or not valid`);
 }
 
-export function encodeProject(project: Project, revision: string) {
+/** `storedParts` gives, by their text, the keys of parts that need not be written a second time. */
+export function encodeProject(
+  project: Project,
+  revision: string,
+  saveOrder?: number,
+  storedParts?: ReadonlyMap<string, string>,
+) {
+  const reused: Record<string, string> = {};
+  for (const field of LARGE_FIELDS) {
+    const key = storedParts?.get(encodePart(field, project[field]));
+    if (key) reused[field] = key;
+  }
   const { id, name, centre, createdAt, updatedAt, ...content } = project;
-  const { sectors, markers, footprints, ...details } = content;
+  const { sectors, markers, footprints, ...rest } = content;
+  const details = reused.notes ? omit(rest, ["notes"]) : rest;
   const keys = revisionKeys(id, revision);
-  const head = { format: FORMAT, name, ...centre, createdAt, updatedAt };
-  const record: Entry = [recordKey(id), JSON.stringify({ ...head, revision })];
-  const parts = Object.entries({ details, sectors, markers, footprints }).map(
-    ([part, value]): Entry => [
+  const parts = Object.entries({ details, sectors, markers, footprints })
+    .filter(([part]) => !reused[part])
+    .map(([part, value]): Entry => [
       keys[part as keyof typeof keys],
       encodePart(part, value),
-    ],
-  );
+    ]);
+  const head = { format: FORMAT, name, ...centre, createdAt, updatedAt };
+  const record: Entry = [
+    recordKey(id),
+    JSON.stringify({
+      ...head,
+      revision,
+      saveOrder,
+      reused: storedParts && reused,
+    }),
+  ];
   return { record, parts };
 }
 
@@ -70,9 +97,14 @@ export function decodeRecord(
 ): ProjectRecord | UnreadableProject {
   const record = v.safeParse(storedRecord, text);
   if (record.success) {
-    const { lat, lon, revision, ...fields } = record.output;
-    const partKeys = revisionKeys(id, revision);
-    return { ...fields, id, centre: { lat, lon }, partKeys };
+    const { lat, lon, revision, reused, saveOrder, ...fields } = record.output;
+    return {
+      ...fields,
+      id,
+      centre: { lat, lon },
+      saveOrder: saveOrder ?? Date.parse(fields.updatedAt),
+      partKeys: { ...revisionKeys(id, revision), ...reused },
+    };
   }
   const { success, output } = v.safeParse(unreadableRecord, text);
   const isNewer = success && v.is(newerFormat, output.format);

@@ -1,5 +1,6 @@
 export const SETTINGS_KEY = "settings";
 export const LAST_VIEW_KEY = "last-view";
+export const TOWER_CACHE_KEY = "towerCache";
 
 export const recordKey = (id: string) => `project:${id}`;
 export const workKey = (id: string) => `unsaved:${id}`;

@@ -27,7 +27,7 @@ test("a long press duplicates, renames and deletes, and search finds by plain le
   await app.tap("Save");
   await app.tap("Actions for Ridge Road");
   await app.tap("Delete");
-  await expect(app.text("This cannot be undone")).toBeVisible();
+  await expect(app.text("You can undo this")).toBeVisible();
   await app.tap("Delete");
 
   await app.restart();

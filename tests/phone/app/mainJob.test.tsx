@@ -102,12 +102,13 @@ test("a failed write says so and keeps the draft, which then saves", async () =>
   await startIn(sampleProject());
   await type("S1 azimuth", "33");
   await wait(1000);
-  phoneStore.failWrite(1);
+  phoneStore.leaveRoom(0);
   await press("Save");
   expect(screen.getByText(/Not saved.*could not store/)).toBeOnTheScreen();
   expect(screen.getByText(/unsaved/)).toBeOnTheScreen();
   expect((await openProject("ridge-road"))?.sectors.S1.azimuthDeg).toBe(0);
 
+  phoneStore.leaveRoom(Infinity);
   await press("Save");
   expect((await openProject("ridge-road"))?.sectors.S1.azimuthDeg).toBe(33);
 });

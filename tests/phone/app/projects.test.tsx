@@ -23,8 +23,15 @@ const listed = () =>
     .map(({ props }) =>
       String(props.accessibilityLabel).replace("Actions for ", ""),
     );
+const tapMap = (lat: number) =>
+  mapPage.says({
+    type: "mapTap",
+    point: { lat, lon: 2 },
+    sector: null,
+    item: null,
+  });
 
-test("search, rename, duplicate and delete, with no second reading of the list", async () => {
+test("search, rename, duplicate, delete and undo, with no needless reading of the list", async () => {
   await start(sampleProject(), DEPOT);
   const readAtStart = phoneStore.keysRead().length;
   await type("Search by name", "DEPOT");
@@ -34,10 +41,11 @@ test("search, rename, duplicate and delete, with no second reading of the list",
   await fireEvent(screen.getByText(DEPOT.name), "longPress");
   await press("Rename");
   await type("Project name", "ridge road");
-  phoneStore.failWrite(1);
+  phoneStore.leaveRoom(0);
   expect(phoneStore.keysRead()).toHaveLength(readAtStart);
   await press("Save");
   expect(screen.getByText(/could not store/)).toBeOnTheScreen();
+  phoneStore.leaveRoom(Infinity);
   const readAfterFailure = phoneStore.keysRead().length;
   await press("Save");
   await press("Actions for ridge road (2)");
@@ -47,12 +55,40 @@ test("search, rename, duplicate and delete, with no second reading of the list",
   await press("Actions for ridge road (2)");
   await press("Delete");
   expect(keysWith("depot")).toHaveLength(5);
+  const beforeDelete = phoneStore.contents();
   await press("Delete");
   expect(listed()).toEqual(["ridge road (3)", "Ridge Road"]);
   expect(keysWith("depot")).toEqual([]);
   expect(phoneStore.keysRead().slice(readAfterFailure)).not.toContain(
     "project:ridge-road",
   );
+
+  await press("Undo");
+  expect(listed()).toEqual(["ridge road (3)", "ridge road (2)", "Ridge Road"]);
+  expect(phoneStore.contents()).toEqual(beforeDelete);
+});
+
+test("the list shows a new project whatever was searched, and dates it afresh each day", async () => {
+  await start(DEPOT);
+  jest.setSystemTime(new Date(2030, 5, 1, 23, 59));
+  await setAppState("active");
+  await type("Search by name", "depot");
+  await press("New project");
+  await mapPage.start();
+  await tapMap(1);
+  await press("Save");
+  await type("Project name", "Hill");
+  await fireEvent(field("Project name"), "submitEditing");
+  await wait();
+  await press("Back");
+  expect(listed()).toEqual(["Hill", DEPOT.name]);
+  expect(screen.getByText("Today, 23:59")).toBeOnTheScreen();
+
+  await wait(120_000);
+  expect(screen.getByText("Yesterday")).toBeOnTheScreen();
+  jest.setSystemTime(new Date(2030, 5, 5));
+  await setAppState("active");
+  expect(screen.getByText("1 Jun")).toBeOnTheScreen();
 });
 
 test("unreadable projects and work are reported, and go only on the user's word", async () => {
@@ -78,17 +114,10 @@ test("a new site with an invalid entry and an open outline survives a kill in th
   await start();
   await press("New project");
   await mapPage.start();
-  const tap = (lat: number) =>
-    mapPage.says({
-      type: "mapTap",
-      point: { lat, lon: 2 },
-      sector: null,
-      item: null,
-    });
-  await tap(1);
+  await tapMap(1);
   await type("S1 azimuth", "400");
   await press("Footprint");
-  await tap(1.001);
+  await tapMap(1.001);
   await setAppState("background");
   // Nothing more reaches the disk.
   phoneStore.failWrite(1, "killed");

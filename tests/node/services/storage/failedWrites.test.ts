@@ -130,21 +130,27 @@ test("a retry that fails too still leaves one whole version", async () => {
   }
 });
 
-test("a delete also removes what failed saves left, and nothing else", async () => {
+test("a delete also removes what a killed save left, and nothing else", async () => {
   install();
-  for (const write of [3, 5]) {
-    phoneStore.failWrite(write);
-    await expect(CHANGES.save()).rejects.toThrow("could not store");
-  }
+  await listProjects();
+  phoneStore.seed([["revision:a:stray:markers", "[]"]]);
   await deleteProject("a");
   expect(phoneStore.contents()).toEqual(
     Object.fromEntries(storedEntries(BYSTANDER)),
   );
 });
 
-test("a name stays taken when its failed save may still reach the disk", async () => {
-  install();
-  phoneStore.failWrite(5, "unflushed");
-  await expect(CHANGES.save()).rejects.toThrow("could not store");
-  expect((await saveProject("new", EDITED)).name).toBe("Edited (2)");
+test("while a failed save may still reach the disk, its name stays taken and the old version whole", async () => {
+  for (const isFlushed of [false, true]) {
+    install();
+    phoneStore.failWrite(5, "unflushed", Infinity);
+    await expect(CHANGES.save()).rejects.toThrow("could not store");
+    await listProjects();
+    if (isFlushed) {
+      phoneStore.failWrite(Infinity);
+      expect((await saveProject("new", EDITED)).name).toBe("Edited (2)");
+    }
+    restartApp();
+    expect(await openProject("a")).toMatchObject(isFlushed ? EDITED : OLD);
+  }
 });

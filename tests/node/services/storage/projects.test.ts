@@ -89,6 +89,21 @@ test("a save keeps the creation time and moves the project to the top", async ()
   });
 });
 
+test("the last save is listed first, with its true time, when the clock has been set back", async () => {
+  const ahead = sampleProject({
+    id: "z",
+    updatedAt: "2999-01-01T00:00:00.000Z",
+  });
+  phoneStore.seed(storedEntries(ahead));
+  await saveNamed("b", "B");
+  restartApp();
+  await saveNamed("c", "C");
+  await saveNamed("a", "A");
+  const { projects } = await listProjects();
+  expect(projects.map(({ id }) => id)).toEqual(["a", "c", "b", "z"]);
+  expect(Date.parse(projects[0]!.updatedAt)).toBeLessThanOrEqual(Date.now());
+});
+
 test("only a site's own fields are stored", async () => {
   const extra = { invalid: "stray" };
   const { sectors, centre } = sampleSite();
