@@ -10,12 +10,14 @@ import "./page.css";
 import { createSiteLayer } from "./site/siteLayer";
 import { createGrid } from "./background/grid";
 import { BARE_LAYOUT, creditsTop, type Layout } from "./layout/layout";
+import { createTerrainLayer } from "./terrain/terrainLayer";
 import { createToolLayer } from "./tools/toolLayer";
 
 // From the bottom up.
 const gridLayer = addDiv(document.body, "layer");
 const imageryLayer = addDiv(document.body, "layer");
 const overlayLayers = addDiv(document.body, "layer overlays");
+const terrainLayer = addDiv(overlayLayers, "layer");
 const itemLayer = addDiv(overlayLayers, "layer");
 const siteLayer = addDiv(overlayLayers, "layer");
 const toolLayer = addDiv(overlayLayers, "layer");
@@ -28,13 +30,20 @@ const imagerySettled = new Promise<void>(
 );
 const imagery = createImagery(imageryLayer, viewport, (message) => {
   send(message);
-  if (message.type === "imageryChanged" && message.status.state !== "loading")
-    onImagerySettled();
+  if (message.type !== "imageryChanged" || message.status.state === "loading")
+    return;
+  onImagerySettled();
+  terrain.configure({ hasStreets: message.status.state === "shown" });
 });
 const items = createItemLayer(itemLayer, viewport);
 // Before the site, so that a handle being edited wins over the pin beneath it.
 const tools = createToolLayer(toolLayer, viewport, send);
 const site = createSiteLayer(siteLayer, viewport, send);
+const terrain = createTerrainLayer(terrainLayer, viewport, {
+  send,
+  isClear: (rect) => site.isClear(rect) && items.isClear(rect),
+  showInterval: site.setContourInterval,
+});
 // A project is framed as it opens, before the imagery can say how deep it goes.
 const moves = createMoves(viewport, (point) =>
   imagerySettled.then(() => imagery.deepestZoomAt(point)),
@@ -45,6 +54,8 @@ function setLayout(layout: Layout) {
   overlayLayers.style.setProperty("--credits", `${creditsTop(layout)}px`);
   imagery.setInsets(layout.insets);
   site.setLayout(layout);
+  terrain.configure({ dark: layout.dark, units: layout.units });
+  terrain.makeWay();
 }
 
 viewport.onRest((view) =>
@@ -76,9 +87,14 @@ receive((message) => {
     case "setOverlays":
       items.update(message);
       tools.update(message);
+      terrain.makeWay();
       return site.update(message);
     case "setLayer":
       return imagery.setLayer(message.layer);
+    case "setTerrain":
+      return terrain.configure({ files: message.files });
+    case "setSamples":
+      return terrain.giveSamples(message);
     case "connectImagery":
       return imagery.connect(message);
     case "setLayout":

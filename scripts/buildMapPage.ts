@@ -4,16 +4,23 @@ import { mkdirSync, writeFileSync } from "node:fs";
 import { contentPolicy } from "../map-page/imagery/contentPolicy";
 import { API_HOSTS } from "../map-page/imagery/yandex";
 
-const { outputFiles } = buildSync({
-  entryPoints: ["map-page/main.ts"],
-  outdir: "page",
-  bundle: true,
-  minify: true,
-  write: false,
-  // The oldest WebViews that the Expo SDK supports.
-  target: ["safari16.4", "chrome90"],
-  // Leaflet's stylesheet names icons for controls that the page does not use.
-  loader: { ".png": "empty" },
+const bundle = (entry: string, define: Record<string, string> = {}) =>
+  buildSync({
+    entryPoints: [entry],
+    outdir: "page",
+    bundle: true,
+    minify: true,
+    write: false,
+    define,
+    // The oldest WebViews that the Expo SDK supports.
+    target: ["safari16.4", "chrome90"],
+    // Leaflet's stylesheet names icons for controls that the page does not use.
+    loader: { ".png": "empty" },
+  }).outputFiles;
+
+const [worker] = bundle("map-page/terrain/worker/main.ts");
+const outputFiles = bundle("map-page/main.ts", {
+  TERRAIN_WORKER_SCRIPT: JSON.stringify(worker!.text),
 });
 
 const bundled = (extension: string) =>

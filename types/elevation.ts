@@ -25,3 +25,6 @@ export interface SampleWindow {
   columns: number;
   stride: number;
 }
+
+/** The map page asks for windows of at most this many samples a side, which divides a file evenly at most strides. */
+export const BLOCK_SIDE = 151;

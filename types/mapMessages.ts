@@ -1,4 +1,5 @@
 import * as v from "valibot";
+import { BLOCK_SIDE } from "./elevation";
 import {
   azimuth,
   finite,
@@ -25,12 +26,30 @@ const screenRect = v.object({
   height: finite,
 });
 
+const wholeFrom = (least: number) =>
+  v.pipe(v.number(), v.integer(), v.minValue(least));
+const blockSide = v.pipe(wholeFrom(1), v.maxValue(BLOCK_SIDE));
+
 const toPage = v.variant("type", [
   /** `exact` restores a view; otherwise the zoom stops at the deepest imagery there. */
   message("setCenter", { centre: latLon, zoom: finite, exact: v.boolean() }),
   message("fitSite", {}),
   message("zoomBy", { levels: finite }),
   message("setLayer", { layer: v.picklist(MAP_LAYERS) }),
+  /** The elevation files to draw: none on any layer but Terrain. */
+  message("setTerrain", {
+    files: v.array(
+      v.object({
+        name: v.string(),
+        south: latitude,
+        west: longitude,
+        samples: v.picklist([1201, 3601]),
+        revision: finite,
+      }),
+    ),
+  }),
+  /** Answers each `needSamples`: with base 64, or with null if the file cannot be read. */
+  message("setSamples", { key: v.string(), samples: v.nullable(v.string()) }),
   message("setOverlays", overlayEntries),
   /** What surrounds the map: `covered` lies under the app's controls, `insets` under the phone's. */
   message("setLayout", {
@@ -71,7 +90,7 @@ const dragPhase = v.picklist(["move", "end", "cancel"]);
 
 const corner = {
   id: v.string(),
-  index: v.pipe(v.number(), v.integer(), v.minValue(0)),
+  index: wholeFrom(0),
 };
 
 const mapView = v.object({
@@ -108,6 +127,17 @@ const fromPage = v.variant("type", [
   message("markerDrag", { id: v.string(), point: latLon }),
   message("cornerDrag", { ...corner, point: latLon }),
   message("cornerLongPress", corner),
+  message("needSamples", {
+    key: v.string(),
+    name: v.string(),
+    window: v.object({
+      row: wholeFrom(0),
+      column: wholeFrom(0),
+      rows: blockSide,
+      columns: blockSide,
+      stride: wholeFrom(1),
+    }),
+  }),
   message("imageryChanged", { status: imageryStatus }),
   message("hostBlocked", { host: v.string(), directive: v.string() }),
   message("openLink", { url: v.string() }),

@@ -6,6 +6,7 @@ import { MapContent } from "./MapContent";
 import { MapFrame } from "./MapFrame";
 import { MapLayout } from "./MapLayout";
 import { StatusBarShade } from "./StatusBarShade";
+import { Terrain } from "./Terrain";
 
 export function SiteMap() {
   const { colors } = useAppTheme();
@@ -15,6 +16,7 @@ export function SiteMap() {
     <View style={[styles.map, { backgroundColor: colors.surfaceVariant }]}>
       <MapFrame />
       <MapContent />
+      <Terrain />
       <StatusBarShade />
       <MapLayout>
         <MapChrome />

@@ -1,3 +1,4 @@
+import type { ScreenRect } from "../../types/mapMessages";
 import type { Changes, ItemRef, Overlays } from "../../types/overlays";
 import type { Viewport } from "../viewport/viewport";
 import type { ScreenPoint, View } from "../viewport/view";
@@ -9,6 +10,8 @@ export interface ItemLayer {
   update(overlays: Overlays): void;
   /** What a finger there means: a marker before a tower, and a tower before a footprint. */
   itemAt(at: ScreenPoint): ItemRef | null;
+  /** Whether a part of the screen, at rest, has no marker or label on it. */
+  isClear(rect: ScreenRect): boolean;
 }
 
 /**
@@ -79,6 +82,10 @@ export function createItemLayer(
       apply(groups.towers, towers, towerItem);
       apply(groups.footprints, footprints, footprintItem);
       zoomLevel.refresh();
+    },
+    isClear(rect) {
+      const { left, top } = viewport.view();
+      return zoomLevel.isClear({ ...rect, x: rect.x + left, y: rect.y + top });
     },
     itemAt(at) {
       const touch = touchAt(viewport.view(), at);

@@ -77,6 +77,7 @@ export function createLabelLayout(layer: ShapeLayer, worldWidth: number) {
   }
 
   return {
+    isClear: (box: ScreenRect) => !icons.some(box) && !labels.some(box),
     add(item: PointItem, box: ScreenRect) {
       const anchor = { item, box, label: null };
       anchors.set(item, anchor);

@@ -14,6 +14,7 @@ export function createZoomLevel(element: HTMLElement, level: number) {
     level,
     follow: tiles.follow,
     release: tiles.release,
+    isClear: labels.isClear,
     add(item: Item) {
       const shape = shapeOf(item, 2 ** level);
       shapes.set(item, shape);

@@ -4,12 +4,14 @@ import { distanceM } from "../../utils/geo/geodesy";
 import { scaleStep } from "../../utils/geo/scaleStep";
 import { fromScreen, type View } from "../viewport/view";
 import { addDiv, html, onChange, positionWriter, svg } from "../dom";
-import { nearestFit, type FreeSpace } from "../geometry/rects";
+import { nearestFit, rectAt, type FreeSpace } from "../geometry/rects";
 
 const LONGEST_BAR_PX = 72;
 /** The scale at its widest. */
 const SIZE = { width: 176, height: 24 };
 const INDENT = 4;
+/** The contour interval has a row of its own, above the scale. */
+const NOTE_ROW_PX = 28;
 
 function metresPerPixel(view: View) {
   const middle = { x: view.width / 2, y: view.height / 2 };
@@ -19,7 +21,7 @@ function metresPerPixel(view: View) {
   );
 }
 
-/** The scale at the middle of the map, with a north mark. */
+/** The scale at the middle of the map, with a north mark and any contour interval. */
 export function createScaleBar(parent: HTMLElement) {
   const box = html("div", { class: "scale", "data-scale": "" });
   const needle = svg("path", { d: "M5 0l5 13-5-3-5 3z" });
@@ -27,7 +29,10 @@ export function createScaleBar(parent: HTMLElement) {
   const bar = addDiv(box, "scale-bar");
   const caption = addDiv(box, "scale-caption");
 
+  const note = html("div", { class: "scale", "data-contour-interval": "" });
+
   const put = positionWriter(parent, box);
+  const putNote = positionWriter(parent, note);
   const setLength = onChange((px: number) => (bar.style.width = `${px}px`));
   const setCaption = onChange((text: string) => (caption.textContent = text));
 
@@ -35,10 +40,17 @@ export function createScaleBar(parent: HTMLElement) {
     /** Settles near the bottom left corner, and says what it takes up. */
     settleIn(space: FreeSpace): ScreenRect | null {
       const { x, y, height } = space.area;
-      const corner = { x: x + INDENT, y: y + height - SIZE.height, ...SIZE };
+      const above = note.textContent ? NOTE_ROW_PX : 0;
+      const tall = SIZE.height + above;
+      const corner = rectAt(x + INDENT, y + height - tall, SIZE.width, tall);
       const place = nearestFit(corner, space);
-      put(place);
+      put(place && { x: place.x, y: place.y + above });
+      putNote(above ? place : null);
       return place;
+    },
+    /** Takes effect when the scale next settles. */
+    setContourInterval(interval: string | null) {
+      note.textContent = interval && `Contours every ${interval}`;
     },
     draw(view: View, units: Units) {
       const perPixel = metresPerPixel(view);

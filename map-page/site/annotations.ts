@@ -41,6 +41,8 @@ export interface AnnotationInput {
 export interface ScreenSite extends Drawn {
   handle: ScreenPoint | null;
   labels: Partial<Record<SectorLabel, LabelPlace | null>>;
+  /** What they have left. */
+  freeSpace: FreeSpace;
 }
 
 function onScreen({ drawn, slide, view }: AnnotationInput): Drawn {
@@ -138,6 +140,6 @@ export function createAnnotations(panes: SitePanes) {
       );
     });
 
-    return { tip, sectors, handle, labels };
+    return { tip, sectors, handle, labels, freeSpace: space };
   };
 }

@@ -1,3 +1,4 @@
+import type { ScreenRect } from "../../types/mapMessages";
 import type { Overlays } from "../../types/overlays";
 import type { SectorLabel } from "../../types/project";
 import type { Send } from "../bridge";
@@ -5,9 +6,15 @@ import type { ViewportControls } from "../viewport/viewport";
 import type { ViewChooser } from "../viewport/moves";
 import type { ScreenPoint, View } from "../viewport/view";
 import type { DragTarget } from "../gestures/presses";
-import { distanceToLine } from "../geometry/clip";
+import { clipLine, distanceToLine } from "../geometry/clip";
 import { pixelDistance } from "../geometry/lines";
-import { contains, grown, rectAround, type FreeSpace } from "../geometry/rects";
+import {
+  contains,
+  fits,
+  grown,
+  rectAround,
+  type FreeSpace,
+} from "../geometry/rects";
 import { createScaleBar } from "../layout/scaleBar";
 import { BARE_LAYOUT, freeSpaceIn, type Layout } from "../layout/layout";
 import { createDrawing, type Drawn } from "./drawing";
@@ -25,6 +32,7 @@ import { createAnnotations, type ScreenSite } from "./annotations";
 
 const LINE_REACH_PX = 22;
 const LABEL_REACH_PX = 9;
+const LINE_WIDTH_PX = 6;
 
 /** The site, the fix and the found place. They are drawn in screen space, and so stay sharp and exact in a gesture. */
 export function createSiteLayer(
@@ -44,6 +52,7 @@ export function createSiteLayer(
   let drawn: Drawn;
   let visible: ScreenSite;
   let layout = BARE_LAYOUT;
+  let contourInterval: string | null = null;
   let cached: { width: number; height: number; space: FreeSpace } | null = null;
 
   function currentSpace(): FreeSpace {
@@ -132,6 +141,25 @@ export function createSiteLayer(
       layout = next;
       cached = null;
       redraw();
+    },
+    setContourInterval(interval: string | null) {
+      if (interval === contourInterval) return;
+      scaleBar.setContourInterval((contourInterval = interval));
+      cached = null;
+      redraw();
+    },
+    /** Whether a small part of the screen is in the free space, and off the pin, the lines and their labels. */
+    isClear(rect: ScreenRect) {
+      const lines = visible.sectors.flatMap(({ line, extension }) => [
+        line,
+        extension,
+      ]);
+      return (
+        fits(rect, visible.freeSpace) &&
+        lines.every(
+          (line) => clipLine(line, grown(rect, LINE_WIDTH_PX)).length === 0,
+        )
+      );
     },
     chooseView: (): ViewChooser => (deepestZoom) => {
       const current = site.current();

@@ -1,0 +1,69 @@
+import type { ScreenRect } from "../../types/mapMessages";
+import { addDiv } from "../dom";
+import { shifted } from "../geometry/lines";
+import { returnCanvas, showBitmap, takeCanvas } from "../tiles/tileCanvas";
+import { createTileGrid, type Mount } from "../tiles/tileGrid";
+import { fromWorld, worldSize } from "../viewport/projection";
+import type { LabelSpot, PaintedTile, TileGround } from "./jobs";
+
+function groundUnder({ x, y, width, height }: ScreenRect, level: number) {
+  const longitude = (at: number) => (at / worldSize(level) - 0.5) * 360;
+  const latitude = (down: number) => fromWorld(0, y + down * height, level).lat;
+  return {
+    west: longitude(x),
+    east: longitude(x + width),
+    latitudes: [latitude(0), latitude(0.5), latitude(1)],
+  } satisfies TileGround;
+}
+
+function createTile(frame: ScreenRect, level: number, mount: Mount) {
+  let canvas: HTMLCanvasElement | null = null;
+  let isReleased = false;
+
+  function clear() {
+    if (canvas) returnCanvas(canvas);
+    canvas = null;
+  }
+
+  const tile = {
+    frame,
+    ground: groundUnder(frame, level),
+    /** Undefined while the tile waits to be painted. */
+    steepness: undefined as number | undefined,
+    /** In world pixels. */
+    spots: [] as LabelSpot[],
+    show({ steepness, bitmap, spots }: PaintedTile) {
+      if (isReleased) return bitmap?.close();
+      tile.steepness = steepness;
+      tile.spots = spots.map((spot) => ({ ...spot, ...shifted(spot, frame) }));
+      if (!bitmap) return clear();
+      if (!canvas) mount((canvas = takeCanvas()));
+      showBitmap(canvas, bitmap);
+    },
+    release() {
+      isReleased = true;
+      clear();
+    },
+  };
+  return tile;
+}
+
+export type Sheet = ReturnType<typeof createSheet>;
+
+/** The terrain's tiles at one whole zoom. */
+export function createSheet(parent: HTMLElement, level: number) {
+  const pane = addDiv(parent, "terrain-sheet");
+  const grid = createTileGrid(pane, level, (frame, mount) =>
+    createTile(frame, level, mount),
+  );
+  return {
+    level,
+    tiles: () => [...grid.tiles()],
+    cover: grid.cover,
+    align: grid.align,
+    remove() {
+      grid.release();
+      pane.remove();
+    },
+  };
+}
