@@ -1,10 +1,11 @@
 import { createStore } from "zustand";
-import { toasts } from "../services/toasts";
-import type { Draft } from "../types/draft";
+import { toasts, type WithdrawToast } from "../services/toasts";
+import type { Draft, FieldKey } from "../types/draft";
 import type { Mode, Callout } from "../types/editor";
 import type { LatLon } from "../types/geo";
 import type { DragPhase } from "../types/mapMessages";
 import type { SectorLabel } from "../types/project";
+import type { Change } from "../utils/editing/describeChange";
 import { applyEdit, type Edit } from "../utils/editing/edits";
 import {
   cancelStep,
@@ -16,9 +17,12 @@ import {
   undo,
   type History,
 } from "../utils/editing/history";
+import { movesPinOrLines } from "../utils/editing/lock";
 import { firstMode, IDLE, modeAfter } from "../utils/editing/modeFor";
 import { refusalOf } from "../utils/editing/refusal";
+import { isSameDraft } from "../utils/editing/sameDraft";
 import type { AimCell } from "../utils/editing/sectorAim";
+import { newId } from "../utils/newId";
 
 export interface OpenedProject {
   projectId: string;
@@ -35,9 +39,17 @@ export interface EditorState extends Omit<OpenedProject, "recovered"> {
   awaitedTool: Mode | null;
   callout: Callout | null;
   selectedSector: SectorLabel | null;
-  /** Stops fingers on the map from moving the pin and the lines. */
+  /** The pin and the lines then move only by typing, Undo and Redo, or once the user agrees. */
   locked: boolean;
+  /** The edit that the lock holds back until the user answers. */
+  heldEdit: { edit: Edit; proceed: () => void } | null;
+  /** The latest edit, for telling the user what it did. */
+  lastChange: Change | null;
   pickingLayer: boolean;
+  /** While a popover is open, a tap on the map only closes it. */
+  hasPopover: boolean;
+  /** The field that is to take the focus as soon as it is on screen. */
+  wantedField: FieldKey | null;
   panelFolded: boolean;
   /** What an open keyboard belongs to. It outlasts a blur, which comes between one field and the next. */
   lastFocus: AimCell | "search" | "toolField" | null;
@@ -54,13 +66,17 @@ export function createEditor({ projectId, saved, recovered }: OpenedProject) {
   const store = createStore<EditorState>(() => ({
     projectId,
     saved,
-    history: record(startHistory(saved), first),
+    history: startHistory(first),
     mode: firstMode(first),
     awaitedTool: null,
     callout: null,
     selectedSector: null,
     locked: first.centre !== null,
+    heldEdit: null,
+    lastChange: null,
     pickingLayer: false,
+    hasPopover: false,
+    wantedField: null,
     panelFolded: false,
     lastFocus: null,
   }));
@@ -70,54 +86,116 @@ export function createEditor({ projectId, saved, recovered }: OpenedProject) {
     (value: EditorState[Key]) =>
       store.setState({ [key]: value });
 
+  /** The draft as it was before the drag or the typing that is going on. */
+  function draftBefore(step: string | undefined) {
+    const { openStep, present } = store.getState().history;
+    return openStep && openStep.name === step
+      ? openStep.before.present
+      : present;
+  }
+
   function changeHistory(change: (history: History<Draft>) => History<Draft>) {
     store.setState((state) => {
       const history = change(state.history);
+      // A draft that has come back to what is saved is the saved one again.
+      const present = isSameDraft(history.present, state.saved)
+        ? state.saved
+        : history.present;
       return {
-        history,
-        mode: modeAfter(draftOf(state), history.present, state.mode),
+        history: { ...history, present },
+        mode: modeAfter(draftOf(state), present, state.mode),
       };
     });
   }
 
-  /** Successive edits that name one `step` undo together. False, with a message, if it is refused. */
-  function edit(change: Edit, step?: string): boolean {
-    const refusal = refusalOf(draft(), change);
-    if (refusal) toasts.warn(refusal);
-    else
-      changeHistory((history) =>
-        record(history, applyEdit(history.present, change), step),
-      );
-    return !refusal;
+  let toast: { withdraw: WithdrawToast; isTrue: () => boolean } | null = null;
+  function withdrawToast() {
+    toast?.withdraw();
+    toast = null;
+  }
+  store.subscribe(() => toast && !toast.isTrue() && withdrawToast());
+
+  /** Keeps a toast only while what it says is true: by default, until the next edit. */
+  function keepToastWhile(
+    withdraw: WithdrawToast,
+    isTrue?: (state: EditorState) => boolean,
+  ) {
+    const shownFor = draft();
+    toast = {
+      withdraw,
+      isTrue: () => isTrue?.(store.getState()) ?? draft() === shownFor,
+    };
+  }
+
+  function apply(edit: Edit, step?: string): Change {
+    const before = draftBefore(step);
+    const after = applyEdit(draft(), edit, [before, store.getState().saved]);
+    changeHistory((history) => record(history, after, step));
+    return { edit, before, after: draft() };
+  }
+
+  /** The one gate for edits. False if it refused this one, with a message, or is asking the user. */
+  function request(edit: Edit, step?: string, onApplied?: () => void) {
+    const refusal = refusalOf(draft(), edit);
+    const isHeld = store.getState().locked && movesPinOrLines(draft(), edit);
+    function proceed() {
+      store.setState({ lastChange: apply(edit, step), heldEdit: null });
+      onApplied?.();
+    }
+    if (refusal) keepToastWhile(toasts.warn(refusal));
+    else if (isHeld) store.setState({ heldEdit: { edit, proceed } });
+    else proceed();
+    return !refusal && !isHeld;
+  }
+
+  /** A step that ends where it began leaves nothing to undo. */
+  const endStep = () =>
+    changeHistory((history) =>
+      history.openStep &&
+      isSameDraft(history.present, history.openStep.before.present)
+        ? history.openStep.before
+        : closeStep(history),
+    );
+
+  /** Waits for the user's word if that would leave an outline unfinished. */
+  function switchTool(mode: Mode) {
+    store.setState(
+      draft().outline.length > 0
+        ? { awaitedTool: mode }
+        : { mode, awaitedTool: null },
+    );
   }
 
   return {
     store,
     draft,
-    edit,
-    closeStep: () => changeHistory(closeStep),
+    /** Successive edits that name one `step` undo together. */
+    edit: (edit: Edit, step?: string) => request(edit, step),
+    dropHeldEdit: () => store.setState({ heldEdit: null }),
+    closeStep: endStep,
     undo: () => changeHistory(undo),
     redo: () => changeHistory(redo),
+    keepToastWhile,
+    withdrawToast,
+    switchTool,
+    cancelToolSwitch: () => store.setState({ awaitedTool: null }),
 
-    /** Waits for the user's word if that would leave an outline unfinished. */
-    switchTool(mode: Mode) {
-      if (draft().outline.length > 0)
-        return store.setState({ awaitedTool: mode });
-      store.setState({
-        mode,
-        awaitedTool: null,
-        ...(mode.kind === "placeTower" && { locked: false }),
+    placeTower(centre: LatLon, onPlaced?: () => void) {
+      request({ type: "moveTower", centre }, undefined, () => {
+        store.setState(({ mode }) => ({
+          callout: null,
+          mode: mode.kind === "placeTower" ? IDLE : mode,
+        }));
+        onPlaced?.();
       });
     },
 
-    cancelToolSwitch: () => store.setState({ awaitedTool: null }),
-
-    placeTower(centre: LatLon) {
-      edit({ type: "moveTower", centre });
-      store.setState(({ mode }) => ({
-        callout: null,
-        mode: mode.kind === "placeTower" ? IDLE : mode,
-      }));
+    closeOutline() {
+      const id = newId();
+      if (request({ type: "closeOutline", id }))
+        switchTool(
+          store.getState().awaitedTool ?? { kind: "editFootprint", id },
+        );
     },
 
     setMeasurePoint(point: LatLon) {
@@ -129,12 +207,15 @@ export function createEditor({ projectId, saved, recovered }: OpenedProject) {
         });
     },
 
-    /** A whole drag is one step, and a cancelled one is none. */
-    drag(phase: DragPhase, change: Edit) {
-      if (phase === "cancel")
+    /** A whole drag is one step. One that is cancelled, or that the lock cuts short, is none. */
+    drag(phase: DragPhase, edit: Edit) {
+      if (phase === "cancel" || store.getState().locked)
         return changeHistory((history) => cancelStep(history, DRAG_STEP));
-      edit(change, DRAG_STEP);
-      if (phase === "end") changeHistory(closeStep);
+      const change = apply(edit, DRAG_STEP);
+      if (phase === "move") return;
+      endStep();
+      // A line shows its azimuth as it turns, but nothing shows how far the pin has gone.
+      if (edit.type === "moveTower") store.setState({ lastChange: change });
     },
 
     // How the site is being looked at, which is not an edit.
@@ -144,6 +225,8 @@ export function createEditor({ projectId, saved, recovered }: OpenedProject) {
     foldPanel: setterOf("panelFolded"),
     setLocked: setterOf("locked"),
     noteFocus: setterOf("lastFocus"),
+    notePopover: setterOf("hasPopover"),
+    focusField: setterOf("wantedField"),
 
     /** Saving may have given or changed the name, which no undo should take back. */
     markSaved(written: Draft, name: string) {

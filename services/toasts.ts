@@ -5,22 +5,32 @@ export interface ToastAction {
   onPress: () => void;
 }
 
+/** Hides one toast, unless another has taken its place. */
+export type WithdrawToast = () => void;
+
 const BRIEF_MS = 3500;
 const LONG_MS = 8000;
 
-let offersAction = false;
+let latest: { action: ToastAction | undefined } | null = null;
 
-function show(type: "info" | "error", text: string, action?: ToastAction) {
-  offersAction = action !== undefined;
+function show(
+  type: "info" | "error",
+  text: string,
+  action?: ToastAction,
+): WithdrawToast {
+  const props = (latest = { action });
   const visibilityTime = action || type === "error" ? LONG_MS : BRIEF_MS;
-  Toast.show({ type, text1: text, props: { action }, visibilityTime });
+  Toast.show({ type, text1: text, props, visibilityTime });
+  return () => {
+    if (latest === props) Toast.hide();
+  };
 }
 
 export const toasts = {
   tell: (text: string, action?: ToastAction) => show("info", text, action),
   warn: (text: string) => show("error", text),
-  /** Hides the toast if it has a button, once that button would no longer do what it says. */
+  /** Hides the toast if it has a button, which would take the taps meant for what lies under it. */
   withdrawAction() {
-    if (offersAction) Toast.hide();
+    if (latest?.action) Toast.hide();
   },
 };

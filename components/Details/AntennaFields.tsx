@@ -1,5 +1,4 @@
-import { useRef } from "react";
-import { StyleSheet, View, type TextInputInstance } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { TextInput } from "react-native-paper";
 import { useDraftField } from "../../hooks/editor/useDraftField";
 import { useAppTheme } from "../ui/theme";
@@ -26,7 +25,6 @@ export function AntennaFields({ sector }: { sector: SectorLabel }) {
   const band = useDraftField(`${sector}.band`);
   const mechanical = useDraftField(`${sector}.mechTiltDeg`);
   const electrical = useDraftField(`${sector}.elecTiltDeg`);
-  const mechanicalInput = useRef<TextInputInstance>(null);
   const named = (label: string) => ({
     label,
     "aria-label": `${sector} ${label.toLowerCase()}`,
@@ -35,7 +33,7 @@ export function AntennaFields({ sector }: { sector: SectorLabel }) {
   // iOS's decimal keypad has no minus.
   function changeSign() {
     mechanical.onChangeText(withOtherSign(mechanical.value));
-    if (mechanical.value === "") mechanicalInput.current?.focus();
+    if (mechanical.value === "") mechanical.ref.current?.focus();
   }
 
   return (
@@ -54,7 +52,6 @@ export function AntennaFields({ sector }: { sector: SectorLabel }) {
         <View style={[styles.field, styles.signed]}>
           <View style={styles.fill}>
             <ScrollingField
-              ref={mechanicalInput}
               {...mechanical}
               {...named("Mechanical tilt")}
               {...TILT_INPUT}

@@ -1,13 +1,14 @@
 import { usePreventRemove } from "expo-router";
-import { createContext, use, useEffect, useState, type ReactNode } from "react";
+import { createContext, use, useState, type ReactNode } from "react";
 import { Keyboard } from "react-native";
+import { useChangeToasts } from "../../hooks/editor/useChangeToasts";
 import { useSaveSite } from "../../hooks/editor/useSaveSite";
 import { useWorkBackup } from "../../hooks/editor/useWorkBackup";
 import { useEditor, useEditorState } from "../../providers/EditorProvider";
 import { hasUnsavedChanges } from "../../providers/editorStore";
-import { toasts } from "../../services/toasts";
 import { NameDialog } from "../Projects/NameDialog";
 import { Dialog } from "../ui/Dialog";
+import { LockQuestion } from "./LockQuestion";
 
 /** `leave` carries on with the navigation that unsaved changes held back. */
 type Question =
@@ -30,7 +31,7 @@ export function SaveFlow({ children }: { children: ReactNode }) {
     Keyboard.dismiss();
     setQuestion({ kind: "leave", leave: repeat });
   });
-  useEffect(() => toasts.withdrawAction, []);
+  useChangeToasts();
 
   async function save(leave?: () => void, name?: string) {
     Keyboard.dismiss();
@@ -52,6 +53,7 @@ export function SaveFlow({ children }: { children: ReactNode }) {
   return (
     <SaveContext value={() => void save()}>
       {children}
+      <LockQuestion />
       {question?.kind === "name" && (
         <NameDialog
           title="Name this project"

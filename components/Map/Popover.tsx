@@ -2,12 +2,13 @@ import { useEffect, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useBackButton } from "../../hooks/device/useBackButton";
 import { useMapEvent } from "../../hooks/map/useMapBridge";
+import { useEditor } from "../../providers/EditorProvider";
 import { RADIUS } from "../ui/theme";
 import { toasts } from "../../services/toasts";
 import { Card } from "../ui/Card";
 import { COLUMN_WIDTH } from "./MapLayout";
 
-/** A card under the search field. A tap on the map, or Android's Back, closes it. */
+/** A card under the search field. A tap on the map, or Android's Back, closes it and does nothing else. */
 export function Popover({
   onClose,
   children,
@@ -17,6 +18,11 @@ export function Popover({
 }) {
   useBackButton(true, onClose);
   useMapEvent("mapTap", onClose);
+  const { notePopover } = useEditor();
+  useEffect(() => {
+    notePopover(true);
+    return () => notePopover(false);
+  }, [notePopover]);
   // A toast shows in the same place, and one with a button would take the taps.
   useEffect(() => toasts.withdrawAction(), []);
   return (

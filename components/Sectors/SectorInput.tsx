@@ -1,4 +1,4 @@
-import { useState, type Ref } from "react";
+import { useImperativeHandle, useState, type Ref } from "react";
 import {
   StyleSheet,
   TextInput,
@@ -31,9 +31,14 @@ export function SectorInput({ cell, ref, onNext }: SectorInputProps) {
   const editor = useEditor();
   const { colors, dark } = useAppTheme();
   const { units } = useSettings().settings;
-  const { value, problem, onChangeText, onBlur } = useDraftField(
-    `${cell.label}.${cell.field}`,
-  );
+  const {
+    ref: input,
+    value,
+    problem,
+    onChangeText,
+    onBlur,
+  } = useDraftField(`${cell.label}.${cell.field}`);
+  useImperativeHandle(ref, () => input.current!);
   const [isFocused, setFocused] = useState(false);
   const borderColor = problem
     ? colors.error
@@ -45,7 +50,7 @@ export function SectorInput({ cell, ref, onNext }: SectorInputProps) {
   return (
     <View style={styles.box}>
       <TextInput
-        ref={ref}
+        ref={input}
         aria-label={cellName(cell)}
         value={value}
         onChangeText={onChangeText}

@@ -1,15 +1,14 @@
 import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
-import { useEditWithUndo } from "../../hooks/editor/useEditWithUndo";
 import { useMapEvent, useMapOverlay } from "../../hooks/map/useMapBridge";
 import {
   useDraft,
   useEditor,
   useEditorState,
 } from "../../providers/EditorProvider";
+import { useMapLink } from "../../providers/mapLink";
 import { footprintOverlay } from "../../utils/editing/itemOverlays";
 import { IDLE } from "../../utils/editing/modeFor";
-import { newId } from "../../utils/newId";
 import { MIN_CORNERS } from "../../types/project";
 import { SwitchRow } from "../form/SwitchRow";
 import { ActionButton } from "../ui/ActionButton";
@@ -24,12 +23,6 @@ export function DrawFootprintTool() {
   const canClose = outline.length >= MIN_CORNERS;
   useMapOverlay("outline", outline);
 
-  function close() {
-    const id = newId();
-    editor.edit({ type: "closeOutline", id });
-    editor.switchTool(awaitedTool ?? { kind: "editFootprint", id });
-  }
-
   function discard() {
     editor.edit({ type: "discardOutline" });
     editor.switchTool(awaitedTool ?? IDLE);
@@ -43,12 +36,12 @@ export function DrawFootprintTool() {
           label="Close"
           emphasis="main"
           disabled={!canClose}
-          onPress={close}
+          onPress={editor.closeOutline}
         />
       }
     >
       <Text variant="bodyMedium" style={styles.words}>
-        {`Corners so far: ${outline.length}. Close finishes the shape from ${MIN_CORNERS} on, and Undo takes a corner back.`}
+        {`Corners so far: ${outline.length}. From ${MIN_CORNERS} on, Close or a tap on the first corner finishes the shape. Undo takes a corner back.`}
       </Text>
       {awaitedTool && (
         <Dialog
@@ -62,7 +55,7 @@ export function DrawFootprintTool() {
               label: "Close",
               emphasis: "main",
               disabled: !canClose,
-              onPress: close,
+              onPress: editor.closeOutline,
             },
           ]}
         />
@@ -73,27 +66,28 @@ export function DrawFootprintTool() {
 
 export function EditFootprintTool({ id }: { id: string }) {
   const editor = useEditor();
-  const editWithUndo = useEditWithUndo();
+  const link = useMapLink();
   const footprint = useDraft((draft) =>
     draft.footprints.find((each) => each.id === id),
   );
-  useMapOverlay(
-    "selectedFootprint",
-    footprint ? footprintOverlay(footprint) : null,
-  );
-  useMapEvent("cornerDrag", ({ id: dragged, index, point }) =>
-    editor.edit({ type: "moveCorner", id: dragged, index, point }),
-  );
+  const selectedFootprint = footprint ? footprintOverlay(footprint) : null;
+  useMapOverlay("selectedFootprint", selectedFootprint);
+  useMapEvent("cornerDrag", ({ id: dragged, index, point }) => {
+    const isMoved = editor.edit({
+      type: "moveCorner",
+      id: dragged,
+      index,
+      point,
+    });
+    // The page leaves a corner where it was dropped, until it is told otherwise.
+    if (!isMoved) link.post({ type: "setOverlays", selectedFootprint });
+  });
   useMapEvent("cornerLongPress", ({ id: pressed, index }) =>
-    editWithUndo(
-      { type: "deleteCorner", id: pressed, index },
-      () => "Corner deleted",
-    ),
+    editor.edit({ type: "deleteCorner", id: pressed, index }),
   );
   if (!footprint) return null;
 
-  const remove = () =>
-    editWithUndo({ type: "deleteFootprint", id }, () => "Footprint deleted");
+  const remove = () => editor.edit({ type: "deleteFootprint", id });
   return (
     <ToolPanel
       hint="Drag a corner to move it; hold one to delete it"

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from "react-native";
 import { useDraftField } from "../../hooks/editor/useDraftField";
-import { useEditWithUndo } from "../../hooks/editor/useEditWithUndo";
 import { useMapEvent, useMapOverlay } from "../../hooks/map/useMapBridge";
 import { useTypingIn } from "../../hooks/editor/useTypingIn";
 import { useDraft, useEditor } from "../../providers/EditorProvider";
@@ -48,13 +47,11 @@ function SelectedMarker({ id }: { id: string }) {
 
 export function EditMarkerTool({ id }: { id: string }) {
   const editor = useEditor();
-  const editWithUndo = useEditWithUndo();
   const isTyping = useTypingIn() === "toolField";
   const type = useDraft((draft) => findMarker(draft, id)?.type);
   if (!type) return null;
 
-  const remove = () =>
-    editWithUndo({ type: "deleteMarker", id }, () => "Marker deleted");
+  const remove = () => editor.edit({ type: "deleteMarker", id });
   return (
     <>
       <SelectedMarker id={id} />

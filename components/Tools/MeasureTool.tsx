@@ -1,6 +1,5 @@
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { useEditWithUndo } from "../../hooks/editor/useEditWithUndo";
 import { useMapOverlay } from "../../hooks/map/useMapBridge";
 import { useDraft, useEditor } from "../../providers/EditorProvider";
 import { useSettings } from "../../providers/SettingsProvider";
@@ -14,7 +13,6 @@ import {
   describeShortBaseline,
 } from "../../utils/geo/measurement";
 import { formatDistance } from "../../utils/geo/units";
-import { describeTurns } from "../../utils/editing/describeChange";
 import { drawnSectors } from "../../utils/editing/sectorAim";
 import { SectorChip } from "../Sectors/SectorChip";
 import { ActionButton } from "../ui/ActionButton";
@@ -51,7 +49,7 @@ export function MeasureTool({ mode }: { mode: MeasureMode }) {
 }
 
 function Measurement({ from, to }: { from: LatLon; to: LatLon }) {
-  const editWithUndo = useEditWithUndo();
+  const editor = useEditor();
   const { units } = useSettings().settings;
   const nearest = useDraft(
     (draft) =>
@@ -90,10 +88,7 @@ function Measurement({ from, to }: { from: LatLon; to: LatLon }) {
             text={`Apply to ${label}`}
             style={styles.chip}
             onPress={() =>
-              editWithUndo(
-                { type: "aimSector", label, azimuthDeg },
-                (before, after) => describeTurns(before, after, [label]),
-              )
+              editor.edit({ type: "aimSector", label, azimuthDeg })
             }
           />
         ))}

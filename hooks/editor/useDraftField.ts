@@ -1,8 +1,16 @@
-import { useState } from "react";
-import { useDraft, useEditor } from "../../providers/EditorProvider";
+import { useEffect, useRef, useState } from "react";
+import type { TextInputInstance } from "react-native";
+import {
+  useDraft,
+  useEditor,
+  useEditorState,
+} from "../../providers/EditorProvider";
 import { useSettings } from "../../providers/SettingsProvider";
 import type { FieldKey } from "../../types/draft";
 import { fieldText } from "../../utils/editing/draftFields";
+
+/** A field cannot take the focus while its screen slides in, or a dialog lies over it. */
+const SCREEN_CHANGE_MS = 500;
 
 /** Joins a text input to one field of the draft. What is typed in one visit is one undo step. */
 export function useDraftField(field: FieldKey) {
@@ -16,7 +24,19 @@ export function useDraftField(field: FieldKey) {
   );
   if (typed && typed.tidy !== tidy) setTyped(null);
 
+  const ref = useRef<TextInputInstance>(null);
+  const isWanted = useEditorState((state) => state.wantedField === field);
+  useEffect(() => {
+    if (!isWanted) return undefined;
+    const timer = setTimeout(() => {
+      ref.current?.focus();
+      editor.focusField(null);
+    }, SCREEN_CHANGE_MS);
+    return () => clearTimeout(timer);
+  }, [editor, isWanted]);
+
   return {
+    ref,
     problem,
     value: typed?.text ?? tidy,
     onChangeText(text: string) {

@@ -1,7 +1,13 @@
 import { useEditor } from "../../providers/EditorProvider";
+import {
+  draftOf,
+  hasUnsavedChanges,
+  type EditorState,
+} from "../../providers/editorStore";
 import { toasts } from "../../services/toasts";
-import { firstProblem, markerIdIn } from "../../utils/editing/draftFields";
+import { firstProblem } from "../../utils/editing/draftFields";
 import { useSaveProject } from "../projects/useProjects";
+import { useLeadTo } from "./useLeadTo";
 
 export type SaveOutcome = "saved" | "needsName" | "notSaved";
 
@@ -12,26 +18,39 @@ export function useSaveSite() {
     editor.store.getState().projectId,
   );
 
-  function refuse(reason: string): SaveOutcome {
-    toasts.warn(`Not saved. ${reason}`);
+  const leadTo = useLeadTo();
+
+  function refuse(
+    reason: string,
+    stillHolds: (state: EditorState) => boolean,
+  ): SaveOutcome {
+    editor.keepToastWhile(toasts.warn(`Not saved. ${reason}`), stillHolds);
     return "notSaved";
   }
 
   return async (givenName?: string): Promise<SaveOutcome> => {
     const draft = editor.draft();
-    const problem = firstProblem(draft);
-    if (problem) {
-      const id = markerIdIn(problem.key);
-      if (id) editor.switchTool({ kind: "editMarker", id });
-      return refuse(problem.message);
-    }
-    if (draft.outline.length > 0)
+    if (draft.outline.length > 0) {
+      leadTo.map();
       return refuse(
         "Close the unfinished footprint first, or discard it with Done",
+        (state) => draftOf(state).outline.length > 0,
       );
+    }
+    const problem = firstProblem(draft);
+    if (problem) {
+      leadTo.field(problem.key);
+      return refuse(
+        problem.message,
+        (state) => problem.key in draftOf(state).invalid,
+      );
+    }
     if (!draft.centre) {
-      editor.switchTool({ kind: "placeTower" });
-      return refuse("Tap the map to set the tower centre first");
+      leadTo.map({ kind: "placeTower" });
+      return refuse(
+        "Tap the map to set the tower centre first",
+        (state) => !draftOf(state).centre,
+      );
     }
     const name = givenName ?? draft.name;
     if (!name) return "needsName";
@@ -46,6 +65,7 @@ export function useSaveSite() {
     } catch (error) {
       return refuse(
         `Your changes are still here. ${error instanceof Error ? error.message : ""}`,
+        hasUnsavedChanges,
       );
     }
   };

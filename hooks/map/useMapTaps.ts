@@ -1,10 +1,14 @@
 import { Keyboard } from "react-native";
 import { useEditor } from "../../providers/EditorProvider";
 import { useMapLink } from "../../providers/mapLink";
+import { toasts } from "../../services/toasts";
 import type { LatLon } from "../../types/geo";
 import type { MessageOf } from "../../types/mapMessages";
 import { IDLE } from "../../utils/editing/modeFor";
+import { MIN_CORNERS } from "../../types/project";
+import { tappedCorner } from "../../utils/geo/outline";
 import { newId } from "../../utils/newId";
+import { useTypingIn } from "../editor/useTypingIn";
 import { useMapEvent } from "./useMapBridge";
 import { showAtSiteScale } from "./useMapViewport";
 
@@ -16,10 +20,25 @@ export function useMapTaps() {
   const editor = useEditor();
   const link = useMapLink();
 
+  const isTyping = useTypingIn() !== null;
+  const zoom = () => link.store.getState().view?.zoom ?? Infinity;
+
   function placeTower(point: LatLon) {
-    editor.placeTower(point);
-    const { view } = link.store.getState();
-    if (view && view.zoom < ROUGH_ZOOM) showAtSiteScale(link, point);
+    editor.placeTower(point, () => {
+      if (zoom() < ROUGH_ZOOM) showAtSiteScale(link, point);
+    });
+  }
+
+  function addCorner(point: LatLon) {
+    const { outline } = editor.draft();
+    const corner = tappedCorner(outline, point, zoom());
+    if (corner < 0) editor.edit({ type: "addCorner", point });
+    else if (corner === 0 && outline.length >= MIN_CORNERS)
+      editor.closeOutline();
+    else
+      editor.keepToastWhile(
+        toasts.tell("There is a corner here. Zoom in to add one this close"),
+      );
   }
 
   function select({ item, sector }: MessageOf<"mapTap">) {
@@ -37,16 +56,17 @@ export function useMapTaps() {
 
   useMapEvent("mapTap", (tap) => {
     Keyboard.dismiss();
-    const { mode, pickingLayer } = editor.store.getState();
+    const { mode, hasPopover } = editor.store.getState();
     const { point } = tap;
-    if (pickingLayer) return undefined;
+    // The tap that puts a popover or the keyboard away does nothing else.
+    if (hasPopover || isTyping) return undefined;
     switch (mode.kind) {
       case "placeTower":
         return placeTower(point);
       case "measure":
         return editor.setMeasurePoint(point);
       case "drawFootprint":
-        return editor.edit({ type: "addCorner", point });
+        return addCorner(point);
       case "placeMarker": {
         const id = newId();
         const isAdded = editor.edit({

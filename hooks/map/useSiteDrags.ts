@@ -12,7 +12,10 @@ export function useSiteDrags() {
     editor.drag(phase, { type: "aimSector", label, azimuthDeg }),
   );
   useMapEvent("lockedDrag", () =>
-    toasts.tell("The site is locked. Tap Unlock in the panel to move it"),
+    editor.keepToastWhile(
+      toasts.tell("The site is locked. Tap Unlock in the panel to move it"),
+      (state) => state.locked,
+    ),
   );
   // A page that died in mid-drag never ends it.
   useMapEvent("ready", editor.closeStep);

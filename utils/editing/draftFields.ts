@@ -1,3 +1,4 @@
+import { isEqual } from "es-toolkit";
 import type { Draft, FieldKey, SectorField } from "../../types/draft";
 import {
   SECTOR_LABELS,
@@ -76,15 +77,35 @@ export function setField(
   return { ...field.set(draft, value), invalid };
 }
 
+/** 500 m is shown as 1640 ft, so 1640 ft typed over it is still 500 m. */
+function exactValue(
+  { format, get }: FieldAccess,
+  typed: FieldValue,
+  units: Units,
+  earlier: Draft[],
+) {
+  if (typeof typed !== "number") return typed;
+  const isShownAsTyped = (value: FieldValue) =>
+    isEqual(format.read(format.write(value, units), units), { value: typed });
+  return earlier.map(get).find(isShownAsTyped) ?? typed;
+}
+
 /** Takes typed text: as the field's value if it keeps the rule, or else as an invalid entry. */
 export function enterText(
   draft: Draft,
   key: FieldKey,
   text: string,
   units: Units,
+  earlier: Draft[],
 ): Draft {
-  const reading = fieldAt(key).format.read(text, units);
-  if ("value" in reading) return setField(draft, key, reading.value);
+  const field = fieldAt(key);
+  const reading = field.format.read(text, units);
+  if ("value" in reading)
+    return setField(
+      draft,
+      key,
+      exactValue(field, reading.value, units, earlier),
+    );
   return {
     ...draft,
     invalid: { ...draft.invalid, [key]: { text, problem: reading.problem } },
@@ -101,8 +122,9 @@ export function fieldText(draft: Draft, key: FieldKey, units: Units): string {
 /** The first broken rule, with its sector if it has one: "S2: Azimuth must be 0 to 360°". */
 export function firstProblem(
   draft: Draft,
-): { key: string; message: string } | null {
-  const [key, entry] = Object.entries(draft.invalid)[0] ?? [];
+): { key: FieldKey; message: string } | null {
+  const [key] = Object.keys(draft.invalid) as FieldKey[];
+  const entry = key && draft.invalid[key];
   if (!key || !entry) return null;
   const label = SECTOR_LABELS.find((each) => key.startsWith(each));
   return { key, message: label ? `${label}: ${entry.problem}` : entry.problem };

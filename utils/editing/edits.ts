@@ -1,3 +1,4 @@
+import { isEqual } from "es-toolkit";
 import type { Draft, FieldKey } from "../../types/draft";
 import type { LatLon } from "../../types/geo";
 import type { MapLayer, SectorLabel } from "../../types/project";
@@ -32,16 +33,22 @@ function spaceEvenly(draft: Draft): Draft {
   );
 }
 
-/** Pure. What an edit leaves alone keeps its identity, which is how the map knows what to redraw. */
-export function applyEdit(draft: Draft, edit: Edit): Draft {
+/**
+ * Pure. What an edit leaves alone keeps its identity, which is how the map knows what to redraw.
+ * A number typed again gets back the exact value that it has in one of the `earlier` drafts.
+ */
+export function applyEdit(
+  draft: Draft,
+  edit: Edit,
+  earlier: Draft[] = [],
+): Draft {
   switch (edit.type) {
-    case "moveTower":
-      return {
-        ...draft,
-        centre: { lat: edit.centre.lat, lon: edit.centre.lon },
-      };
+    case "moveTower": {
+      const centre = { lat: edit.centre.lat, lon: edit.centre.lon };
+      return isEqual(centre, draft.centre) ? draft : { ...draft, centre };
+    }
     case "enterText":
-      return enterText(draft, edit.field, edit.text, edit.units);
+      return enterText(draft, edit.field, edit.text, edit.units, earlier);
     case "aimSector":
       return aim(draft, edit.label, edit.azimuthDeg);
     case "toggleSector":

@@ -5,10 +5,22 @@ import {
   MAX_MARKERS,
   MIN_CORNERS,
 } from "../../types/project";
-import type { Edit } from "./edits";
+import { enclosesArea } from "../geo/outline";
+import { applyEdit, type Edit } from "./edits";
 import { LIMIT_MESSAGES } from "../fields/rules";
 
-/** Why an edit would leave a project that cannot be saved, or null if it is allowed. */
+const NO_AREA = "A footprint's corners cannot all lie on one line";
+
+/** A stored footprint may be flat already, and must stay editable. */
+function flattens(draft: Draft, edit: Edit & { id: string }) {
+  const hasArea = ({ footprints }: Draft) =>
+    footprints.some(
+      ({ id, corners }) => id === edit.id && enclosesArea(corners),
+    );
+  return !hasArea(applyEdit(draft, edit)) && hasArea(draft);
+}
+
+/** Why an edit would leave a project that cannot be saved or seen, or null if it is allowed. */
 export function refusalOf(draft: Draft, edit: Edit): string | null {
   switch (edit.type) {
     case "addMarker":
@@ -21,15 +33,18 @@ export function refusalOf(draft: Draft, edit: Edit): string | null {
         ? LIMIT_MESSAGES.corners
         : null;
     case "closeOutline":
-      return draft.outline.length < MIN_CORNERS
-        ? LIMIT_MESSAGES.footprint
-        : null;
+      if (draft.outline.length < MIN_CORNERS) return LIMIT_MESSAGES.footprint;
+      return enclosesArea(draft.outline) ? null : NO_AREA;
     case "deleteCorner":
-      return draft.footprints.some(
-        ({ id, corners }) => id === edit.id && corners.length <= MIN_CORNERS,
+      if (
+        draft.footprints.some(
+          ({ id, corners }) => id === edit.id && corners.length <= MIN_CORNERS,
+        )
       )
-        ? LIMIT_MESSAGES.footprint
-        : null;
+        return LIMIT_MESSAGES.footprint;
+      return flattens(draft, edit) ? NO_AREA : null;
+    case "moveCorner":
+      return flattens(draft, edit) ? NO_AREA : null;
     default:
       return null;
   }

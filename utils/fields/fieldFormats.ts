@@ -70,9 +70,15 @@ export function lengthFormat(name: string, range: Range): FieldFormat<number> {
   };
 }
 
-const optional = (format: FieldFormat<number>): FieldFormat<number | null> => ({
+/** ± on an empty field leaves a minus, which is not a wrong number yet. */
+const AT_MOST_A_MINUS = /^\s*-?$/;
+
+const optional = (
+  format: FieldFormat<number>,
+  empty = /^\s*$/,
+): FieldFormat<number | null> => ({
   read: (text, units) =>
-    text.trim() ? format.read(text, units) : { value: null },
+    empty.test(text) ? { value: null } : format.read(text, units),
   write: (value, units) => (value === null ? "" : format.write(value, units)),
 });
 
@@ -98,6 +104,9 @@ export const sectorFormats = {
   lineLengthM: optional(lineLengthFormat),
   antennaModel: textFormat("Antenna model", MAX_LENGTHS.antennaModel),
   band: textFormat("Band", MAX_LENGTHS.band),
-  mechTiltDeg: optional(degreesFormat("Mechanical tilt", RANGES.mechTiltDeg)),
+  mechTiltDeg: optional(
+    degreesFormat("Mechanical tilt", RANGES.mechTiltDeg),
+    AT_MOST_A_MINUS,
+  ),
   elecTiltDeg: optional(degreesFormat("Electrical tilt", RANGES.elecTiltDeg)),
 } satisfies Record<SectorField, unknown>;

@@ -23,3 +23,9 @@ export const roundAzimuth = (degrees: number) =>
 /** 120 is "120.0°". */
 export const formatAzimuth = (degrees: number) =>
   `${roundAzimuth(degrees).toFixed(1)}°`;
+
+const COMPASS_POINTS = ["N", "NE", "E", "SE", "S", "SW", "W", "NW"] as const;
+
+/** The nearest of the eight points: 140 is "SE". */
+export const compassPoint = (degrees: number) =>
+  COMPASS_POINTS[Math.round(wrap360(degrees) / 45) % COMPASS_POINTS.length];

@@ -10,6 +10,7 @@ const SAVED_PLACE = "39.742150° N, 104.987630° W";
 test("a saved site opens locked; unlocked, a drag moves the pin in one undo step", async ({
   app,
   fingers,
+  page,
 }) => {
   await app.startIn(sampleProject());
   const dragPin = async () => {
@@ -27,7 +28,8 @@ test("a saved site opens locked; unlocked, a drag moves the pin in one undo step
   const after = await app.pin();
   expect(after.x).toBeGreaterThan(before.x + 25);
 
-  await app.tap("Undo");
+  await expect(app.text(/^Moved \d+ m SE$/)).toBeVisible();
+  await page.getByRole("alert").getByRole("button", { name: "Undo" }).tap();
   await expect(app.button("Undo")).toBeDisabled();
   expect(await app.pin()).toEqual(before);
   await app.tap("Redo");
@@ -68,6 +70,7 @@ test("Space evenly shows old and new, with an Undo that goes once it is out of d
   page,
 }) => {
   await app.startIn(sampleProject());
+  await app.tap("Unlock");
   await app.type("S1 azimuth", "200");
   await app.tap("Space evenly");
   const toast = page.getByRole("alert").filter({ hasText: "→" });
@@ -87,6 +90,7 @@ test("typed coordinates show their hemispheres before they are set, and bad ones
   app,
 }) => {
   await app.startIn(sampleProject());
+  await app.tap("Unlock");
   await app.search("91, 10");
   await expect(app.text(/Invalid coordinates.*atitude/)).toBeVisible();
   await app.search("41°52’37.4”N 87°38’9.2”W");
@@ -122,6 +126,7 @@ test("GPS centring offers the fix, and asks first above 15 m", async ({
     accuracy: 16,
   });
   await app.startIn(sampleProject());
+  await app.tap("Unlock");
   await app.tap("GPS centre");
   await expect(app.text("Your position, ±16 m")).toBeVisible();
   await expect
@@ -153,6 +158,7 @@ test("refused location is explained, and the tower can still be placed by hand",
   await expect(app.text("GPS centring needs location")).toBeVisible();
   await app.tap("Tower");
   await fingers.tap({ x: 150, y: 200 });
+  await app.answer("Move anyway");
   expect(await app.pin()).toEqual({
     x: expect.closeTo(150, 0),
     y: expect.closeTo(200, 0),

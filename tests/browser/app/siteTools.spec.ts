@@ -95,6 +95,7 @@ test("acceptance 5: offline, an address gets the offline message and coordinates
 
   await app.search("40.7128, -74.0060");
   await app.tap("Set as tower centre");
+  await app.answer("Move anyway");
   const [tip, middle] = [await app.pin(), await app.mapMiddle()];
   expect(Math.hypot(tip.x - middle.x, tip.y - middle.y)).toBeLessThan(1.5);
   await expect(app.text("40.712800° N, 74.006000° W")).toBeVisible();

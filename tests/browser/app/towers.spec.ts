@@ -33,6 +33,7 @@ test("a public tower shows what is known as text, and can become the centre", as
   await fingers.tap(await centreOnNearby(app));
   await expect(app.text(`${OPERATOR} · LTE · OpenStreetMap`)).toBeVisible();
   await app.tap("Set as tower centre");
+  await app.answer("Move anyway");
   await expect(app.text("39.743274° N, 104.985098° W")).toBeVisible();
   expect(towers.queries).toHaveLength(1);
 });

@@ -58,6 +58,7 @@ test("an address gives up to ten labelled results, and picking one offers it as 
     { centre: { lat: 40.75, lon: -73.99 } },
   ]);
   await press("Set as tower centre");
+  await press("Move anyway");
   expect(mapPage.drawn("site")?.centre).toEqual({ lat: 40.75, lon: -73.99 });
 });
 

@@ -15,7 +15,7 @@ import {
 } from "../support/phone";
 
 const near = (step: number) => ({
-  lat: 39.742 + step / 1e6,
+  lat: 39.742 + step / 1e5,
   lon: -104.987 + (step % 2) / 1e4,
 });
 const tapMap = (step: number, item: ItemRef | null = null) =>

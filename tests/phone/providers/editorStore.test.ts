@@ -8,8 +8,14 @@ import {
   type Editor,
 } from "../../../providers/editorStore";
 
-const savedSite = () =>
-  createEditor({ projectId: "p", saved: draftFrom(sampleSite()) });
+function savedSite() {
+  const editor = createEditor({
+    projectId: "p",
+    saved: draftFrom(sampleSite()),
+  });
+  editor.setLocked(false);
+  return editor;
+}
 const newSite = () =>
   createEditor({ projectId: "p", saved: newDraft(DEFAULT_SETTINGS) });
 const azimuths = (editor: Editor) =>
@@ -78,4 +84,48 @@ test("an edit made while a save is under way stays unsaved", () => {
   editor.markSaved(written, written.name);
   expect(isUnsaved(editor)).toBe(true);
   expect(azimuths(editor)[0]).toBe(15);
+});
+
+test("a site that is back to what was saved has no unsaved changes", () => {
+  const editor = savedSite();
+  const typeLength = (units: "m" | "ft", ...texts: string[]) => {
+    for (const text of texts)
+      editor.edit(
+        { type: "enterText", field: "S1.lineLengthM", text, units },
+        "length",
+      );
+    editor.closeStep();
+  };
+  typeAzimuth(editor, "", "0");
+  typeLength("m", "5", "50", "500");
+  typeLength("ft", "1", "16", "164", "1640");
+  expect(isUnsaved(editor)).toBe(false);
+  expect(editor.store.getState().history.past).toEqual([]);
+
+  typeLength("ft", "1641");
+  expect(isUnsaved(editor)).toBe(true);
+  typeLength("ft", "1640");
+  editor.edit({ type: "toggleSector", label: "S1" });
+  expect(isUnsaved(editor)).toBe(true);
+  editor.edit({ type: "toggleSector", label: "S1" });
+  expect(isUnsaved(editor)).toBe(false);
+  editor.undo();
+  expect(azimuths(editor)).toEqual([120, 240]);
+});
+
+test("the lock holds back a hidden line's turn and cuts a drag short, but lets typing and Undo through", () => {
+  const editor = savedSite();
+  editor.drag("move", { type: "aimSector", label: "S2", azimuthDeg: 130 });
+  editor.setLocked(true);
+  editor.drag("end", { type: "aimSector", label: "S2", azimuthDeg: 140 });
+  expect(isUnsaved(editor)).toBe(false);
+
+  typeAzimuth(editor, "15");
+  editor.edit({ type: "toggleSector", label: "S3" });
+  expect(editor.edit({ type: "aimSector", label: "S3", azimuthDeg: 1 })).toBe(
+    false,
+  );
+  editor.dropHeldEdit();
+  editor.undo();
+  expect(azimuths(editor)).toEqual([15, 120, 240]);
 });
