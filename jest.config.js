@@ -18,7 +18,10 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   // Without this resolver, Reanimated silently loads as an empty object.
   resolver: "react-native-reanimated/jest/resolver",
-  setupFilesAfterEnv: ["<rootDir>/tests/phone/support/setup.ts"],
+  setupFilesAfterEnv: [
+    "<rootDir>/tests/phone/support/setup.ts",
+    "<rootDir>/tests/phone/support/setupViews.ts",
+  ],
   testMatch: ["<rootDir>/tests/phone/**/*.test.{ts,tsx}"],
 });
 

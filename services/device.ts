@@ -6,8 +6,9 @@ import {
 import { AppState } from "react-native";
 
 export function watchNetwork(report: (online: boolean) => void) {
-  const onState = ({ isConnected, isInternetReachable }: NetworkState) =>
-    report(isConnected !== false && isInternetReachable !== false);
+  // Android's `isInternetReachable` is false on a private APN or VPN that blocks Google's probe.
+  const onState = ({ isConnected }: NetworkState) =>
+    report(isConnected !== false);
   void getNetworkStateAsync().then(onState);
   const subscription = addNetworkStateListener(onState);
   return () => subscription.remove();

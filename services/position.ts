@@ -6,30 +6,46 @@ import {
   requestForegroundPermissionsAsync,
   watchPositionAsync,
   type LocationObject,
+  type LocationPermissionResponse,
 } from "expo-location";
 import type { Fix } from "../types/geo";
 
 const FRESH_FOR_MS = 30_000;
 
-export type LocationAccess = "granted" | "unasked" | "refused";
+/** `unasked` includes a permission for "Only this time" that has run out. */
+export type LocationAccess = "granted" | "unasked" | Obstacle;
+
+/** What only the system's settings can change. `off` is the phone's location switch. */
+type Obstacle = "approximate" | "refused" | "off";
 
 export type Position =
   | { state: "fixed"; fix: Fix }
-  /** `lost` follows a fix that has grown old; `off` is the phone's location switch. */
+  /** `lost` follows a fix that has grown old. */
   | { state: "searching" | "lost" | "off" };
 
-export type PositionState = Position | { state: "refused" };
+export type PositionState = Position | { state: Obstacle };
 
-const ACCESS: Record<PermissionStatus, LocationAccess> = {
-  [PermissionStatus.GRANTED]: "granted",
-  [PermissionStatus.UNDETERMINED]: "unasked",
-  [PermissionStatus.DENIED]: "refused",
-};
+async function accessOf(
+  { status, canAskAgain, ios, android }: LocationPermissionResponse,
+  wasRefused: () => boolean,
+): Promise<LocationAccess> {
+  if (status === PermissionStatus.UNDETERMINED) return "unasked";
+  if (status === PermissionStatus.GRANTED) {
+    const isRough =
+      ios?.accuracy === "reduced" || android?.accuracy === "coarse";
+    return isRough ? "approximate" : "granted";
+  }
+  // Android reports an expired permission just as it does a first refusal.
+  if (android) return canAskAgain && !wasRefused() ? "unasked" : "refused";
+  // iOS reports the switch as a refusal.
+  return (await hasServicesEnabledAsync()) ? "refused" : "off";
+}
 
-export const readLocationAccess = async () =>
-  ACCESS[(await getForegroundPermissionsAsync()).status];
+/** `wasRefused` says whether the user has refused since the app started. */
+export const readLocationAccess = async (wasRefused: () => boolean) =>
+  accessOf(await getForegroundPermissionsAsync(), wasRefused);
 export const askLocationAccess = async () =>
-  ACCESS[(await requestForegroundPermissionsAsync()).status];
+  accessOf(await requestForegroundPermissionsAsync(), () => true);
 
 /** Reports only current fixes: phones begin a watch with the last one they had, however old. */
 export function watchPosition(
@@ -38,6 +54,13 @@ export function watchPosition(
   let stopped = false;
   let previousTime = -Infinity;
   let expiry: ReturnType<typeof setTimeout> | undefined;
+
+  async function onExpiry() {
+    const expired = expiry;
+    report({ state: "lost" });
+    if (!(await hasServicesEnabledAsync()) && !stopped && expiry === expired)
+      report({ state: "off" });
+  }
 
   function onLocation({ coords, timestamp }: LocationObject) {
     // A run of fixes is live even when the phone's clock disagrees with the satellites'.
@@ -48,7 +71,7 @@ export function watchPosition(
     if (stopped || ageMs >= FRESH_FOR_MS) return;
 
     clearTimeout(expiry);
-    expiry = setTimeout(() => report({ state: "lost" }), FRESH_FOR_MS - ageMs);
+    expiry = setTimeout(onExpiry, FRESH_FOR_MS - ageMs);
     const accuracyM =
       coords.accuracy !== null && coords.accuracy > 0 ? coords.accuracy : null;
     report({
@@ -58,7 +81,13 @@ export function watchPosition(
   }
 
   const watch = watchPositionAsync(
-    { accuracy: Accuracy.Highest, timeInterval: 1000, distanceInterval: 0 },
+    {
+      accuracy: Accuracy.Highest,
+      timeInterval: 1000,
+      distanceInterval: 0,
+      // Android's dialog pauses the app, which restarts the watch, which would ask again.
+      mayShowUserSettingsDialog: false,
+    },
     onLocation,
   ).catch(() => null);
 

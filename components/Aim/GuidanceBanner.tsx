@@ -18,6 +18,11 @@ const ARROWS = {
   none: "check-bold",
 } as const;
 
+const SETTINGS_LABELS = {
+  refused: "Allow location in settings",
+  approximate: "Precise location is off: open settings",
+};
+
 type GuidanceBannerProps = {
   aim: Aim;
   /** The size of the guidance's letters. */
@@ -88,9 +93,9 @@ export function GuidanceBanner({ aim, fontSize = 28 }: GuidanceBannerProps) {
           {caution}
         </Text>
       )}
-      {state === "refused" && (
+      {(state === "refused" || state === "approximate") && (
         <ActionButton
-          label="Allow location in settings"
+          label={SETTINGS_LABELS[state]}
           style={styles.action}
           onPress={openSystemSettings}
         />

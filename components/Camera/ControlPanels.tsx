@@ -14,6 +14,7 @@ const WITHOUT_FIX = {
   searching: "Finding your position…",
   lost: "GPS signal lost",
   off: "Location is switched off",
+  approximate: "Only an approximate position",
   refused: "Location permission was refused",
 };
 

@@ -8,6 +8,12 @@ import type { Callout } from "../../types/editor";
 import { CalloutCard } from "./CalloutCard";
 import { FixOffer } from "./FixOffer";
 
+const OPEN_SETTINGS = {
+  label: "Open settings",
+  emphasis: "tonal",
+  onPress: openSystemSettings,
+} as const;
+
 const WITHOUT_FIX = {
   searching: {
     title: "Finding your position…",
@@ -21,13 +27,13 @@ const WITHOUT_FIX = {
   refused: {
     title: "GPS centring needs location",
     detail: "Permission was refused. You can still place the tower by hand.",
-    actions: [
-      {
-        label: "Open settings",
-        emphasis: "tonal" as const,
-        onPress: openSystemSettings,
-      },
-    ],
+    actions: [OPEN_SETTINGS],
+  },
+  approximate: {
+    title: "Precise location is off",
+    detail:
+      "Turn it on in this app’s location settings, or place the tower by hand.",
+    actions: [OPEN_SETTINGS],
   },
 };
 

@@ -82,7 +82,12 @@ function SectorRow({ label, shrunkTo, children }: SectorRowProps) {
   const problem = useDraft((draft) => aimProblem(draft, label));
   const isTucked = shrunkTo !== null && shrunkTo.label !== label;
   return (
-    <View aria-hidden={isTucked} style={isTucked && styles.tucked}>
+    // Never flattened, or untucking would re-parent the focused field and drop the keyboard.
+    <View
+      collapsable={false}
+      aria-hidden={isTucked}
+      style={isTucked && styles.tucked}
+    >
       <View style={[styles.row, styles.fields]}>
         <SelectSectorChip label={label} text={label} />
         {children}

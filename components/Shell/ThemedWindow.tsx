@@ -72,7 +72,12 @@ export function ThemedWindow({ children }: { children: ReactNode }) {
       {/* Inside, so that the home bar's inset goes when the keyboard covers it. */}
       <SafeAreaProvider>
         <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
-          <View aria-hidden={isBehindDialog} style={styles.fill}>
+          {/* Never flattened, or each dialog would re-parent the whole navigator. */}
+          <View
+            collapsable={false}
+            aria-hidden={isBehindDialog}
+            style={styles.fill}
+          >
             <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
           </View>
         </PaperProvider>

@@ -1,9 +1,18 @@
 import { useEffect, type ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { Modal, Portal, Text } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create } from "zustand";
 import { ActionButton, type ActionButtonProps } from "./ActionButton";
 import { useCardStyle } from "./Card";
+
+const MAX_WIDTH = 520;
+const MARGIN = 16;
 
 const useOpenDialogs = create(() => 0);
 
@@ -28,6 +37,10 @@ export function Dialog({
   children,
 }: DialogProps) {
   const cardStyle = useCardStyle();
+  const { left, right } = useSafeAreaInsets();
+  const room = useWindowDimensions().width - 2 * Math.max(MARGIN, left, right);
+  // On iOS, Paper would give `width` to one layer of the card and `maxWidth` to another.
+  const width = Math.min(room, MAX_WIDTH);
   useEffect(() => {
     useOpenDialogs.setState((count) => count + 1);
     return () => useOpenDialogs.setState((count) => count - 1);
@@ -40,7 +53,7 @@ export function Dialog({
         overlayAccessibilityLabel="Dismiss"
         {...(onDismiss ? { onDismiss } : { dismissable: false })}
         style={styles.frame}
-        contentContainerStyle={[cardStyle, styles.card]}
+        contentContainerStyle={[cardStyle, styles.card, { width }]}
       >
         <ScrollView
           role="dialog"
@@ -66,8 +79,8 @@ export function Dialog({
 }
 
 const styles = StyleSheet.create({
-  frame: { alignItems: "center", paddingHorizontal: 16, paddingVertical: 8 },
-  card: { width: "100%", maxWidth: 520, flexShrink: 1 },
+  frame: { alignItems: "center", paddingVertical: 8 },
+  card: { flexShrink: 1 },
   content: { gap: 12, padding: 20, paddingBottom: 16 },
   actions: {
     flexDirection: "row",

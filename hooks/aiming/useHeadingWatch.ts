@@ -5,12 +5,9 @@ import {
 } from "../../services/sensors/heading";
 import type { Fix } from "../../types/geo";
 import type { CompassReading, Sight } from "../../types/heading";
-import { distanceM } from "../../utils/geo/geodesy";
+import { renewsDeclination } from "../../utils/heading/declination";
 import { NO_READING } from "../../utils/heading/tracker";
 import { useInFront, useLocationAccess } from "../device/usePosition";
-
-/** Over this distance, declination changes by about a tenth of a degree. */
-const SAME_DECLINATION_M = 10_000;
 
 /** Runs the sensors while the screen is in front. Readings go to `onReading`, and render nothing. */
 export function useHeadingWatch(
@@ -19,7 +16,7 @@ export function useHeadingWatch(
   onReading: (reading: CompassReading) => void,
 ) {
   const isInFront = useInFront();
-  const isAllowed = useLocationAccess().access === "granted";
+  const { isAllowed } = useLocationAccess();
   const report = useEffectEvent(onReading);
   const running = useRef<{ watch: HeadingWatch; at: Fix | null }>(null);
 
@@ -38,7 +35,7 @@ export function useHeadingWatch(
   useEffect(() => {
     const run = running.current;
     if (!run || !fix || !isAllowed) return;
-    if (run.at && distanceM(run.at, fix) < SAME_DECLINATION_M) return;
+    if (run.at && !renewsDeclination(run.at, fix)) return;
     run.at = fix;
     run.watch.findNorth(fix);
   }, [fix, isAllowed]);

@@ -18,13 +18,16 @@ export function useLocationAccess() {
   const client = useQueryClient();
   const { data: access = "unasked", isPending } = useQuery({
     queryKey: ACCESS_KEY,
-    queryFn: readLocationAccess,
+    queryFn: () =>
+      readLocationAccess(() => client.getQueryData(ACCESS_KEY) === "refused"),
+    gcTime: Infinity,
     refetchOnWindowFocus: "always",
   });
   const ask = useCallback(async () => {
     client.setQueryData(ACCESS_KEY, await askLocationAccess());
   }, [client]);
-  return { access, isPending, ask };
+  const isAllowed = access === "granted" || access === "approximate";
+  return { access, isAllowed, isPending, ask };
 }
 
 /** Whether this screen is the one shown, in an app that is on screen. */
@@ -35,8 +38,8 @@ export function useInFront() {
 
 /** Runs the GPS while the screen is in front and has permission. It never asks for that. */
 export function usePosition(): PositionState {
-  const { access } = useLocationAccess();
-  const isWatching = useInFront() && access === "granted";
+  const { access, isAllowed } = useLocationAccess();
+  const isWatching = useInFront() && isAllowed;
   const [position, setPosition] = useState(SEARCHING);
 
   useEffect(() => {
@@ -48,5 +51,8 @@ export function usePosition(): PositionState {
     };
   }, [isWatching]);
 
-  return access === "refused" ? { state: "refused" } : position;
+  // An approximate position places nothing, though iOS needs its watch for a true heading.
+  return access === "granted" || access === "unasked"
+    ? position
+    : { state: access };
 }

@@ -1,4 +1,4 @@
-import type { LatLon } from "../../types/geo";
+import type { Fix } from "../../types/geo";
 import type { CompassReading, Sight } from "../../types/heading";
 import { createHeadingTracker } from "../../utils/heading/tracker";
 import { watchMotion } from "./motion";
@@ -32,8 +32,8 @@ export function watchHeading(
   }, WATCHDOG_MS);
 
   return {
-    /** Call it once location is allowed, and again with the first current fix. */
-    findNorth(fix: LatLon | null) {
+    /** Call it once location is allowed, and again with each fix that renews the declination. */
+    findNorth(fix: Fix | null) {
       stopNorth?.();
       stopNorth = watchNorth(fix, (north) =>
         tracker.takeNorth(north, performance.now()),

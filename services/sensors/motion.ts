@@ -10,8 +10,9 @@ import {
   type DeviceMotionMeasurement,
 } from "expo-sensors";
 import { Dimensions, Platform } from "react-native";
-import type { MotionEvent, ScreenRotation } from "../../types/heading";
+import type { MotionEvent, ScreenRotation, Vector } from "../../types/heading";
 import { wrap360 } from "../../utils/geo/angles";
+import { createRotationCheck } from "../../utils/heading/rotationCheck";
 import { blend, scaled } from "../../utils/heading/vectors";
 
 const INTERVAL_MS = 33;
@@ -23,17 +24,23 @@ const IOS_ROTATIONS: Partial<Record<Orientation, ScreenRotation>> = {
   [Orientation.LANDSCAPE_LEFT]: 270,
 };
 
-/** iOS can lose track of the orientation. A tall window is then upright, but a wide one could be either way. */
-function iosRotation(orientation: Orientation) {
-  const { width, height } = Dimensions.get("screen");
-  return IOS_ROTATIONS[orientation] ?? (height > width ? 0 : null);
-}
-
 /** Gives gravity, the magnetic field and the screen's rotation, with one meaning on both phones. */
 export function watchMotion(report: (event: MotionEvent) => void): () => void {
   const isIos = Platform.OS === "ios";
   const subscriptions: { remove(): void }[] = [];
+  const iosRotation = createRotationCheck(
+    Platform.OS === "ios" && Platform.isPad,
+  );
   let stopped = false;
+
+  function onUp(vector: Vector, timeS: number) {
+    if (isIos) {
+      const { width, height } = Dimensions.get("screen");
+      const rotation = iosRotation.rotationAt(vector, timeS, width > height);
+      report({ kind: "rotation", rotation });
+    }
+    report({ kind: "up", vector, timeS });
+  }
 
   // Despite its type, Android leaves out what it has not measured.
   function onDeviceMotion(motion: Partial<DeviceMotionMeasurement>) {
@@ -45,12 +52,12 @@ export function watchMotion(report: (event: MotionEvent) => void): () => void {
     }
     if (acceleration && total) {
       const timeS = Math.min(acceleration.timestamp, total.timestamp);
-      report({ kind: "up", vector: blend(acceleration, 1, total, -1), timeS });
+      onUp(blend(acceleration, 1, total, -1), timeS);
     }
   }
 
   const onIosOrientation = (orientation: Orientation) =>
-    report({ kind: "rotation", rotation: iosRotation(orientation) });
+    iosRotation.announce(IOS_ROTATIONS[orientation] ?? null);
 
   async function start() {
     const [hasField, hasGyro, hasAccelerometer, orientation] =
@@ -73,10 +80,9 @@ export function watchMotion(report: (event: MotionEvent) => void): () => void {
     );
     if (!hasGyro) {
       subscriptions.push(
-        Accelerometer.addListener(({ timestamp, ...measured }) => {
-          const vector = scaled(measured, isIos ? -1 : 1);
-          report({ kind: "up", vector, timeS: timestamp });
-        }),
+        Accelerometer.addListener(({ timestamp, ...measured }) =>
+          onUp(scaled(measured, isIos ? -1 : 1), timestamp),
+        ),
       );
     }
     if (orientation !== null) {

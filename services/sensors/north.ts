@@ -5,9 +5,10 @@ import {
 } from "expo-location";
 import pLimit from "p-limit";
 import { Platform } from "react-native";
-import type { LatLon } from "../../types/geo";
+import type { Fix } from "../../types/geo";
 import type { NorthReport } from "../../types/heading";
 import { wrap180 } from "../../utils/geo/angles";
+import { isFromSatellites } from "../../utils/heading/declination";
 
 const RETRY_MS = 4000;
 
@@ -24,12 +25,13 @@ function declinationOf({ trueHeading, magHeading }: LocationHeadingObject) {
 /**
  * Takes the declination and accuracy from the platform's compass, whose heading is wrong for an
  * upright phone. It needs location permission. Android works the declination out once, from its last
- * known position however old, so start again with the first current fix.
+ * GPS position however old, which a Wi-Fi fix does not replace.
  */
 export function watchNorth(
-  fix: LatLon | null,
+  fix: Fix | null,
   report: (north: NorthReport) => void,
 ): () => void {
+  const mayBeOld = Platform.OS === "android" && !(fix && isFromSatellites(fix));
   let watch: LocationSubscription | null = null;
   let stopped = false;
   let hasDeclination = false;
@@ -41,7 +43,7 @@ export function watchNorth(
     hasDeclination = declinationDeg !== null;
     report({
       declinationDeg,
-      isLocal: fix !== null,
+      isLocal: fix !== null && !mayBeOld,
       accuracy: heading.accuracy,
       // Android's starts again from 0 with each watch.
       isAccuracyReset:
@@ -63,7 +65,9 @@ export function watchNorth(
     });
 
   void restart();
-  const timer = setInterval(() => hasDeclination || void restart(), RETRY_MS);
+  const timer = setInterval(() => {
+    if (!hasDeclination || mayBeOld) void restart();
+  }, RETRY_MS);
   return () => {
     stopped = true;
     clearInterval(timer);

@@ -1,4 +1,5 @@
 import type { NetworkState } from "expo-network";
+import { Platform } from "react-native";
 
 // Stands in for expo-network.
 
@@ -16,8 +17,10 @@ export function addNetworkStateListener(
   return { remove: () => listeners.delete(listener) };
 }
 
-export function reportNetwork(online: boolean) {
+/** Android calls a network reachable only once Google's own probe has passed through it. */
+export function reportNetwork(online: boolean, passesProbe = true) {
+  const isInternetReachable = online && (passesProbe || Platform.OS === "ios");
   listeners.forEach((listener) =>
-    listener({ isConnected: online, isInternetReachable: online }),
+    listener({ isConnected: online, isInternetReachable }),
   );
 }

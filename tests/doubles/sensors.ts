@@ -1,4 +1,4 @@
-import { Platform } from "react-native";
+import { Dimensions, Platform } from "react-native";
 import type { ScreenRotation, Vector } from "../../types/heading";
 import { vectorsIn, type Pose } from "../support/poses";
 
@@ -38,14 +38,15 @@ export const Orientation = {
 const IOS_ORIENTATION = { 0: 1, 90: 4, 180: 2, 270: 3 };
 const ANDROID_ORIENTATION = { 0: 0, 90: 90, 180: 180, 270: -90 };
 
-export const getOrientationAsync = async () =>
-  IOS_ORIENTATION[sensors.rotation];
+export const getOrientationAsync = async () => sensors.iosOrientation;
 export const addOrientationChangeListener = screen.addListener;
 
 const NEW_PHONE = {
   hasMagnetometer: true,
   hasGyro: true,
   rotation: 0 as ScreenRotation,
+  /** The library's own record, which only an event corrects. */
+  iosOrientation: Orientation.PORTRAIT_UP,
 };
 
 export const sensors = {
@@ -53,15 +54,26 @@ export const sensors = {
   reset() {
     Object.assign(sensors, NEW_PHONE);
     for (const { listeners } of ALL) listeners.clear();
+    sensors.rotateUnannounced(0);
   },
   areRunning: () => ALL.some(({ listeners }) => listeners.size > 0),
 
   rotateScreen(rotation: ScreenRotation) {
-    sensors.rotation = rotation;
+    sensors.rotateUnannounced(rotation);
     sensors.announce(IOS_ORIENTATION[rotation]);
   },
-  announce: (orientation: number) =>
-    screen.emit({ orientationInfo: { orientation } }),
+  /** The screen turns, and iOS's event is lost. */
+  rotateUnannounced(rotation: ScreenRotation) {
+    sensors.rotation = rotation;
+    const { width, height, ...rest } = Dimensions.get("screen");
+    if (width > height === (rotation % 180 !== 0)) return;
+    const turned = { ...rest, width: height, height: width };
+    Dimensions.set({ window: turned, screen: turned });
+  },
+  announce(orientation: number) {
+    sensors.iosOrientation = orientation;
+    screen.emit({ orientationInfo: { orientation } });
+  },
 
   /** One sample from each sensor. */
   sample(

@@ -25,7 +25,10 @@ const GAPS: Record<HeadingGap, [title: string, hint: string | null]> = {
   ],
   silent: ["No compass reading", "The sensors are not answering."],
   noField: ["No compass reading", null],
-  unknownRotation: ["No compass reading", "Rotate the screen and back again."],
+  unknownRotation: [
+    "No compass reading",
+    "Hold the phone upright for a moment, or rotate the screen.",
+  ],
   notFlat: ["Hold the phone flat", "Point the top of the screen."],
   tooSteep: ["Point the camera level", "It is too steep to give a heading."],
 };
@@ -34,7 +37,7 @@ const CAUTIONS: Record<Warning, string> = {
   interference: "Interference: move away from metal",
   calibrate: "Calibrate: move the phone in a figure-eight",
   unstable: "Unstable: hold still",
-  oldDeclination: "No GPS fix yet: declination may be old",
+  oldDeclination: "No sharp GPS fix yet: declination may be old",
 };
 
 function gpsCautions({ doubtDeg }: Target, toleranceDeg: number) {

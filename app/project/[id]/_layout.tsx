@@ -1,5 +1,6 @@
 import { Stack, useLocalSearchParams } from "expo-router";
 import { OpenProject } from "../../../components/Editor/OpenProject";
+import { STACK_OPTIONS } from "../../../components/Shell/stackOptions";
 
 export const unstable_settings = { anchor: "index" };
 
@@ -7,7 +8,7 @@ export default function ProjectLayout() {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <OpenProject key={id} projectId={id}>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={STACK_OPTIONS} />
     </OpenProject>
   );
 }

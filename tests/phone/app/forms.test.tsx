@@ -58,6 +58,7 @@ test("a form that the keyboard shortens scrolls to its focused field", async () 
     fireEvent(screen.getByTestId("form"), "layout", {
       nativeEvent: { layout: { height } },
     });
+  scrollTo.mockClear();
   await resize(700);
   await fireEvent(field("Default line length"), "focus");
   expect(scrollTo).not.toHaveBeenCalled();

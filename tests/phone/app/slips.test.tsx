@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from "expo-router/testing-library";
-import { TextInput } from "react-native";
 import type { LatLon } from "../../../types/geo";
 import { destination } from "../../../utils/geo/geodesy";
 import { location } from "../../doubles/location";
+import { focus } from "../../doubles/textInput";
 import { sampleProject } from "../../support/sampleSites";
 import {
   field,
@@ -23,12 +23,7 @@ const tapMap = (point: LatLon) =>
 const drawn = () => mapPage.drawn("site")!;
 const azimuths = () => drawn().sectors.map(({ azimuthDeg }) => azimuthDeg);
 const isShown = (text: string | RegExp) => screen.queryByText(text) !== null;
-const focusedField = () =>
-  (
-    jest.mocked(TextInput.prototype.focus).mock.contexts.at(-1) as {
-      props: { "aria-label": string };
-    }
-  ).props["aria-label"];
+const focusedField = () => focus.field()?.props["aria-label"];
 const undoInToast = () => fireEvent.press(screen.getByText("Undo"));
 
 test("on a locked site only typing moves anything unasked, and each move of the pin says how far", async () => {

@@ -54,6 +54,14 @@ test("Android's accuracy of 0 means unknown, not perfect", async () => {
   expect(reports).toMatchObject([{ fix: { accuracyM: null } }]);
 });
 
+test("fixes that stop because location was switched off are not a lost signal", async () => {
+  const { reports, deliver } = await watch();
+  deliver(0);
+  jest.mocked(hasServicesEnabledAsync).mockResolvedValue(false);
+  await jest.advanceTimersByTimeAsync(30_000);
+  expect(reports.at(-1)).toEqual({ state: "off" });
+});
+
 test("the location switch is reported, and stopping ends the watch", async () => {
   const { reports, deliver, stop, remove } = await watch({ enabled: false });
   stop();

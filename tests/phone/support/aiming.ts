@@ -7,8 +7,6 @@ import { location } from "../../doubles/location";
 import { LANDSCAPE, PORTRAIT, rotate, wait } from "./phone";
 import { sensors, type SampleOptions } from "../../doubles/sensors";
 
-const DECLINATION_DEG = -8;
-
 const sample = sampleProject();
 
 /** S1 points at 100°, and the gate is 111 m north of the tower. */
@@ -34,13 +32,7 @@ export async function turnScreen({
 let topEdgeDeg = 0;
 
 export const reportNorth = (accuracy = 3) =>
-  act(() =>
-    location.heading({
-      magHeading: topEdgeDeg,
-      trueHeading: wrap360(topEdgeDeg + DECLINATION_DEG),
-      accuracy,
-    }),
-  );
+  act(() => location.north(topEdgeDeg, accuracy));
 
 /** A fix at the tower, and the platform's one word on north. */
 export async function findNorth() {
@@ -55,7 +47,7 @@ export async function hold(
   options: Omit<Pose, "magneticDeg"> & SampleOptions = {},
 ) {
   const pose = {
-    magneticDeg: trueDeg - DECLINATION_DEG,
+    magneticDeg: trueDeg - location.declinationDeg,
     rollDeg: sensors.rotation,
     ...options,
   };

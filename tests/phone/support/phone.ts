@@ -4,12 +4,7 @@ import {
   renderRouter,
   screen,
 } from "expo-router/testing-library";
-import {
-  AppState,
-  DeviceEventEmitter,
-  Dimensions,
-  Platform,
-} from "react-native";
+import { AppState, DeviceEventEmitter, Dimensions } from "react-native";
 import type { FromPage, MessageOf, ToPage } from "../../../types/mapMessages";
 import type { Overlays } from "../../../types/overlays";
 import type { Project } from "../../../types/project";
@@ -17,6 +12,12 @@ import { restartApp } from "../../support/appLife";
 import { phoneStore } from "../../doubles/phoneStore";
 import { storedEntries } from "../../support/sampleSites";
 import { reportNetwork } from "../../doubles/network";
+import { reportAppState } from "../../doubles/appState";
+import {
+  announceKeyboard,
+  focus,
+  KEYBOARD_TENSES,
+} from "../../doubles/textInput";
 import { webView } from "../../doubles/webView";
 
 // The whole app on Jest's iOS or Android preset, as its user and the phone handle it.
@@ -44,7 +45,7 @@ export const field = (name: string) =>
 
 /** Replaces a field's text key by key, and leaves the focus there. */
 export async function type(name: string, text: string) {
-  await fireEvent(field(name), "focus");
+  await act(focus.move(field(name)));
   for (let length = 0; length <= text.length; length++) {
     await fireEvent.changeText(field(name), text.slice(0, length));
   }
@@ -56,23 +57,21 @@ export async function search(text: string) {
   await wait();
 }
 
-/** iOS announces the keyboard before it moves; Android only after. */
-export async function keyboard(change: "Show" | "Hide", height = 300) {
-  const { width, height: screenHeight } = Dimensions.get("window");
-  const event = {
-    endCoordinates: {
-      screenX: 0,
-      screenY: screenHeight - height,
-      width,
-      height,
-    },
-  };
-  for (const tense of Platform.OS === "ios" ? ["Will", "Did"] : ["Did"]) {
-    await act(() =>
-      DeviceEventEmitter.emit(`keyboard${tense}${change}`, event),
-    );
-  }
+export async function keyboard(change: "Show" | "Hide", height?: number) {
+  for (const tense of KEYBOARD_TENSES)
+    await act(() => announceKeyboard(`${tense}${change}`, height));
   await wait();
+}
+
+/** Raises the keyboard for a field. iOS may tell of either first. */
+export async function tapField(
+  name: string,
+  first: "focus" | "keyboard" = "focus",
+) {
+  const tellFocus = focus.move(screen.getByLabelText(name));
+  if (first === "keyboard") await keyboard("Show");
+  await act(tellFocus);
+  if (first === "focus") await keyboard("Show");
 }
 
 export async function pressHardwareBack() {
@@ -86,12 +85,7 @@ export async function setOnline(online: boolean) {
 }
 
 export async function setAppState(state: "active" | "background") {
-  await act(() => {
-    for (const [event, listener] of jest.mocked(AppState.addEventListener).mock
-      .calls) {
-      if (event === "change") listener(state);
-    }
-  });
+  await act(() => reportAppState(state));
   await wait();
 }
 

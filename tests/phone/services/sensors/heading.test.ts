@@ -1,5 +1,5 @@
 import * as fc from "fast-check";
-import { Dimensions, Platform } from "react-native";
+import { Platform } from "react-native";
 import { location } from "../../../doubles/location";
 import { sensors, type SampleOptions } from "../../../doubles/sensors";
 import { degreesApart, type Pose } from "../../../support/poses";
@@ -21,7 +21,7 @@ afterEach(async () => {
 });
 
 const isIos = Platform.OS === "ios";
-const HERE = { lat: 40, lon: -74 };
+const HERE = { lat: 40, lon: -74, accuracyM: 4 };
 const ROTATIONS = [0, 90, 180, 270] as const;
 
 const between = (min: number, max: number) =>
@@ -149,14 +149,46 @@ test("values that are only resent are no reading", async () => {
   expect(compass.reading).toMatchObject({ gap: "silent", magneticDeg: null });
 });
 
-test("a wide screen that iOS cannot place gives no heading, rather than one 90° out", async () => {
+test.each([
+  ["a launch in landscape", 0, 270],
+  ["a lost turn to landscape", 1, 90],
+] as const)(
+  "after %s, iOS has no heading until the phone is tipped up",
+  async (_, orientation, rollDeg) => {
+    sensors.iosOrientation = orientation;
+    sensors.rotateUnannounced(rollDeg);
+    const compass = await start();
+    hold({ magneticDeg: 70, rollDeg }, 1);
+    expect(compass.reading.magneticDeg).toEqual(
+      isIos ? null : expect.closeTo(70),
+    );
+    hold({ magneticDeg: 70, rollDeg, pitchDeg: 80 }, 1);
+    hold({ magneticDeg: 70, rollDeg }, 3);
+    expect(compass.reading.magneticDeg).toBeCloseTo(70);
+  },
+);
+
+test.each([
+  [90, 270],
+  [270, 90],
+  [90, 0],
+] as const)(
+  "a turn from %i to %i whose event is lost leaves the heading right",
+  async (from, rollDeg) => {
+    sensors.rotateScreen(from);
+    const compass = await start();
+    hold({ magneticDeg: 70, rollDeg: from, pitchDeg: 80 }, 1);
+    sensors.rotateUnannounced(rollDeg);
+    hold({ magneticDeg: 70, rollDeg, pitchDeg: 80 }, 1);
+    hold({ magneticDeg: 70, rollDeg }, 3);
+    expect(compass.reading.magneticDeg).toBeCloseTo(70);
+  },
+);
+
+test("neither a jolt nor a dip of the top edge is taken for a turn", async () => {
+  sensors.rotateScreen(90);
   const compass = await start();
-  const wide = { width: 844, height: 390, scale: 2, fontScale: 1 };
-  Dimensions.set({ window: wide, screen: wide });
-  sensors.rotateScreen(270);
-  sensors.announce(0);
-  hold({ magneticDeg: 70, rollDeg: 270 }, 1);
-  expect(compass.reading.magneticDeg).toEqual(
-    isIos ? null : expect.closeTo(70),
-  );
+  hold({ magneticDeg: 70, rollDeg: 90, pitchDeg: -80 }, 0.2);
+  hold({ magneticDeg: 70, rollDeg: 90, pitchDeg: -35 }, 3);
+  expect(compass.reading.magneticDeg).toBeCloseTo(70);
 });
