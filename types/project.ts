@@ -1,5 +1,6 @@
 import * as v from "valibot";
 import type { LatLon } from "./geo";
+import { legible } from "./legible";
 
 // What may be stored. Phones hold such data, so a limit here may widen but never narrow.
 
@@ -40,6 +41,9 @@ export const MAX_LENGTHS = {
   label: 40,
   note: 300,
 };
+
+/** Shown for a site that has no name, or none that can be seen. */
+export const UNNAMED = "Unnamed site";
 
 export const MAX_MARKERS = 500;
 export const MAX_CORNERS = 10_000;
@@ -106,7 +110,7 @@ export const BLANK_SECTOR: Sector = {
 const marker = v.object({
   id: idSchema,
   type: v.picklist(MARKER_TYPES),
-  label: text(MAX_LENGTHS.label),
+  label: v.pipe(text(MAX_LENGTHS.label), v.transform(legible)),
   note: text(MAX_LENGTHS.note),
   ...pointSchema.entries,
 });
@@ -131,7 +135,11 @@ const footprint = v.object({
 
 /** All that a technician records about one site. */
 export const siteSchema = v.object({
-  name: v.pipe(text(MAX_LENGTHS.name), v.regex(/\S/)),
+  name: v.pipe(
+    text(MAX_LENGTHS.name),
+    v.regex(/\S/),
+    v.transform((name) => legible(name) || UNNAMED),
+  ),
   centre: pointSchema,
   notes: text(MAX_LENGTHS.notes),
   mapLayer: v.picklist(MAP_LAYERS),

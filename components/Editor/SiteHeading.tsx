@@ -9,6 +9,8 @@ import { hasUnsavedChanges } from "../../providers/editorStore";
 import { useAppTheme } from "../ui/theme";
 import { copyText } from "../../services/clipboard";
 import { toasts } from "../../services/toasts";
+import { UNNAMED } from "../../types/project";
+import { shownName } from "../../utils/editing/shownName";
 import { formatCoordinates } from "../../utils/geo/formatCoordinates";
 import { SpaceEvenlyButton } from "../Sectors/SpaceEvenlyButton";
 import { ToolButton } from "../ui/ToolButton";
@@ -38,7 +40,7 @@ async function copy(coordinates: string) {
 
 function NameAndPlace() {
   const muted = { color: useAppTheme().colors.onSurfaceVariant };
-  const name = useDraft((draft) => draft.name);
+  const name = useDraft(shownName);
   const coordinates = useDraft(
     ({ centre }) => centre && formatCoordinates(centre),
   );
@@ -52,7 +54,7 @@ function NameAndPlace() {
     >
       <View style={styles.name}>
         <Text variant="titleMedium" numberOfLines={1} style={styles.shrinks}>
-          {name || "Unnamed site"}
+          {name || UNNAMED}
         </Text>
         {isUnsaved && (
           <Text variant="bodySmall" style={muted}>

@@ -5,7 +5,7 @@ import { nameRule } from "../../utils/fields/rules";
 import { FormField } from "../form/FormField";
 import { Dialog } from "../ui/Dialog";
 
-const resolver = yupResolver(object({ name: nameRule.trim() }));
+const resolver = yupResolver(object({ name: nameRule }));
 
 type NameDialogProps = {
   title: string;

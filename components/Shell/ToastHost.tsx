@@ -91,6 +91,11 @@ const styles = StyleSheet.create({
     boxShadow: SHADOW,
   },
   untouchable: { pointerEvents: "none" },
-  text: { flexShrink: 1, paddingHorizontal: 12, paddingVertical: 8 },
+  text: {
+    flexShrink: 1,
+    minWidth: 0,
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+  },
   action: { paddingRight: 14, paddingLeft: 6 },
 });

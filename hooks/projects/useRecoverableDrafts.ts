@@ -6,6 +6,7 @@ import {
   loadUnsavedWork,
 } from "../../services/storage/unsavedWork";
 import { toasts } from "../../services/toasts";
+import { shownName } from "../../utils/editing/shownName";
 
 export interface RecoverableDraft {
   projectId: string;
@@ -21,7 +22,7 @@ async function describeDraft(projectId: string): Promise<RecoverableDraft> {
     const work = await loadUnsavedWork(projectId);
     return {
       projectId,
-      name: project?.name ?? work?.changes.name ?? "",
+      name: project?.name ?? shownName(work?.changes ?? {}),
       editedAt: work?.editedAt ?? null,
     };
   } catch {

@@ -1,3 +1,4 @@
+import { splitGraphemes } from "unicode-segmenter/grapheme";
 import { CASING_COLOUR } from "../../utils/siteLook";
 import type { ScreenPoint } from "../viewport/view";
 import { drawIcon, type IconName, type Sprite } from "./icons";
@@ -89,7 +90,7 @@ const measureLabel = (text: string): LabelText => ({
 /** Measures a label, and shortens one that is too wide. */
 export function fitLabel(label: string): LabelText {
   let labelText = measureLabel(label);
-  let kept = Array.from(label);
+  let kept = Array.from(splitGraphemes(label));
   while (labelText.width > LABEL_LOOK.maxWidth) {
     const share = LABEL_LOOK.maxWidth / labelText.width;
     kept = kept.slice(0, Math.floor(kept.length * share));

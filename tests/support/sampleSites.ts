@@ -1,4 +1,5 @@
 import * as fc from "fast-check";
+import { legible } from "../../types/legible";
 import {
   BLANK_SECTOR,
   MAP_LAYERS,
@@ -126,7 +127,7 @@ const anySector = record<Sector>({
 /** Any valid site, with awkward text in every text field. */
 export const anySite = record<Site>({
   name: anyText(80)
-    .map((name) => name.trim())
+    .map((name) => legible(name).trim())
     .filter((name) => name !== ""),
   centre: record(position),
   notes: anyText(5000),
@@ -138,7 +139,7 @@ export const anySite = record<Site>({
     record({
       id: anyId,
       type: fc.constantFrom(...MARKER_TYPES),
-      label: anyText(40),
+      label: anyText(40).map(legible),
       note: anyText(300),
       ...position,
     }),

@@ -1,5 +1,6 @@
 import { ValidationError, type Schema } from "yup";
 import type { SectorField } from "../../types/draft";
+import { legible } from "../../types/legible";
 import { MAX_LENGTHS, RANGES, type Range } from "../../types/project";
 import type { Units } from "../../types/settings";
 import { roundAzimuth, roundToTenth } from "../geo/angles";
@@ -25,9 +26,13 @@ function check<Value>(rule: Schema, value: Value): Reading<Value> {
   }
 }
 
-function textFormat(name: string, most: number): FieldFormat<string> {
+function textFormat(
+  name: string,
+  most: number,
+  tidy = (text: string) => text,
+): FieldFormat<string> {
   const rule = textRule(name, most);
-  return { read: (text) => check(rule, text), write: String };
+  return { read: (text) => check(rule, tidy(text)), write: String };
 }
 
 function degreesFormat(
@@ -85,12 +90,15 @@ const optional = (
 export const lineLengthFormat = lengthFormat("Length", RANGES.lineLengthM);
 
 export const siteFormats = {
-  name: { read: (text: string) => check(nameRule, text.trim()), write: String },
+  name: {
+    read: (text: string) => check(nameRule, nameRule.cast(text)),
+    write: String,
+  },
   notes: textFormat("Notes", MAX_LENGTHS.notes),
 };
 
 export const markerFormats = {
-  label: textFormat("Label", MAX_LENGTHS.label),
+  label: textFormat("Label", MAX_LENGTHS.label, legible),
   note: textFormat("Note", MAX_LENGTHS.note),
 };
 

@@ -1,4 +1,5 @@
 import { number, string } from "yup";
+import { legible } from "../../types/legible";
 import {
   MAX_CORNERS,
   MAX_LENGTHS,
@@ -34,7 +35,6 @@ export function rangeRule(name: string, { min, max }: Range, unit: string) {
   return number().typeError(rule).required(rule).min(min, rule).max(max, rule);
 }
 
-export const nameRule = textRule("Project name", MAX_LENGTHS.name).matches(
-  /\S/,
-  "Project name is required",
-);
+export const nameRule = textRule("Project name", MAX_LENGTHS.name)
+  .transform((text: string) => legible(text).trim())
+  .required("Project name is required");

@@ -1,8 +1,14 @@
 import { MAX_LENGTHS } from "../../types/project";
+import { clipText } from "../clipText";
 
-/** Equal for two names that count as the same. Upper case first, so that ß meets SS. */
+/** Equal for two names that look the same. Upper case first, so that ß meets SS. */
 const comparable = (name: string) =>
-  name.trim().toUpperCase().toLowerCase().normalize("NFC");
+  name
+    .replace(/\p{Cf}/gu, "")
+    .trim()
+    .toUpperCase()
+    .toLowerCase()
+    .normalize("NFC");
 
 /** Four digits are more likely a year or a site number than a copy's. */
 const COPY_SUFFIX = / \(([2-9]|[1-9]\d\d?)\)$/;
@@ -28,12 +34,12 @@ export class TakenNames {
   /** The wanted name, trimmed, with the first of " (2)", " (3)", ... that no other project has. */
   uniqueFor(id: string, wanted: string) {
     let name = wanted.trim();
-    const characters = Array.from(name.replace(COPY_SUFFIX, ""));
+    const original = name.replace(COPY_SUFFIX, "");
     const firstCopy = Number(COPY_SUFFIX.exec(name)?.[1] ?? 2);
     for (let copy = firstCopy; !this.isFreeFor(id, name); copy++) {
       const suffix = ` (${copy})`;
-      const stem = characters.slice(0, MAX_LENGTHS.name - suffix.length);
-      name = stem.join("").trimEnd() + suffix;
+      const stem = clipText(original, MAX_LENGTHS.name - suffix.length);
+      name = stem.trimEnd() + suffix;
     }
     return name;
   }

@@ -8,6 +8,7 @@ import {
   siteSchema,
   timeSchema,
 } from "../../types/project";
+import { clipText } from "../clipText";
 import { sectorFormats } from "../fields/fieldFormats";
 import { FORMAT, knownFormat } from "./migrate";
 import { decodeParts, encodePart, type PartIndex } from "./parts";
@@ -50,7 +51,7 @@ const storedChanges = v.partial(v.object(draftFields));
 const clipped = (invalid: Draft["invalid"]) =>
   mapValues(invalid, (entry) => ({
     ...entry,
-    text: entry?.text.slice(0, MAX_INVALID_TEXT),
+    text: clipText(entry?.text ?? "", MAX_INVALID_TEXT),
   }));
 
 export const encodeWorkPart = (draft: Draft, field: keyof Draft) =>

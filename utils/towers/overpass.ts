@@ -1,7 +1,9 @@
 import * as v from "valibot";
 import type { Bounds } from "../../types/geo";
+import { legible } from "../../types/legible";
 import { latLon } from "../../types/overlays";
 import type { PublicTower } from "../../types/towers";
+import { clipText } from "../clipText";
 import { MAX_TOWERS } from "./towerCache";
 
 export const SERVER_TIMEOUT_S = 25;
@@ -37,6 +39,7 @@ function towerOf(value: unknown, fetchedAt: string): PublicTower[] {
   if (!v.is(element, value)) return [];
   const position = value.type === "node" ? value : value.center;
   if (!v.is(latLon, position)) return [];
+  const operator = legible(listIn(value.tags?.operator).join(", "));
   const radios = listIn(value.tags?.[MOBILE]?.toUpperCase());
   return [
     {
@@ -44,9 +47,7 @@ function towerOf(value: unknown, fetchedAt: string): PublicTower[] {
       id: `${value.type}/${value.id}`,
       lat: position.lat,
       lon: position.lon,
-      operator:
-        listIn(value.tags?.operator).join(", ").slice(0, MAX_OPERATOR_LENGTH) ||
-        null,
+      operator: clipText(operator, MAX_OPERATOR_LENGTH) || null,
       radio:
         RADIOS.filter((radio) => radios.includes(radio)).join(", ") || null,
       source: "OpenStreetMap",

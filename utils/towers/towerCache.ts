@@ -1,5 +1,6 @@
 import { maxBy, sumBy } from "es-toolkit";
 import * as v from "valibot";
+import { legible } from "../../types/legible";
 import { finite, latLon } from "../../types/overlays";
 import type { PublicTower } from "../../types/towers";
 import {
@@ -42,7 +43,7 @@ const storedCache = v.pipe(
         v.object({
           id: v.string(),
           ...latLon.entries,
-          operator: v.nullable(v.string()),
+          operator: v.nullable(v.pipe(v.string(), v.transform(legible))),
           radio: v.nullable(v.string()),
           source: v.string(),
           fetchedAt: v.string(),

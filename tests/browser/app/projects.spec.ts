@@ -37,6 +37,39 @@ test("a long press duplicates, renames and deletes, and search finds by plain le
   await expect(app.text("No matching projects")).toBeVisible();
 });
 
+test("a long name with no spaces stays inside its card, dialog and toast", async ({
+  app,
+  page,
+}) => {
+  const name = "W".repeat(80);
+  await page.setViewportSize(NARROW);
+  await app.start(sampleProject({ name }));
+  const expectInside = () =>
+    expect
+      .poll(() =>
+        app
+          .text(name)
+          .evaluateAll((texts) =>
+            texts.map(
+              (text) =>
+                text.scrollWidth <= text.clientWidth &&
+                text.getBoundingClientRect().right < innerWidth,
+            ),
+          ),
+      )
+      .toEqual(expect.not.arrayContaining([false]));
+  await expect(app.text(name)).toBeVisible();
+  await expectInside();
+  await app.tap(`Actions for ${name}`);
+  await app.tap("Delete");
+  await expectInside();
+  await app.tap("Delete");
+  await expect(app.button("Undo")).toBeInViewport({ ratio: 1 });
+  await expectInside();
+  await app.tap("Undo");
+  await expect(app.button(`Actions for ${name}`)).toBeVisible();
+});
+
 test("a search shows its first result however far the list was scrolled", async ({
   app,
   fingers,

@@ -38,7 +38,7 @@ test("any site comes back exactly after a restart", () =>
 test("a project at every limit fits and reopens", async () => {
   const point = { lat: -12.345678901234567, lon: -123.45678901234567 };
   const site = sampleSite({
-    name: "\0".repeat(80),
+    name: "x".padEnd(80, "\0"),
     centre: point,
     notes: "📡".repeat(5000),
     markers: Array.from({ length: 500 }, () => ({

@@ -17,6 +17,8 @@ test.each([
   [["Café"], "Cafe", "Cafe"],
   [["Mast (2019)"], "Mast (2019)", "Mast (2019) (2)"],
   [["📡".repeat(80)], "📡".repeat(80), `${"📡".repeat(76)} (2)`],
+  [["Hill"], "Hi\u200bll", "Hi\u200bll (2)"],
+  [["👷🏽‍♀️".repeat(16)], "👷🏽‍♀️".repeat(16), `${"👷🏽‍♀️".repeat(15)} (2)`],
 ])("beside %j, %j becomes %j", (names, wanted, unique) => {
   expect(taken(...names).uniqueFor("new", wanted)).toBe(unique);
 });
