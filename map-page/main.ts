@@ -9,6 +9,7 @@ import { createImagery } from "./imagery/imagery";
 import "./page.css";
 import { createSiteLayer } from "./site/siteLayer";
 import { createGrid } from "./background/grid";
+import { createWorldOutlines } from "./background/worldOutlines";
 import { BARE_LAYOUT, creditsTop, type Layout } from "./layout/layout";
 import { createTerrainLayer } from "./terrain/terrainLayer";
 import { createToolLayer } from "./tools/toolLayer";
@@ -24,6 +25,7 @@ const toolLayer = addDiv(overlayLayers, "layer");
 const viewport = createViewport(addDiv(document.body, "layer"));
 
 createGrid(gridLayer, viewport);
+createWorldOutlines(gridLayer, viewport);
 let onImagerySettled: () => void;
 const imagerySettled = new Promise<void>(
   (resolve) => (onImagerySettled = resolve),

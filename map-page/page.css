@@ -45,6 +45,19 @@ body > .layer.leaflet-container {
   -webkit-tap-highlight-color: transparent;
 }
 
+.tile-pane {
+  position: absolute;
+  left: 0;
+  top: 0;
+  transform-origin: 0 0;
+  will-change: transform;
+  pointer-events: none;
+}
+
+.dark .world {
+  filter: brightness(0.42);
+}
+
 .grid {
   width: calc(100% + var(--cell));
   height: calc(100% + var(--cell));

@@ -3,6 +3,13 @@ import { createHash } from "node:crypto";
 import { mkdirSync, writeFileSync } from "node:fs";
 import { contentPolicy } from "../map-page/imagery/contentPolicy";
 import { API_HOSTS } from "../map-page/imagery/yandex";
+import { worldOutlines } from "./worldOutlines";
+
+mkdirSync("assets/generated", { recursive: true });
+writeFileSync(
+  "assets/generated/worldOutlines.json",
+  JSON.stringify(worldOutlines()),
+);
 
 const bundle = (entry: string, define: Record<string, string> = {}) =>
   buildSync({
@@ -44,7 +51,6 @@ const html = `<!doctype html>
 <body><script>${script}</script></body>
 </html>`;
 
-mkdirSync("assets/generated", { recursive: true });
 writeFileSync(
   "assets/generated/mapPage.json",
   JSON.stringify({ html, frameHosts: API_HOSTS }),

@@ -3,7 +3,7 @@ import { worldSize } from "../viewport/projection";
 import { type ScreenPoint, type View } from "../viewport/view";
 import type { ScreenRect } from "../../types/mapMessages";
 import { squareAround } from "../geometry/rects";
-import { overlapWrapped, shiftTowards } from "./worldWrap";
+import { overlapWrapped, shiftTowards } from "../geometry/worldWrap";
 import type { Item, FootprintItem } from "./items";
 
 const TOUCH_TARGET = 48;

@@ -1,5 +1,7 @@
 import type { ScreenRect } from "../../types/mapMessages";
 import type { Changes, ItemRef, Overlays } from "../../types/overlays";
+import { addDiv } from "../dom";
+import { createLevelSwitch } from "../tiles/levelSwitch";
 import type { Viewport } from "../viewport/viewport";
 import type { ScreenPoint, View } from "../viewport/view";
 import { footprintItem, markerItem, towerItem, type Item } from "./items";
@@ -14,21 +16,12 @@ export interface ItemLayer {
   isClear(rect: ScreenRect): boolean;
 }
 
-/**
- * A pinch stretches the tiles by up to this many zoom levels before they are drawn anew.
- * It is over a half, so that fingers that rest between two levels do not flip between them.
- */
-const MOST_STRETCH = 0.6;
-
 /** Draws the groups that can hold hundreds of items: markers, towers and footprints. */
 export function createItemLayer(
   element: HTMLElement,
   viewport: Viewport,
 ): ItemLayer {
-  const pane = element.appendChild(document.createElement("div"));
-  pane.className = "items";
-  pane.style.cssText =
-    "position:absolute;left:0;top:0;transform-origin:0 0;will-change:transform;pointer-events:none";
+  const pane = addDiv(element, "tile-pane items");
 
   // In the order that a touch prefers them.
   const groups: Record<ItemRef["group"], Map<string, Item>> = {
@@ -37,24 +30,14 @@ export function createItemLayer(
     footprints: new Map(),
   };
 
-  function zoomLevelFor({ zoom }: View) {
-    const fresh = createZoomLevel(pane, Math.round(zoom));
+  const switchLevel = createLevelSwitch((level) => {
+    const fresh = createZoomLevel(pane, level);
     for (const group of Object.values(groups)) group.forEach(fresh.add);
     fresh.refresh();
     return fresh;
-  }
-
-  let zoomLevel = zoomLevelFor(viewport.view());
-
-  function follow(view: View) {
-    if (Math.abs(view.zoom - zoomLevel.level) > MOST_STRETCH) {
-      zoomLevel.release();
-      zoomLevel = zoomLevelFor(view);
-    }
-    zoomLevel.follow(view);
-  }
-
-  follow(viewport.view());
+  });
+  let zoomLevel = switchLevel(viewport.view());
+  const follow = (view: View) => (zoomLevel = switchLevel(view));
   viewport.onFrame(follow);
   viewport.onRest(follow);
 

@@ -3,7 +3,8 @@ import { grown, rectAt } from "../geometry/rects";
 import { createRectIndex } from "./rectIndex";
 import type { PointItem } from "./items";
 import { fitLabel, LABEL_LOOK, type LabelText } from "./paint";
-import { labelShape, type Shape, type ShapeLayer } from "./shapes";
+import type { Shape } from "../tiles/shapeTiles";
+import { labelShape, type ShapeLayer } from "./shapes";
 
 const GAP = 2;
 

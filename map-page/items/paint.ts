@@ -1,12 +1,10 @@
 import { splitGraphemes } from "unicode-segmenter/grapheme";
+import { PIXEL_RATIO, type Context } from "../tiles/repaint";
 import { CASING_COLOUR } from "../../utils/siteLook";
 import type { ScreenPoint } from "../viewport/view";
 import { drawIcon, type IconName, type Sprite } from "./icons";
 
 // Each painter works in CSS pixels, on a context that is scaled by PIXEL_RATIO.
-
-/** Whole, so that canvases meet without seams, and capped, because iOS rations canvas memory. */
-export const PIXEL_RATIO = Math.min(3, Math.ceil(window.devicePixelRatio));
 
 export const FOOTPRINT_LOOK = {
   casingWidth: 4.5,
@@ -23,9 +21,6 @@ export const LABEL_LOOK = {
   text: "#FFFFFF",
   ground: `${CASING_COLOUR}D9`,
 } as const;
-
-export type Context =
-  CanvasRenderingContext2D | OffscreenCanvasRenderingContext2D;
 
 const onPixel = (position: number) =>
   Math.round(position * PIXEL_RATIO) / PIXEL_RATIO;

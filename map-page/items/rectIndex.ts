@@ -1,5 +1,5 @@
 import type { ScreenRect } from "../../types/mapMessages";
-import { overlapWrapped } from "./worldWrap";
+import { overlapWrapped } from "../geometry/worldWrap";
 
 const CELL = 64;
 

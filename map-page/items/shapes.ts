@@ -1,6 +1,7 @@
 import { point, PolyUtil, type Point } from "leaflet";
 import { toBounds } from "../geometry/clip";
 import { shifted } from "../geometry/lines";
+import type { Shape } from "../tiles/shapeTiles";
 import type { ScreenPoint } from "../viewport/view";
 import type { ScreenRect } from "../../types/mapMessages";
 import { grown, rectAt, squareAround } from "../geometry/rects";
@@ -12,17 +13,7 @@ import {
   paintIcon,
   spriteOf,
   type LabelText,
-  type Context,
 } from "./paint";
-
-/** Something to paint, in world pixels at one whole zoom. */
-export interface Shape {
-  box: ScreenRect;
-  /** Higher layers cover lower ones. */
-  layer: number;
-  /** `frame` is the part of the world that the canvas shows. */
-  paint(context: Context, frame: ScreenRect): void;
-}
 
 const LAYER = { footprint: 0, public: 1, saved: 2, label: 3, marker: 4 };
 

@@ -1,8 +1,9 @@
 import { worldSize } from "../viewport/projection";
 import type { Item } from "./items";
 import { createLabelLayout } from "./labelLayout";
-import { shapeOf, type Shape } from "./shapes";
-import { createShapeTiles } from "./shapeTiles";
+
+import { shapeOf } from "./shapes";
+import { createShapeTiles, type Shape } from "../tiles/shapeTiles";
 
 /** The items and their labels, as drawn at one whole zoom. */
 export function createZoomLevel(element: HTMLElement, level: number) {
@@ -11,7 +12,6 @@ export function createZoomLevel(element: HTMLElement, level: number) {
   const shapes = new Map<Item, Shape>();
 
   return {
-    level,
     follow: tiles.follow,
     release: tiles.release,
     isClear: labels.isClear,

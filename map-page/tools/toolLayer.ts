@@ -8,7 +8,7 @@ import {
   type ScreenPoint,
   type View,
 } from "../viewport/view";
-import { PIXEL_RATIO } from "../items/paint";
+import { PIXEL_RATIO } from "../tiles/repaint";
 import { presence } from "../dom";
 import type { DragTarget } from "../gestures/presses";
 import { pixelDistance, shifted } from "../geometry/lines";

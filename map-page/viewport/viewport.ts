@@ -15,6 +15,8 @@ import { centreOf, centreThatPuts, type ScreenPoint, type View } from "./view";
 /** What a layer needs in order to follow the map. */
 export interface Viewport {
   view(): View;
+  /** False until the app has said where to look. */
+  isPlaced(): boolean;
   /** Each change of view, within the frame that shows it. */
   onFrame(listener: (view: View) => void): void;
   /** When a gesture, a jump or a resize has ended; the zoom is then whole. */
@@ -61,6 +63,7 @@ export function createViewport(element: HTMLElement): ViewportControls {
   let deepestZoom = MAX_ZOOM;
   let restZoom = MIN_ZOOM;
   let isMoving = false;
+  let isPlaced = false;
 
   function view(): View {
     const { x: left, y: top } = map
@@ -80,6 +83,7 @@ export function createViewport(element: HTMLElement): ViewportControls {
   }
 
   function moveTo({ lat, lon }: LatLon, zoom: number) {
+    isPlaced = true;
     // A pan under way would carry on from where the map used to be.
     if (map.dragging.enabled()) map.dragging.disable().enable();
     map.options.maxZoom = MAX_ZOOM;
@@ -121,6 +125,7 @@ export function createViewport(element: HTMLElement): ViewportControls {
   return {
     ...watchGestures(map, () => isMoving),
     view,
+    isPlaced: () => isPlaced,
     onFrame: on("frame"),
     onRest: on("rest"),
 

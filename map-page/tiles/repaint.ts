@@ -1,6 +1,11 @@
 import type { ScreenRect } from "../../types/mapMessages";
-import { showBitmap, TILE_SIZE } from "../tiles/tileCanvas";
-import { PIXEL_RATIO, type Context } from "./paint";
+import { showBitmap, TILE_SIZE } from "./tileCanvas";
+
+/** Whole, so that canvases meet without seams, and capped, because iOS rations canvas memory. */
+export const PIXEL_RATIO = Math.min(3, Math.ceil(window.devicePixelRatio));
+
+export type Context =
+  CanvasRenderingContext2D | OffscreenCanvasRenderingContext2D;
 
 const SIDE = TILE_SIZE * PIXEL_RATIO;
 const offscreen = new OffscreenCanvas(SIDE, SIDE).getContext("2d")!;

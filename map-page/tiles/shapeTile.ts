@@ -1,9 +1,9 @@
 import type { ScreenRect } from "../../types/mapMessages";
 import { grown, rectAt, union } from "../geometry/rects";
-import { returnCanvas, takeCanvas, TILE_SIZE } from "../tiles/tileCanvas";
-import type { Mount } from "../tiles/tileGrid";
-import { overlapWrapped, shiftTowards } from "./worldWrap";
-import type { Shape } from "./shapes";
+import { returnCanvas, takeCanvas, TILE_SIZE } from "./tileCanvas";
+import type { Mount } from "./tileGrid";
+import { overlapWrapped, shiftTowards } from "../geometry/worldWrap";
+import type { Shape } from "./shapeTiles";
 import { repaint } from "./repaint";
 
 /** Antialiasing and snapping to pixels take paint this far past a shape's box. */

@@ -1,8 +1,19 @@
-import { createTileGrid } from "../tiles/tileGrid";
+import type { ScreenRect } from "../../types/mapMessages";
+import { createTileGrid } from "./tileGrid";
 import { worldSize } from "../viewport/projection";
 import type { View } from "../viewport/view";
-import type { Shape } from "./shapes";
-import { createTile } from "./tile";
+
+import type { Context } from "./repaint";
+import { createTile } from "./shapeTile";
+
+/** Something to paint, in world pixels at one whole zoom. */
+export interface Shape {
+  box: ScreenRect;
+  /** Higher layers cover lower ones. */
+  layer: number;
+  /** `frame` is the part of the world that the canvas shows. */
+  paint(context: Context, frame: ScreenRect): void;
+}
 
 /** Every shape at one whole zoom, painted on tiles. */
 export function createShapeTiles(element: HTMLElement, level: number) {
