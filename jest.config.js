@@ -6,6 +6,8 @@ const common = (platform) => ({
   transform: {
     "\\.[jt]sx?$": ["<rootDir>/tests/support/transform.js", { platform }],
   },
+  // Each use of a global is a slow call out of Jest's sandbox.
+  sandboxInjectedGlobals: ["Array", "Math", "Object"],
   modulePathIgnorePatterns: ["<rootDir>/(build|dist)/"],
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace("(?!(", `(?!(${ES_MODULES}|`),
@@ -18,14 +20,14 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   // Without this resolver, Reanimated silently loads as an empty object.
   resolver: "react-native-reanimated/jest/resolver",
-  setupFilesAfterEnv: [
-    "<rootDir>/tests/phone/support/setup.ts",
-    "<rootDir>/tests/phone/support/setupViews.ts",
-  ],
+  setupFilesAfterEnv: ["setupSpeed", "setup", "setupViews"].map(
+    (name) => `<rootDir>/tests/phone/support/${name}.ts`,
+  ),
   testMatch: ["<rootDir>/tests/phone/**/*.test.{ts,tsx}"],
 });
 
 module.exports = {
+  maxWorkers: "100%",
   // The first test to mount the router compiles the whole app.
   testTimeout: 120_000,
   projects: [
