@@ -1,6 +1,7 @@
 import { useDraft, useEditorState } from "../../providers/EditorProvider";
 
 import { MAX_MAP_LATITUDE } from "../../utils/geo/mapLimits";
+import { TerrainNotice } from "../Elevation/TerrainNotice";
 import { Notice } from "../ui/Notice";
 import { ImageryNotice } from "./ImageryNotice";
 import { MapFailureNotice } from "./MapFailureNotice";
@@ -17,12 +18,7 @@ export function MapNotices() {
     <>
       <MapFailureNotice />
       <ImageryNotice />
-      {isTerrain && (
-        <Notice
-          icon="terrain"
-          text="Terrain is not in Yandex Maps; it shows Street"
-        />
-      )}
+      {isTerrain && <TerrainNotice />}
       {isOffMap && (
         <Notice
           tone="warning"

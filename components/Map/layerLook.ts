@@ -11,6 +11,6 @@ export const LAYER_LOOK: Record<
   terrain: {
     name: "Terrain",
     icon: "terrain",
-    note: "Not in Yandex Maps; shows Street",
+    note: "Relief from your elevation files",
   },
 };

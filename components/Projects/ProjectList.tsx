@@ -15,6 +15,7 @@ import { searchByName } from "../../utils/fields/nameSearch";
 import { newId } from "../../utils/newId";
 import { ActionButton } from "../ui/ActionButton";
 import { EmptyState } from "../ui/EmptyState";
+import { ExampleButton } from "./ExampleButton";
 import type { Listed } from "./listed";
 import { ProjectActions } from "./ProjectActions";
 import { ProjectCard } from "./ProjectCard";
@@ -80,6 +81,7 @@ export function ProjectList({ query, onShowAll }: ProjectListProps) {
         text="Place a tower on the map and draw its sectors."
       >
         <NewProjectButton />
+<ExampleButton />
       </EmptyState>
     );
   }

@@ -5,6 +5,7 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
 import { useState, type ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useFileCleanUp } from "../../hooks/elevation/useFileCleanUp";
 import { createQueryClient } from "../../providers/queryClient";
 import { SettingsProvider } from "../../providers/SettingsProvider";
 import { FONTS } from "../ui/theme";
@@ -13,6 +14,7 @@ import { ThemedWindow } from "./ThemedWindow";
 
 export function AppProviders({ children }: { children: ReactNode }) {
   const [queryClient] = useState(createQueryClient);
+  useFileCleanUp(queryClient);
   const [fontsLoaded, fontError] = useFonts({
     [FONTS.regular]: Roboto_400Regular,
     [FONTS.medium]: Roboto_500Medium,

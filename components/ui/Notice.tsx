@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { RADIUS, SHADOW, useAppTheme } from "./theme";
@@ -11,6 +12,8 @@ export type NoticeProps = {
   detail?: string | undefined;
   tone?: "warning" | "plain";
   action?: { label: string; onPress: () => void } | undefined;
+  /** Controls, where one action is not enough. */
+  children?: ReactNode;
 };
 
 /** A strip that stays for as long as what it says is true. */
@@ -20,6 +23,7 @@ export function Notice({
   detail,
   tone = "plain",
   action,
+  children,
 }: NoticeProps) {
   const { colors } = useAppTheme();
   const [backgroundColor, color] =
@@ -33,7 +37,7 @@ export function Notice({
       style={[
         styles.notice,
         { backgroundColor },
-        !action && styles.untouchable,
+        !action && !children && styles.untouchable,
       ]}
     >
       <View style={styles.message}>
@@ -48,6 +52,7 @@ export function Notice({
         </Text>
       )}
       {action && <ActionButton emphasis="main" {...action} />}
+{children}
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { useMapEvent } from "./useMapBridge";
 export function usePinDragged() {
   const [isDragged, setDragged] = useState(false);
   useMapEvent("pinDrag", ({ phase }) =>
-    setDragged(phase !== "end" && phase !== "cancel"),
+    setDragged(phase === "move"),
   );
   // A page that died in mid-drag never ends it.
   useMapEvent("ready", () => setDragged(false));

@@ -57,8 +57,9 @@ const refuseSize = (entry: Entry) =>
   unpackHeights(entry, async () => {
     const isTooLarge = entry.packed.length > LARGEST_PACKED;
     if (isTooLarge) throw wrongSize(entry, formatBytes(entry.packed.length));
-    if (entry.packing !== "gzip") throw wrongSize(entry, exactly(entry.size));
-    // Only unpacking all of it would tell which.
+    // A gzip ends with its size, so one that was cut short claims any size up to 4 GB.
+    const isCredible = entry.size > 0 && entry.size < LARGEST;
+    if (entry.packing !== "gzip" || isCredible) throw wrongSize(entry, exactly(entry.size));
     throw problem(
       entry,
       "is incomplete, or unpacks to the wrong size for an .hgt file. Download it again.",

@@ -45,12 +45,22 @@ const PUSH_BYTES = 512;
 /** The screen has its turn while a piece is written. */
 const PIECE_BYTES = 128 * 1024;
 
+/** Deflate's longest block that yields nothing until it ends is half of this. */
+const MAX_BYTES_WITHOUT_OUTPUT = 128 * 1024;
+
 type Decode = (bytes: Uint8Array, isLast: boolean) => void;
 
 function decoderFor(entry: Entry, emit: (bytes: Uint8Array) => void): Decode {
   if (entry.packing === "none") return emit;
-  const stream = new (entry.packing === "gzip" ? Gunzip : Inflate)(emit);
+  let withoutOutput = 0;
+  const stream = new (entry.packing === "gzip" ? Gunzip : Inflate)((bytes) => {
+    if (bytes.length > 0) withoutOutput = 0;
+    emit(bytes);
+  });
   return (bytes, isLast) => {
+    // Where damage ends the stream early, fflate keeps the rest, and copies it all at each push.
+    withoutOutput += bytes.length;
+    if (withoutOutput > MAX_BYTES_WITHOUT_OUTPUT) throw damaged(entry.source.name);
     try {
       stream.push(bytes, isLast);
     } catch {

@@ -91,7 +91,7 @@ for (const [layer, type] of [
     const tip = await app.pin();
     await app.chooseLayer(layer);
     await expect.poll(() => shownType(page)).toBe(type);
-    await expect(app.text("Terrain is not in Yandex Maps")).toHaveCount(
+    await expect(app.text("Terrain needs N39W105.hgt")).toHaveCount(
       layer === "Terrain" ? 1 : 0,
     );
     expect(await app.pin()).toEqual(tip);

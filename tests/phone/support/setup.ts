@@ -18,6 +18,7 @@ jest.mock("expo-file-system", () =>
 jest.mock("expo-document-picker", () =>
   jest.requireActual("../../doubles/documentPicker"),
 );
+jest.mock("../../../assets/N36W085.hgt.gz", () => "file:///app/bundle/N36W085.hgt.gz");
 jest.mock("expo-network", () => jest.requireActual("../../doubles/network"));
 jest.mock("expo-sensors", () => jest.requireActual("../../doubles/sensors"));
 jest.mock("expo-screen-orientation", () =>
@@ -39,6 +40,7 @@ jest.mock(
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
 jest.mock("expo/config-plugins", () => ({
+  withAppDelegate: (config: object) => config,
   withGradleProperties: (config: object) => config,
 }));
 jest.mock("expo-constants", () => ({
