@@ -14,6 +14,7 @@ import {
 } from "../../utils/geo/measurement";
 import { formatDistance } from "../../utils/geo/units";
 import { drawnSectors } from "../../utils/editing/sectorAim";
+import { MeasuredGround } from "../Elevation/MeasuredGround";
 import { SectorChip } from "../Sectors/SectorChip";
 import { ActionButton } from "../ui/ActionButton";
 import { ToolPanel } from "./ToolPanel";
@@ -71,6 +72,7 @@ function Measurement({ from, to }: { from: LatLon; to: LatLon }) {
         <Text variant="headlineSmall">
           {formatAzimuth(azimuthDeg)} true · {formatDistance(metres, units)}
         </Text>
+        <MeasuredGround from={from} to={to} />
         {[nearest, describeShortBaseline(metres, units)].map(
           (line) =>
             line && (
@@ -98,7 +100,7 @@ function Measurement({ from, to }: { from: LatLon; to: LatLon }) {
 }
 
 const styles = StyleSheet.create({
-  words: { minHeight: 72, paddingHorizontal: 2 },
+  words: { minHeight: 92, paddingHorizontal: 2 },
   apply: { flexDirection: "row", gap: 6 },
   chip: { flex: 1 },
 });
