@@ -1,5 +1,10 @@
 import type { ExpoConfig } from "expo/config";
-import { AndroidConfig, CodeGenerator, withAppDelegate, withGradleProperties } from "expo/config-plugins";
+import {
+  AndroidConfig,
+  CodeGenerator,
+  withAppDelegate,
+  withGradleProperties,
+} from "expo/config-plugins";
 import { version } from "./package.json";
 
 const APP_ID = "app.cellsiteazimuth";

@@ -22,7 +22,11 @@ export const SiteGround = memo(function SiteGround() {
   if (!useElevationFiles()?.length) return null;
   // The line keeps its room without a height, so that the map never shifts under a finger.
   return (
-    <Text variant="bodySmall" numberOfLines={1} style={[styles.line, { color }]}>
+    <Text
+      variant="bodySmall"
+      numberOfLines={1}
+      style={[styles.line, { color }]}
+    >
       {typeof metres === "number"
         ? `Ground ${formatHeight(metres, units)}`
         : BLANK_LINE}

@@ -13,7 +13,8 @@ export function TerrainNotice() {
   const view = useMapState((state) => state.view);
   const metres = useGroundHeight(view && view.centre);
   if (!files || !view) return null;
-  if (view.zoom < MIN_TERRAIN_ZOOM) {
+  // The page draws the nearest whole zoom level.
+  if (Math.round(view.zoom) < MIN_TERRAIN_ZOOM) {
     return <Notice icon="terrain" text="Zoom in for terrain" />;
   }
   const file = fileHolding(files, view.centre);

@@ -81,7 +81,7 @@ export function ProjectList({ query, onShowAll }: ProjectListProps) {
         text="Place a tower on the map and draw its sectors."
       >
         <NewProjectButton />
-<ExampleButton />
+        <ExampleButton />
       </EmptyState>
     );
   }

@@ -52,7 +52,7 @@ export function Notice({
         </Text>
       )}
       {action && <ActionButton emphasis="main" {...action} />}
-{children}
+      {children}
     </View>
   );
 }

@@ -59,7 +59,8 @@ const refuseSize = (entry: Entry) =>
     if (isTooLarge) throw wrongSize(entry, formatBytes(entry.packed.length));
     // A gzip ends with its size, so one that was cut short claims any size up to 4 GB.
     const isCredible = entry.size > 0 && entry.size < LARGEST;
-    if (entry.packing !== "gzip" || isCredible) throw wrongSize(entry, exactly(entry.size));
+    if (entry.packing !== "gzip" || isCredible)
+      throw wrongSize(entry, exactly(entry.size));
     throw problem(
       entry,
       "is incomplete, or unpacks to the wrong size for an .hgt file. Download it again.",

@@ -60,7 +60,8 @@ function decoderFor(entry: Entry, emit: (bytes: Uint8Array) => void): Decode {
   return (bytes, isLast) => {
     // Where damage ends the stream early, fflate keeps the rest, and copies it all at each push.
     withoutOutput += bytes.length;
-    if (withoutOutput > MAX_BYTES_WITHOUT_OUTPUT) throw damaged(entry.source.name);
+    if (withoutOutput > MAX_BYTES_WITHOUT_OUTPUT)
+      throw damaged(entry.source.name);
     try {
       stream.push(bytes, isLast);
     } catch {

@@ -7,7 +7,10 @@ import { pickElevation } from "../support/elevation";
 
 const PLATEAU = hgtBytes("N39W105", () => 1609);
 
-test("Terrain takes the file that it asks for, which outlasts a restart and can be removed", async ({ app, page }) => {
+test("Terrain takes the file that it asks for, which outlasts a restart and can be removed", async ({
+  app,
+  page,
+}) => {
   await app.startIn(sampleProject({ mapLayer: "terrain" }));
   await expect(app.text("Terrain needs N39W105.hgt")).toBeVisible();
 
@@ -27,13 +30,20 @@ test("Terrain takes the file that it asks for, which outlasts a restart and can 
   await expect(app.button("Remove N39W105.hgt")).toHaveCount(0);
 });
 
-test("a long import shows its progress, and neither Cancel nor closing the page leaves anything", async ({ app, page }) => {
+test("a long import shows its progress, and neither Cancel nor closing the page leaves anything", async ({
+  app,
+  page,
+}) => {
   const { buffer } = gzipped(named("", Buffer.alloc(25_934_402)));
-  const many = Array.from({ length: 15 }, (_, index) => named(`N${10 + index}E010.hgt.gz`, buffer));
+  const many = Array.from({ length: 15 }, (_, index) =>
+    named(`N${10 + index}E010.hgt.gz`, buffer),
+  );
   const storedNames = () =>
     page.evaluate(async () => {
       const root = await navigator.storage.getDirectory();
-      return Array.fromAsync((await root.getDirectoryHandle("elevation")).keys());
+      return Array.fromAsync(
+        (await root.getDirectoryHandle("elevation")).keys(),
+      );
     });
   await app.start();
   await page.getByRole("tab", { name: "Settings" }).tap();
@@ -46,15 +56,23 @@ test("a long import shows its progress, and neither Cancel nor closing the page 
   }
 });
 
-test("offline, a double tap opens one example site, on its terrain", async ({ app, page, context }) => {
-  const fetched = page.waitForEvent("requestfinished", (request) => request.url().endsWith(".gz"));
+test("offline, a double tap opens one example site, on its terrain", async ({
+  app,
+  page,
+  context,
+}) => {
+  const fetched = page.waitForEvent("requestfinished", (request) =>
+    request.url().endsWith(".gz"),
+  );
   await app.start();
   await fetched;
   await context.setOffline(true);
   await app.button("Open an example site").dblclick();
   await expect(app.text("Ground 1,076 m")).toBeVisible();
   const map = await app.map();
-  await expect(map.locator(".terrain[aria-busy=false] canvas").first()).toBeVisible();
+  await expect(
+    map.locator(".terrain[aria-busy=false] canvas").first(),
+  ).toBeVisible();
   await app.tap("Back");
   await expect(app.text("Cross Mountain example")).toHaveCount(1);
 });

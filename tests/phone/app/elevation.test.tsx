@@ -7,24 +7,41 @@ import { listProjects } from "../../../services/storage/projects";
 import type { LatLon } from "../../../types/geo";
 import { documentPicker } from "../../doubles/documentPicker";
 import { phoneDisk } from "../../doubles/fileSystem";
-import { gzipped, named, readable, type NamedBytes } from "../../support/archives";
+import {
+  gzipped,
+  named,
+  readable,
+  type NamedBytes,
+} from "../../support/archives";
 import { hgtBytes } from "../../support/elevationGrids";
 import { sampleProject } from "../../support/sampleSites";
-import { mapPage, press, restart, start, startIn, wait } from "../support/phone";
+import {
+  mapPage,
+  press,
+  restart,
+  start,
+  startIn,
+  wait,
+} from "../support/phone";
 
-const SITE = sampleProject({ mapLayer: "terrain", centre: { lat: 39.5, lon: -104.5 } });
+const SITE = sampleProject({
+  mapLayer: "terrain",
+  centre: { lat: 39.5, lon: -104.5 },
+});
 const IN_VOID = { lat: 39.95, lon: -104.5 };
 
 /** Rises 12 m for each hundredth of a degree north. */
 const slope = (metresAtSite: number) =>
   named(
     "N39W105.hgt",
-    hgtBytes("N39W105", ({ lat }) => (lat > 39.9 ? null : metresAtSite + (lat - 39.5) * 1200)),
+    hgtBytes("N39W105", ({ lat }) =>
+      lat > 39.9 ? null : metresAtSite + (lat - 39.5) * 1200,
+    ),
   );
 const SLOPE = slope(1600);
 
-const isUsersOwn = (uri: string) => uri.startsWith("content:");
-const filesOfApp = () => phoneDisk.uris().filter((uri) => !isUsersOwn(uri));
+const filesOfApp = () =>
+  phoneDisk.uris().filter((uri) => !uri.startsWith("content:"));
 
 async function pick(...files: NamedBytes[]) {
   await press("Add elevation file");
@@ -38,13 +55,19 @@ const lookAt = (centre: LatLon, zoom = 14) =>
     view: {
       centre,
       zoom,
-      bounds: { south: centre.lat, north: centre.lat, west: centre.lon, east: centre.lon },
+      bounds: {
+        south: centre.lat,
+        north: centre.lat,
+        west: centre.lon,
+        east: centre.lon,
+      },
       canZoomIn: true,
       canZoomOut: true,
     },
   });
 
-const openSettings = () => press(/Settings/, Platform.OS === "ios" ? "button" : "tab");
+const openSettings = async () =>
+  fireEvent.press(await screen.findByLabelText("Settings"));
 
 test("Terrain names the file that it needs, and with it the site and Measure give heights, but never a guess", async () => {
   await startIn(SITE);
@@ -94,7 +117,9 @@ test("Settings adds and removes files, and a refused, cancelled or killed import
   expect(screen.queryByText(/Nothing added/)).toBeNull();
 
   await pick(SLOPE, named("hills.hgt", SLOPE.buffer));
-  expect(screen.getByText(/^Nothing added. hills.hgt has a name/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/^Nothing added. hills.hgt has a name/),
+  ).toBeOnTheScreen();
   expect(filesOfApp()).toEqual([]);
 
   const release = phoneDisk.holdWrites();
@@ -126,11 +151,13 @@ test("Settings adds and removes files, and a refused, cancelled or killed import
 
 describe("the example site", () => {
   beforeEach(() => {
-    jest.spyOn(Asset.prototype, "downloadAsync").mockImplementation(async function (this: Asset) {
-      this.localUri = "file:///app/cache/asset.gz";
-      phoneDisk.put(this.localUri, readFileSync("assets/N36W085.hgt.gz"));
-      return this;
-    });
+    jest
+      .spyOn(Asset.prototype, "downloadAsync")
+      .mockImplementation(async function (this: Asset) {
+        this.localUri = "file:///app/cache/asset.gz";
+        phoneDisk.put(this.localUri, readFileSync("assets/N36W085.hgt.gz"));
+        return this;
+      });
   });
 
   test("is made only by a tap, once however many, on its real summit", async () => {
@@ -145,7 +172,10 @@ describe("the example site", () => {
   });
 
   test("keeps the user's own file for its square", async () => {
-    const own = named("N36W085.hgt", hgtBytes("N36W085", () => 1077));
+    const own = named(
+      "N36W085.hgt",
+      hgtBytes("N36W085", () => 1077),
+    );
     await importElevationFiles([readable(own)]);
     await start();
     await press("Open an example site");

@@ -13,7 +13,10 @@ import { hgtBytes } from "../../support/elevationGrids";
 const slope = (name: string, south: number, west: number, base: number) =>
   named(
     `${name}.hgt`,
-    hgtBytes(name, ({ lat, lon }) => base + (lat - south) * 1200 + (lon - west) * 2400),
+    hgtBytes(
+      name,
+      ({ lat, lon }) => base + (lat - south) * 1200 + (lon - west) * 2400,
+    ),
   );
 
 const OLD = slope("S34E150", -34, 150, -100);
@@ -36,7 +39,12 @@ async function stored() {
 }
 
 const BEFORE = { names: ["S34E150"], height: -100, onDisk: 1, openHandles: 0 };
-const AFTER = { ...BEFORE, names: ["N36W085", "S34E150"], height: 500, onDisk: 2 };
+const AFTER = {
+  ...BEFORE,
+  names: ["N36W085", "S34E150"],
+  height: 500,
+  onDisk: 2,
+};
 
 beforeEach(() => add(OLD));
 
@@ -46,14 +54,18 @@ test("a window and a height are read from just their own rows", async () => {
   expect([...(await readSamples(file, corner))]).toEqual([
     2270, 2290, 2310, 2260, 2280, 2300,
   ]);
-  expect(await readHeight(file, { lat: -33.4996, lon: 150.2501 })).toBeCloseTo(1100.72);
+  expect(await readHeight(file, { lat: -33.4996, lon: 150.2501 })).toBeCloseTo(
+    1100.72,
+  );
   expect(phoneDisk.bytesRead()).toBeLessThan(100);
 
   const westEdge = { row: 0, column: 0, rows: 301, columns: 1, stride: 4 };
   expect([...(await readSamples(file, westEdge))]).toEqual(
     Array.from({ length: 301 }, (_, row) => 1100 - row * 4),
   );
-  await expect(readSamples(file, { ...corner, columns: 4 })).rejects.toThrow("outside");
+  await expect(readSamples(file, { ...corner, columns: 4 })).rejects.toThrow(
+    "outside",
+  );
 });
 
 test("a replaced file has a new revision, even when the clock has gone back, and a removed one is gone", async () => {

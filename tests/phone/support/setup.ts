@@ -18,7 +18,10 @@ jest.mock("expo-file-system", () =>
 jest.mock("expo-document-picker", () =>
   jest.requireActual("../../doubles/documentPicker"),
 );
-jest.mock("../../../assets/N36W085.hgt.gz", () => "file:///app/bundle/N36W085.hgt.gz");
+jest.mock(
+  "../../../assets/N36W085.hgt.gz",
+  () => "file:///app/bundle/N36W085.hgt.gz",
+);
 jest.mock("expo-network", () => jest.requireActual("../../doubles/network"));
 jest.mock("expo-sensors", () => jest.requireActual("../../doubles/sensors"));
 jest.mock("expo-screen-orientation", () =>

@@ -28,13 +28,23 @@ test.each([
   "NASADEM_HGT_n44w072.zip",
   "Copy of N44W072.hgt",
 ])("%s names its square", (name) => {
-  expect(squareNamedIn(name)).toEqual({ name: "N44W072", south: 44, west: -72 });
+  expect(squareNamedIn(name)).toEqual({
+    name: "N44W072",
+    south: 44,
+    west: -72,
+  });
 });
 
-test.each(["hills.hgt", "N4W072", "N44W0721", "N90E000", "S91E000", "N44E180", "N44W181", "S00E010"])(
-  "%s names no square",
-  (name) => expect(squareNamedIn(name)).toBeUndefined(),
-);
+test.each([
+  "hills.hgt",
+  "N4W072",
+  "N44W0721",
+  "N90E000",
+  "S91E000",
+  "N44E180",
+  "N44W181",
+  "S00E010",
+])("%s names no square", (name) => expect(squareNamedIn(name)).toBeUndefined());
 
 const fileOf = (name: string): ElevationFile => ({
   ...squareNamedIn(name)!,
@@ -53,7 +63,12 @@ test("every point is in the file that it asks for, between that file's samples",
       const file = fileOf(squareAt({ lat, lon }).name);
       expect(fileHolding([file], { lat, lon })).toBe(file);
       const { samples, down, across } = cellAround(file, { lat, lon });
-      for (const share of [samples.row / 1199, samples.column / 1199, down, across]) {
+      for (const share of [
+        samples.row / 1199,
+        samples.column / 1199,
+        down,
+        across,
+      ]) {
         expect(share).toBeGreaterThanOrEqual(0);
         expect(share).toBeLessThanOrEqual(1);
       }

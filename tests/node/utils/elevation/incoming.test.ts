@@ -79,7 +79,10 @@ test.each<[string, NamedBytes]>([
   ["unpacked under a .gz name", hgt("N44W072.hgt.gz")],
   ["gzipped", GZIP],
   ["gzipped under a bare name", named("N44W072.hgt", GZIP.buffer)],
-  ["gzipped without compression", named(GZIP.name, gzipSync(HEIGHTS, { level: 0 }))],
+  [
+    "gzipped without compression",
+    named(GZIP.name, gzipSync(HEIGHTS, { level: 0 })),
+  ],
   ["zipped", ZIP],
   ["zipped under any name", named("download", ZIP.buffer)],
   ["zipped with Zip64", asZip64(ZIP)],
@@ -112,17 +115,28 @@ test("takes several files and a zip's folders, skips what is not heights, and pr
 });
 
 const tiny = (count: number, extension: string) =>
-  Array.from({ length: count }, (_, index) => named(`${index}.${extension}`, ""));
+  Array.from({ length: count }, (_, index) =>
+    named(`${index}.${extension}`, ""),
+  );
 
 test.each<[NamedBytes, string]>([
   [hgt("hills.hgt"), "hills.hgt has a name that does not say where it is"],
   [cut(hgt(), 1_000_000), "N44W072.hgt is the wrong size: 1,000,000 bytes"],
-  [gzipped(cut(hgt(), 500_000)), "N44W072.hgt.gz is the wrong size: 500,000 bytes"],
+  [
+    gzipped(cut(hgt(), 500_000)),
+    "N44W072.hgt.gz is the wrong size: 500,000 bytes",
+  ],
   [named("N44W072.hgt", ""), "N44W072.hgt is empty"],
-  [named("film.mp4", Buffer.alloc(30e6)), "film.mp4 is the wrong size: 30.0 MB"],
+  [
+    named("film.mp4", Buffer.alloc(30e6)),
+    "film.mp4 is the wrong size: 30.0 MB",
+  ],
   [named("N44W072.hgt", TIFF), "N44W072.hgt is a GeoTIFF"],
   [gzipped(named("n44_w072.tif", TIFF)), "n44_w072.tif.gz is a GeoTIFF"],
-  [zipped("srtm.zip", [named("srtm_22_04.tif", TIFF)]), "srtm_22_04.tif in srtm.zip is a GeoTIFF"],
+  [
+    zipped("srtm.zip", [named("srtm_22_04.tif", TIFF)]),
+    "srtm_22_04.tif in srtm.zip is a GeoTIFF",
+  ],
   [named("N44W072.hgt.zip", "\n<!DOCTYPE html>"), "is a web page"],
   [zipped("a.zip", [GZIP]), "N44W072.hgt.gz in a.zip holds another archive"],
   [zipped("a.zip", [named("a.txt", "a")]), "a.zip holds no .hgt file"],
@@ -133,7 +147,10 @@ test.each<[NamedBytes, string]>([
   [cut(GZIP, -3000), "N44W072.hgt.gz is incomplete"],
   [cut(GZIP, 5), "N44W072.hgt.gz is damaged or incomplete"],
   [altered(ZIP, (zip) => (zip[recordIn(zip) + 8] = 1)), "needs a password"],
-  [altered(ZIP, (zip) => (zip[recordIn(zip) + 10] = 12)), "is compressed in a way that the app cannot read"],
+  [
+    altered(ZIP, (zip) => (zip[recordIn(zip) + 10] = 12)),
+    "is compressed in a way that the app cannot read",
+  ],
 ])("refusal %#, before any unpacking, names its cause", async (file, cause) => {
   await expect(find(hgt("N10E010.hgt"), file)).rejects.toThrow(cause);
 });
@@ -154,7 +171,9 @@ test("a stream that damage has ended early is given up there", async () => {
   });
   const { entry } = (await find(zip))[0]!;
   const read = jest.spyOn(entry.source, "read");
-  await expect(unpackHeights(entry, async () => {})).rejects.toThrow("is damaged");
+  await expect(unpackHeights(entry, async () => {})).rejects.toThrow(
+    "is damaged",
+  );
   expect(read).toHaveBeenCalledTimes(1);
 });
 
@@ -174,11 +193,17 @@ test("an archive that hides its size is stopped at the largest file's, a small p
 test("whatever is wrong in a zip's directory, it is read or refused in words", async () => {
   const zip = asZip64(zipped("a.zip", [named("N44W072.hgt", "heights")]));
   await fc.assert(
-    fc.asyncProperty(fc.nat(zip.buffer.length - 1), fc.nat(255), async (at, byte) => {
-      const wrong = altered(zip, (bytes) => (bytes[at] = byte));
-      const outcome = await listZip(readable(wrong)).catch((error) => error);
-      expect(Array.isArray(outcome) || outcome instanceof FileProblem).toBe(true);
-    }),
+    fc.asyncProperty(
+      fc.nat(zip.buffer.length - 1),
+      fc.nat(255),
+      async (at, byte) => {
+        const wrong = altered(zip, (bytes) => (bytes[at] = byte));
+        const outcome = await listZip(readable(wrong)).catch((error) => error);
+        expect(Array.isArray(outcome) || outcome instanceof FileProblem).toBe(
+          true,
+        );
+      },
+    ),
     { numRuns: 500 },
   );
 });
