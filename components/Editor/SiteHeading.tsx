@@ -12,6 +12,7 @@ import { toasts } from "../../services/toasts";
 import { UNNAMED } from "../../types/project";
 import { shownName } from "../../utils/editing/shownName";
 import { formatCoordinates } from "../../utils/geo/formatCoordinates";
+import { SiteGround } from "../Elevation/SiteGround";
 import { SpaceEvenlyButton } from "../Sectors/SpaceEvenlyButton";
 import { ToolButton } from "../ui/ToolButton";
 import { Touchable } from "../ui/Touchable";
@@ -65,6 +66,7 @@ function NameAndPlace() {
       <Text variant="bodySmall" style={[styles.coordinates, muted]}>
         {coordinates ?? "No tower centre yet"}
       </Text>
+      <SiteGround />
     </Touchable>
   );
 }
