@@ -4,10 +4,10 @@ import { useAimedSector } from "../../hooks/aiming/useAimedSector";
 import { useDraft } from "../../providers/EditorProvider";
 import { markerName } from "../../utils/heading/targets";
 import { MARKER_LOOK } from "../../utils/markerLook";
-import { ListChoice } from "../Aim/ListChoice";
 import { SectorPicker } from "../Aim/SectorPicker";
 import { CameraOptions } from "../Settings/CameraOptions";
 import { IconButton } from "../ui/IconButton";
+import { ListRow } from "../ui/ListRow";
 import { Panel, PanelContent } from "../ui/Panel";
 
 type CameraMenuProps = {
@@ -53,7 +53,7 @@ export function CameraMenu({ markerId, onMarker, onClose }: CameraMenuProps) {
             </View>
           }
           renderItem={({ item }) => (
-            <ListChoice
+            <ListRow
               icon={MARKER_LOOK[item.type].glyph}
               label={markerName(item)}
               checked={item.id === markerId}

@@ -7,11 +7,11 @@ import { useSavedSite } from "../../hooks/projects/useSavedSite";
 import { useAppTheme } from "../ui/theme";
 import type { SectorLabel } from "../../types/project";
 import { firstSector, noAim, sectorAim } from "../../utils/heading/targets";
-import { ListChoice } from "../Aim/ListChoice";
 import { SectorPicker } from "../Aim/SectorPicker";
 import { ActionButton } from "../ui/ActionButton";
 import { Dialog } from "../ui/Dialog";
 import { Icon } from "../ui/Icon";
+import { ListRow } from "../ui/ListRow";
 import { ScreenHeader } from "../ui/ScreenHeader";
 import { Touchable } from "../ui/Touchable";
 import { CompassView } from "./CompassView";
@@ -68,7 +68,7 @@ export function StandaloneCompass() {
           actions={[{ label: "Cancel", onPress: close }]}
         >
           {projects.map(({ id, name }) => (
-            <ListChoice
+            <ListRow
               key={id}
               icon="radio-tower"
               label={name}

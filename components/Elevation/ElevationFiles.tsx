@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { useElevationFiles } from "../../hooks/elevation/useElevationFiles";
 import {
@@ -10,8 +9,8 @@ import type { ElevationFile } from "../../types/elevation";
 import { fileSize, hgtName } from "../../utils/elevation/hgt";
 import { formatBytes } from "../../utils/files/bytes";
 import { Dialog } from "../ui/Dialog";
-import { IconButton } from "../ui/IconButton";
-import { LabelWithNote } from "../ui/LabelWithNote";
+import { Icon } from "../ui/Icon";
+import { ListRow } from "../ui/ListRow";
 import { AddElevation } from "./AddElevation";
 
 const SPACING = { 1201: "3 arc-seconds", 3601: "1 arc-second" };
@@ -39,14 +38,12 @@ function FileRow({ file }: { file: ElevationFile }) {
   const close = () => setAsking(false);
   const name = hgtName(file);
   return (
-    <View style={styles.row}>
-      <LabelWithNote
+    <>
+      <ListRow
         label={name}
         note={`${formatBytes(fileSize(file.samples))} · ${SPACING[file.samples]}`}
-      />
-      <IconButton
-        icon="delete-outline"
-        label={`Remove ${name}`}
+        right={() => <Icon name="delete-outline" />}
+        aria-label={`Remove ${name}`}
         disabled={isImporting}
         onPress={() => setAsking(true)}
       />
@@ -68,10 +65,6 @@ function FileRow({ file }: { file: ElevationFile }) {
           ]}
         />
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: 8 },
-});

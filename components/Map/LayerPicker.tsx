@@ -1,13 +1,10 @@
 import { StyleSheet, View } from "react-native";
 import { useDraft, useEditor } from "../../providers/EditorProvider";
 import { useSettings } from "../../providers/SettingsProvider";
-import { useAppTheme } from "../ui/theme";
 import { buildSettings } from "../../services/buildSettings";
 import { MAP_LAYERS, type MapLayer } from "../../types/project";
 import { SwitchRow } from "../form/SwitchRow";
-import { Icon } from "../ui/Icon";
-import { LabelWithNote } from "../ui/LabelWithNote";
-import { Touchable } from "../ui/Touchable";
+import { ListRow } from "../ui/ListRow";
 import { LAYER_LOOK } from "./layerLook";
 import { Popover } from "./Popover";
 
@@ -28,9 +25,11 @@ export function LayerPicker() {
     <Popover onClose={close}>
       <View role="radiogroup">
         {MAP_LAYERS.map((layer) => (
-          <LayerChoice
+          <ListRow
             key={layer}
-            layer={layer}
+            label={LAYER_LOOK[layer].name}
+            icon={LAYER_LOOK[layer].icon}
+            note={LAYER_LOOK[layer].note}
             checked={layer === chosen}
             onPress={() => choose(layer)}
           />
@@ -48,38 +47,4 @@ export function LayerPicker() {
   );
 }
 
-type LayerChoiceProps = {
-  layer: MapLayer;
-  checked: boolean;
-  onPress: () => void;
-};
-
-function LayerChoice({ layer, checked, onPress }: LayerChoiceProps) {
-  const { colors } = useAppTheme();
-  const { name, icon, note } = LAYER_LOOK[layer];
-  const color = checked ? colors.onPrimary : colors.onSurface;
-  return (
-    <Touchable
-      role="radio"
-      aria-label={name}
-      aria-checked={checked}
-      accessibilityHint={note}
-      onPress={onPress}
-      style={[styles.choice, checked && { backgroundColor: colors.primary }]}
-    >
-      <Icon name={icon} color={color} />
-      <LabelWithNote label={name} note={note} color={color} />
-    </Touchable>
-  );
-}
-
-const styles = StyleSheet.create({
-  towers: { paddingLeft: 10 },
-  choice: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 10,
-    paddingHorizontal: 10,
-    paddingVertical: 4,
-  },
-});
+const styles = StyleSheet.create({ towers: { paddingLeft: 10 } });

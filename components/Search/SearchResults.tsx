@@ -1,11 +1,9 @@
 import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
 import type { SearchOutcome } from "../../hooks/map/usePlaceSearch";
-import { useAppTheme } from "../ui/theme";
 import type { Place } from "../../types/geo";
 import { Popover } from "../Map/Popover";
-import { Icon } from "../ui/Icon";
-import { Touchable } from "../ui/Touchable";
+import { ListRow } from "../ui/ListRow";
 
 type SearchResultsProps = SearchOutcome & {
   onPick: (place: Place) => void;
@@ -18,7 +16,6 @@ export function SearchResults({
   onPick,
   onClose,
 }: SearchResultsProps) {
-  const { colors } = useAppTheme();
   return (
     <Popover onClose={onClose}>
       {message && (
@@ -32,17 +29,12 @@ export function SearchResults({
         </Text>
       )}
       {places.map((place, index) => (
-        <Touchable
+        <ListRow
           key={index}
-          aria-label={place.label}
-          style={styles.place}
+          icon="map-marker-outline"
+          label={place.label}
           onPress={() => onPick(place)}
-        >
-          <Icon name="map-marker-outline" size={20} color={colors.primary} />
-          <Text variant="labelLarge" style={styles.label}>
-            {place.label}
-          </Text>
-        </Touchable>
+        />
       ))}
     </Popover>
   );
@@ -50,6 +42,4 @@ export function SearchResults({
 
 const styles = StyleSheet.create({
   message: { padding: 6 },
-  place: { flexDirection: "row", alignItems: "center", gap: 6, padding: 4 },
-  label: { flex: 1 },
 });

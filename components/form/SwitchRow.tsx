@@ -1,58 +1,39 @@
-import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
-import { useAppTheme } from "../ui/theme";
-import { Icon } from "../ui/Icon";
-import { LabelWithNote } from "../ui/LabelWithNote";
-import { Touchable } from "../ui/Touchable";
+import { View } from "react-native";
+import { Switch } from "react-native-paper";
+import { ListRow, type ListRowProps } from "../ui/ListRow";
 
-type SwitchRowProps = {
-  label: string;
-  note?: string | undefined;
+type SwitchRowProps = Pick<ListRowProps, "label" | "note" | "style"> & {
   value: boolean;
   disabled?: boolean;
   onChange: (value: boolean) => void;
-  style?: StyleProp<ViewStyle>;
 };
+
+/** Hidden from fingers, screen readers and, by `inert`, a browser's keyboard. */
+const ONLY_SEEN = {
+  "aria-hidden": true,
+  inert: true,
+  style: { pointerEvents: "none" },
+} as const;
 
 /** The whole row is the switch, since the knob alone is too small for a glove. */
 export function SwitchRow({
-  label,
-  note,
   value,
   disabled = false,
   onChange,
-  style,
+  ...row
 }: SwitchRowProps) {
-  const { colors } = useAppTheme();
-  const knobColor = disabled
-    ? colors.onSurfaceDisabled
-    : value
-      ? colors.primary
-      : colors.outline;
   return (
-    <Touchable
+    <ListRow
+      {...row}
       role="switch"
-      aria-label={label}
       aria-checked={value}
-      accessibilityHint={note}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      style={[styles.row, style]}
-    >
-      <LabelWithNote label={label} note={note} />
-      <Icon
-        name={value ? "toggle-switch" : "toggle-switch-off-outline"}
-        size={46}
-        color={knobColor}
-      />
-    </Touchable>
+      right={() => (
+        <View {...ONLY_SEEN}>
+          <Switch value={value} disabled={disabled} />
+        </View>
+      )}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 8,
-    paddingHorizontal: 2,
-  },
-});
