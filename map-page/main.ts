@@ -69,6 +69,7 @@ viewport.onTap((at) => {
   send({
     type: "mapTap",
     point: fromScreen(viewport.view(), at),
+    at,
     sector: site.sectorAt(at),
     item: tools.itemAt(at) ?? items.itemAt(at),
   });

@@ -113,6 +113,8 @@ const fromPage = v.variant("type", [
   /** `sector` and `item` are what lay under the finger, if anything. */
   message("mapTap", {
     point: latLon,
+    /** Where the finger was, in CSS pixels from the top left corner. */
+    at: v.optional(v.object({ x: finite, y: finite })),
     sector: v.nullable(sectorLabel),
     item: v.nullable(itemRef),
   }),

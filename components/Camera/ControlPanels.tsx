@@ -81,6 +81,7 @@ function StepButton(props: IconButtonProps) {
   const { colors } = useAppTheme();
   return (
     <IconButton
+      repeatable
       color={colors.onPrimaryContainer}
       style={[styles.step, { backgroundColor: colors.primaryContainer }]}
       {...props}

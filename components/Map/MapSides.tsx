@@ -29,12 +29,14 @@ export function MapSides() {
         <MapButton
           icon="undo"
           label="Undo"
+          repeatable
           disabled={!canUndo}
           onPress={editor.undo}
         />
         <MapButton
           icon="redo"
           label="Redo"
+          repeatable
           disabled={!canRedo}
           onPress={editor.redo}
         />

@@ -18,6 +18,7 @@ export function ZoomButton({ levels }: { levels: 1 | -1 }) {
     <MapButton
       icon={isIn ? "plus" : "minus"}
       label={isIn ? "Zoom in" : "Zoom out"}
+      repeatable
       disabled={isAtLimit}
       onPress={() => link.post({ type: "zoomBy", levels })}
     />

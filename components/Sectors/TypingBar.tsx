@@ -30,6 +30,7 @@ export function TypingBar({
       </View>
       <ActionButton
         label="Next"
+        repeatable
         emphasis="tonal"
         disabled={cell === AIM_CELLS.at(-1)}
         onPress={onNext}

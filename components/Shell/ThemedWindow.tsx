@@ -14,6 +14,7 @@ import { useSettings } from "../../providers/SettingsProvider";
 import { darkTheme, lightTheme } from "../ui/theme";
 import { useAnyDialogOpen } from "../ui/Dialog";
 import { Icon, type IconName } from "../ui/Icon";
+import { DoubleTapGuard } from "./DoubleTapGuard";
 import { ToastHost } from "./ToastHost";
 
 const PAPER_SETTINGS = {
@@ -71,17 +72,19 @@ export function ThemedWindow({ children }: { children: ReactNode }) {
       <StatusBar style={theme.dark ? "light" : "dark"} />
       {/* Inside, so that the home bar's inset goes when the keyboard covers it. */}
       <SafeAreaProvider>
-        <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
-          {/* Never flattened, or each dialog would re-parent the whole navigator. */}
-          <View
-            collapsable={false}
-            aria-hidden={isBehindDialog}
-            style={styles.fill}
-          >
-            <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
-          </View>
-        </PaperProvider>
-        <ToastHost theme={theme} />
+        <DoubleTapGuard>
+          <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+            {/* Never flattened, or each dialog would re-parent the whole navigator. */}
+            <View
+              collapsable={false}
+              aria-hidden={isBehindDialog}
+              style={styles.fill}
+            >
+              <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
+            </View>
+          </PaperProvider>
+          <ToastHost theme={theme} />
+        </DoubleTapGuard>
       </SafeAreaProvider>
     </KeyboardAvoidingView>
   );

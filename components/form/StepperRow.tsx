@@ -24,6 +24,7 @@ export function StepperRow({
 }: StepperRowProps) {
   const { colors } = useAppTheme();
   const button = {
+    repeatable: true,
     color: colors.onPrimaryContainer,
     style: { backgroundColor: colors.primaryContainer },
   };

@@ -1,6 +1,7 @@
 import { Keyboard } from "react-native";
 import { useEditor } from "../../providers/EditorProvider";
 import { useMapLink } from "../../providers/mapLink";
+import { tapGuard } from "../../services/tapGuard";
 import { toasts } from "../../services/toasts";
 import type { LatLon } from "../../types/geo";
 import type { MessageOf } from "../../types/mapMessages";
@@ -57,7 +58,13 @@ export function useMapTaps() {
   useMapEvent("mapTap", (tap) => {
     Keyboard.dismiss();
     const { mode, hasPopover } = editor.store.getState();
-    const { point } = tap;
+    const { point, at, item } = tap;
+    // These can bring a question, a toast, a card or the panel under the finger. After others it may drag at once.
+    if (
+      at &&
+      (mode.kind === "placeTower" || item?.group === "towers" || isTyping)
+    )
+      tapGuard.cover(at);
     // The tap that puts a popover or the keyboard away does nothing else.
     if (hasPopover || isTyping) return undefined;
     switch (mode.kind) {

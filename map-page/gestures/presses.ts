@@ -1,3 +1,4 @@
+import { DOUBLE_TAP_REACH, isSecondTap } from "../../utils/doubleTap";
 import type { ScreenPoint } from "../viewport/view";
 
 /** What a finger takes hold of. A press ends in one of a tap, a long press, a drop or a cancel. */
@@ -38,15 +39,18 @@ interface Press {
   /** Null until the press becomes a drag. */
   travel: ScreenPoint | null;
   awaitsFrame: boolean;
+  /** It landed where a tap has just been, so it is no tap, and its wobble is no drag. */
+  isSecond: boolean;
 }
 
-/** Tells taps, long presses and drags apart. Every draggable thing on the map is a `DragTarget`. */
+/** Tells taps, long presses and drags apart; a double tap is one tap. Every draggable thing on the map is a `DragTarget`. */
 export function trackPresses({
   dragTargetAt,
   onTap,
   nextFrame,
 }: PressHandlers) {
   let press: Press | null = null;
+  let lastTap: Finger | null = null;
 
   function cancel() {
     const ended = press;
@@ -60,7 +64,8 @@ export function trackPresses({
     const { landed, dragTarget } = moved;
     const travel = { x: finger.x - landed.x, y: finger.y - landed.y };
     if (!moved.travel) {
-      const slop = dragTarget.pansMap ? PAN_SLOP_PX : DRAG_SLOP_PX;
+      const dragSlop = moved.isSecond ? DOUBLE_TAP_REACH : DRAG_SLOP_PX;
+      const slop = dragTarget.pansMap ? PAN_SLOP_PX : dragSlop;
       if (Math.abs(travel.x) + Math.abs(travel.y) < slop) return;
       dragTarget.onStart?.();
     }
@@ -75,12 +80,15 @@ export function trackPresses({
 
   function lift(finger: Finger) {
     if (press?.landed.id !== finger.id) return;
-    const { landed, dragTarget, travel } = press;
+    const { landed, dragTarget, travel, isSecond } = press;
     press = null;
     const isLong = finger.timeMs - landed.timeMs >= LONG_PRESS_MS;
     if (travel) dragTarget.onDrop?.(travel);
     else if (isLong && dragTarget.onLongPress) dragTarget.onLongPress();
-    else onTap({ x: landed.x, y: landed.y });
+    else {
+      lastTap = finger;
+      if (!isSecond) onTap({ x: landed.x, y: landed.y });
+    }
   }
 
   return {
@@ -88,7 +96,13 @@ export function trackPresses({
     land(finger: Finger) {
       cancel();
       const dragTarget = dragTargetAt(finger) ?? MAP_PAN;
-      press = { landed: finger, dragTarget, travel: null, awaitsFrame: false };
+      press = {
+        landed: finger,
+        dragTarget,
+        travel: null,
+        awaitsFrame: false,
+        isSecond: isSecondTap(lastTap, finger),
+      };
     },
     move,
     lift,

@@ -1,4 +1,11 @@
 import type { Page } from "@playwright/test";
+import { setTimeout as sleep } from "node:timers/promises";
+import {
+  DOUBLE_TAP_MS,
+  isSamePlace,
+  isSecondTap,
+  type Touch,
+} from "../../../utils/doubleTap";
 
 export interface Point {
   x: number;
@@ -12,10 +19,15 @@ const between = (from: Point, to: Point, share: number) => ({
   y: from.y + (to.y - from.y) * share,
 });
 
-/** Real touch input, through the browser's own gesture recognition. */
+/**
+ * Real touch input, through the browser's own gesture recognition. A touch waits only if it would be
+ * the second of a double tap. A locator's `tap` does so by itself, since the app covers that place.
+ */
 export async function fingersOn(page: Page) {
   const session = await page.context().newCDPSession(page);
   let held: Point[] = [];
+  let pressedAt: Point | undefined;
+  let lastTap: Touch | null = null;
 
   async function touch(
     type: "touchStart" | "touchMove" | "touchEnd",
@@ -28,9 +40,36 @@ export async function fingersOn(page: Page) {
     });
   }
 
+  async function avoidDoubleTap(at: Point) {
+    if (isSecondTap(lastTap, { ...at, timeMs: Date.now() }))
+      await sleep(DOUBLE_TAP_MS);
+    const isCovered = () =>
+      page.evaluate(
+        ({ x, y }) =>
+          document.elementFromPoint(x, y)?.matches("[data-testid=tap-cover]"),
+        at,
+      );
+    while (await isCovered()) await sleep(50);
+  }
+
+  /** Taps each point in turn, without waiting for the app to take one up. */
+  async function tapInTurn(points: Point[], gapMs: number) {
+    await avoidDoubleTap(points[0]!);
+    const sent = [];
+    for (const [index, point] of points.entries()) {
+      if (index > 0) await sleep(gapMs);
+      sent.push(touch("touchStart", [point]), touch("touchEnd", []));
+    }
+    await Promise.all(sent);
+    lastTap = { ...points.at(-1)!, timeMs: Date.now() };
+  }
+
   /** Adds fingers to those already down. */
-  const press = (...points: Point[]) =>
-    touch("touchStart", [...held, ...points]);
+  async function press(...points: Point[]) {
+    pressedAt = points[0]!;
+    if (held.length === 0) await avoidDoubleTap(pressedAt);
+    await touch("touchStart", [...held, ...points]);
+  }
 
   /** Slides each finger that is down to its target. */
   async function slide(targets: Point[], steps = 8) {
@@ -47,8 +86,11 @@ export async function fingersOn(page: Page) {
 
   /** Rests first, so that the map does not coast. */
   async function lift() {
+    const [at] = held;
     await page.waitForTimeout(80);
     await touch("touchEnd", []);
+    if (at && pressedAt && isSamePlace(at, pressedAt))
+      lastTap = { ...at, timeMs: Date.now() };
   }
 
   const across = ({ x, y }: Point, gap: number) => [
@@ -60,7 +102,11 @@ export async function fingersOn(page: Page) {
     press,
     slide,
     lift,
-    tap: ({ x, y }: Point) => page.touchscreen.tap(x, y),
+    tapInTurn,
+    tap: (at: Point) => tapInTurn([at], 0),
+    /** The second tap lands a little off, as a glove's does. */
+    doubleTap: (at: Point, gapMs = 150) =>
+      tapInTurn([at, { x: at.x + 6, y: at.y - 5 }], gapMs),
     async drag(from: Point, to: Point) {
       await press(from);
       await slide([to]);

@@ -66,7 +66,7 @@ export function monkeyOn(page: Page, fingers: Fingers, actions: number) {
   const draws = sample(nat(999_999), {
     seed: 120240,
     unbiased: true,
-    numRuns: actions * 8,
+    numRuns: actions * 10,
   });
   const random = () => draws.pop()! / 1e6;
   const pick = <Item>(items: readonly Item[]) =>
@@ -81,9 +81,15 @@ export function monkeyOn(page: Page, fingers: Fingers, actions: number) {
     };
   }
 
+  /** One tap in five is a double tap. */
+  const tap = (at: Point) =>
+    random() < 0.2
+      ? fingers.doubleTap(at, 50 + random() * 200)
+      : fingers.tap(at);
+
   async function tapOneOf(selector: string) {
     const at = pick(await reachable(page, selector));
-    if (at) await fingers.tap(at);
+    if (at) await tap(at);
     return at !== undefined;
   }
 
@@ -112,7 +118,7 @@ export function monkeyOn(page: Page, fingers: Fingers, actions: number) {
   let lastTap = { x: 195, y: 260 };
   const weighted: [number, () => Promise<unknown>][] = [
     [48, () => tapOneOf("[role=button],[role=radio],[role=switch]")],
-    [24, () => fingers.tap((lastTap = onMap()))],
+    [24, () => tap((lastTap = onMap()))],
     [12, () => typeInto("input:not([aria-label=Search]),textarea", TEXTS)],
     [
       2,

@@ -17,8 +17,9 @@ import { PORTRAIT } from "../support/browser";
 import { drawnAzimuth } from "../support/drawnSite";
 import { barWaysOut, failWrites, monkeyOn } from "../support/monkey";
 import { sampleProject } from "../../support/sampleSites";
+import { expectLockHeld, tellActsToMap } from "./lockWatch";
 
-const ACTIONS = 2000;
+const ACTIONS = Number(process.env.WALK_ACTIONS ?? 2000);
 const CHECK_EVERY = 250;
 const SITE = sampleProject();
 
@@ -27,7 +28,7 @@ async function mendAndSave(app: App, page: Page) {
   await failWrites(page, false);
   await page.setViewportSize(PORTRAIT);
   await expect(async () => {
-    for (const name of ["Discard", "Unfold panel"])
+    for (const name of ["Cancel", "Discard", "Unfold panel"])
       if (await app.button(name).count()) await app.tap(name);
     if (await app.field("Label").count())
       await app.field("Label").fill("Mended");
@@ -78,7 +79,7 @@ function drawingOf(messages: Overlays[]) {
 // Painting takes most of the time, and this test is not about looks.
 test.use({ deviceScaleFactor: 1 });
 
-test("after 2,000 random actions, with rotation, failed writes and lost network, what is drawn is what is stored", async ({
+test("after 2,000 random actions, with double taps, rotation, failed writes and lost network, the lock has held and what is drawn is what is stored", async ({
   app,
   fingers,
   page,
@@ -91,6 +92,7 @@ test("after 2,000 random actions, with rotation, failed writes and lost network,
   await page.addInitScript("window.open = () => null");
   await app.startIn(SITE);
   await barWaysOut(page);
+  await tellActsToMap(page);
   const map = await app.map();
   const act = monkeyOn(page, fingers, ACTIONS);
 
@@ -99,6 +101,7 @@ test("after 2,000 random actions, with rotation, failed writes and lost network,
     if (done % CHECK_EVERY > 0) continue;
 
     await mendAndSave(app, page);
+    await expectLockHeld(map);
     const stored = await storedProject(page);
     const sectors = drawnSectors(stored);
     await expect
@@ -124,4 +127,11 @@ test("after 2,000 random actions, with rotation, failed writes and lost network,
   }
   const { markers, footprints } = await storedProject(page);
   expect(markers.length + footprints.length).toBeGreaterThan(0);
+  expect(await expectLockHeld(map)).toEqual(
+    expect.arrayContaining([
+      "Move anyway",
+      "Undo",
+      expect.stringMatching(/^type/),
+    ]),
+  );
 });

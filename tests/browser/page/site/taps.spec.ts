@@ -30,19 +30,19 @@ for (const platform of ["ios", "android"] as const) {
   });
 }
 
-test("quick taps all arrive at their places, and never zoom", async ({
+test("quick taps all arrive at their places, a double tap arrives once, and none zooms", async ({
   map,
   fingers,
 }) => {
   await map.send(lookAt({ lat: 55.78, lon: 37.55 }, 18));
   const taps = [
     MIDDLE,
-    MIDDLE,
-    moved(MIDDLE, 6, 4),
+    moved(MIDDLE, 32, 0),
+    moved(MIDDLE, 32, 32),
     { x: 3, y: 3 },
     { x: 386, y: 840 },
   ];
-  for (const tap of taps) await fingers.tap(tap);
+  await fingers.tapInTurn([MIDDLE, moved(MIDDLE, 6, 4), ...taps], 50);
   const received = await map.received("mapTap");
   expect(received).toHaveLength(taps.length);
   const project = await projectionOf(map);

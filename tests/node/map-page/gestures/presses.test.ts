@@ -53,6 +53,22 @@ test("a wobble is a tap where the finger landed, however long it lasts", () => {
   expect(log).toEqual(["tap 100,50"]);
 });
 
+test("a burst of taps on one place is one tap, and its wobble drags nothing", () => {
+  const { log, presses } = setUp();
+  presses.lift(finger(100, 50));
+  for (const [from, to, timeMs] of [
+    [110, 125, 300],
+    [105, 105, 600],
+    [105, 105, 1100],
+    [110, 160, 1300],
+  ] as const) {
+    presses.land(finger(from, timeMs));
+    presses.move(finger(to, timeMs + 20));
+    presses.lift(finger(to, timeMs + 50));
+  }
+  expect(log).toEqual(["tap 100,50", "tap 105,50", "start", "drop 50,0"]);
+});
+
 test("a cancelled drag reports nothing more", () => {
   const { log, presses, showFrame } = setUp();
   presses.move(finger(130, 10));
