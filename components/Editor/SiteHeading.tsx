@@ -80,6 +80,7 @@ const styles = StyleSheet.create({
   },
   place: { flex: 1, paddingLeft: 2 },
   name: { flexDirection: "row", alignItems: "baseline", gap: 4 },
-  shrinks: { flexShrink: 1 },
-  coordinates: { fontSize: 13 },
+  // With the ground's height, three lines fit in the height of the buttons beside them.
+  shrinks: { flexShrink: 1, lineHeight: 19 },
+  coordinates: { fontSize: 13, lineHeight: 15 },
 });

@@ -2,16 +2,18 @@ import { useState } from "react";
 import { Text } from "react-native-paper";
 import { useElevationFiles } from "../../hooks/elevation/useElevationFiles";
 import {
-  useImportProgress,
+  useAddElevationFiles,
+  useRunningImport,
   useRemoveElevationFile,
 } from "../../hooks/elevation/useElevationImport";
 import type { ElevationFile } from "../../types/elevation";
 import { fileSize, hgtName } from "../../utils/elevation/hgt";
 import { formatBytes } from "../../utils/files/bytes";
+import { ActionButton } from "../ui/ActionButton";
 import { Dialog } from "../ui/Dialog";
 import { Icon } from "../ui/Icon";
 import { ListRow } from "../ui/ListRow";
-import { AddElevation } from "./AddElevation";
+import { ImportProgress } from "./ImportProgress";
 
 const SPACING = { 1201: "3 arc-seconds", 3601: "1 arc-second" };
 
@@ -23,7 +25,7 @@ export function ElevationFiles() {
         Terrain and ground heights come from SRTM .hgt files, zipped or not.
         They serve every project, with no signal.
       </Text>
-      <AddElevation />
+      <AddOrProgress />
       {files?.map((file) => (
         <FileRow key={file.name} file={file} />
       ))}
@@ -31,9 +33,19 @@ export function ElevationFiles() {
   );
 }
 
+function AddOrProgress() {
+  const running = useRunningImport();
+  const add = useAddElevationFiles();
+  return running ? (
+    <ImportProgress {...running} />
+  ) : (
+    <ActionButton label="Add elevation file" emphasis="tonal" onPress={add} />
+  );
+}
+
 function FileRow({ file }: { file: ElevationFile }) {
   const remove = useRemoveElevationFile();
-  const isImporting = useImportProgress((progress) => progress !== null);
+  const isImporting = useRunningImport((running) => running !== null);
   const [isAsking, setAsking] = useState(false);
   const close = () => setAsking(false);
   const name = hgtName(file);

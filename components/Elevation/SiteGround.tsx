@@ -35,5 +35,5 @@ export const SiteGround = memo(function SiteGround() {
 });
 
 const styles = StyleSheet.create({
-  line: { fontSize: 13 },
+  line: { fontSize: 12, lineHeight: 14 },
 });

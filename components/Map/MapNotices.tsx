@@ -17,8 +17,8 @@ export function MapNotices() {
   return (
     <>
       <MapFailureNotice />
-      <ImageryNotice />
       {isTerrain && <TerrainNotice />}
+      <ImageryNotice />
       {isOffMap && (
         <Notice
           tone="warning"

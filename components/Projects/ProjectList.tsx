@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 import {
   FlatList,
   StyleSheet,
+  View,
   type StyleProp,
   type ViewStyle,
 } from "react-native";
@@ -80,8 +81,10 @@ export function ProjectList({ query, onShowAll }: ProjectListProps) {
         title="No site projects yet"
         text="Place a tower on the map and draw its sectors."
       >
-        <NewProjectButton />
-        <ExampleButton />
+        <View style={styles.starts}>
+          <NewProjectButton />
+          <ExampleButton />
+        </View>
       </EmptyState>
     );
   }
@@ -120,6 +123,12 @@ export function ProjectList({ query, onShowAll }: ProjectListProps) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  starts: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    gap: 8,
+  },
   list: { padding: 14, paddingBottom: 78 },
   create: { minHeight: 56, paddingHorizontal: 22, boxShadow: SHADOW },
   floating: {

@@ -1,4 +1,3 @@
-import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { RADIUS, SHADOW, useAppTheme } from "./theme";
@@ -12,8 +11,6 @@ export type NoticeProps = {
   detail?: string | undefined;
   tone?: "warning" | "plain";
   action?: { label: string; onPress: () => void } | undefined;
-  /** Controls, where one action is not enough. */
-  children?: ReactNode;
 };
 
 /** A strip that stays for as long as what it says is true. */
@@ -23,7 +20,6 @@ export function Notice({
   detail,
   tone = "plain",
   action,
-  children,
 }: NoticeProps) {
   const { colors } = useAppTheme();
   const [backgroundColor, color] =
@@ -37,7 +33,7 @@ export function Notice({
       style={[
         styles.notice,
         { backgroundColor },
-        !action && !children && styles.untouchable,
+        !action && styles.untouchable,
       ]}
     >
       <View style={styles.message}>
@@ -52,7 +48,6 @@ export function Notice({
         </Text>
       )}
       {action && <ActionButton emphasis="main" {...action} />}
-      {children}
     </View>
   );
 }

@@ -12,13 +12,13 @@ import { hgtName } from "../../utils/elevation/hgt";
 import { FileProblem } from "../../utils/files/fileProblem";
 import { elevationFilesQuery } from "./useElevationFiles";
 
-export interface ImportProgress {
+export interface RunningImport {
   percent: number;
   cancel: () => void;
 }
 
 /** Null unless an import is running. It goes on when the user leaves the screen that began it. */
-export const useImportProgress = create<ImportProgress | null>(() => null);
+export const useRunningImport = create<RunningImport | null>(() => null);
 
 const ADD_KEY = ["addElevationFiles"];
 
@@ -32,8 +32,8 @@ async function importWithProgress(picked: ReadableFile[]) {
   const { signal } = controller;
   function onProgress(share: number) {
     const percent = Math.floor(share * 100);
-    if (percent !== useImportProgress.getState()?.percent) {
-      useImportProgress.setState({ percent, cancel }, true);
+    if (percent !== useRunningImport.getState()?.percent) {
+      useRunningImport.setState({ percent, cancel }, true);
     }
   }
   onProgress(0);
@@ -63,7 +63,7 @@ export function useAddElevationFiles() {
           : "The file could not be read or stored. If it is in a cloud drive, download it first.";
       toasts.warn(`Nothing added. ${cause}`);
     },
-    onSettled: () => useImportProgress.setState(null, true),
+    onSettled: () => useRunningImport.setState(null, true),
   });
   return () => {
     if (!client.isMutating({ mutationKey: ADD_KEY })) mutate();

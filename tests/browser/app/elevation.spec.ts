@@ -14,6 +14,8 @@ test("Terrain takes the file that it asks for, which outlasts a restart and can 
   await app.startIn(sampleProject({ mapLayer: "terrain" }));
   await expect(app.text("Terrain needs N39W105.hgt")).toBeVisible();
 
+  const mapMiddle = await app.mapMiddle();
+
   const damaged = zipped("a.zip", [named("N39W105.hgt", PLATEAU)], 0);
   damaged.buffer[2e6]! ^= 1;
   await pickElevation(page, damaged);
@@ -21,6 +23,7 @@ test("Terrain takes the file that it asks for, which outlasts a restart and can 
   await pickElevation(page, gzipped(named("n39w105 (1).hgt", PLATEAU)));
   await expect(app.text("Ground 1,609 m")).toBeVisible();
   await expect(app.text("Terrain needs")).toHaveCount(0);
+  expect(await app.mapMiddle()).toEqual(mapMiddle);
 
   await app.restart();
   await page.getByRole("tab", { name: "Settings" }).tap();

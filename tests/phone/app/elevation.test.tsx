@@ -82,7 +82,7 @@ test("Terrain names the file that it needs, and with it the site and Measure giv
   expect(screen.queryByText(/Terrain needs/)).toBeNull();
 
   await lookAt(IN_VOID);
-  expect(screen.getByText(/N39W105.hgt has no heights/)).toBeOnTheScreen();
+  expect(screen.getByText(/N39W105.hgt has a gap here/)).toBeOnTheScreen();
   await pick(slope(900));
   expect(await screen.findByText("Ground 900 m")).toBeOnTheScreen();
 

@@ -1,25 +1,10 @@
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import {
-  useAddElevationFiles,
-  useImportProgress,
-  type ImportProgress,
-} from "../../hooks/elevation/useElevationImport";
+import type { RunningImport } from "../../hooks/elevation/useElevationImport";
 import { ActionButton } from "../ui/ActionButton";
 import { useAppTheme } from "../ui/theme";
 
-/** The button that adds elevation files, and in its place their progress. */
-export function AddElevation() {
-  const progress = useImportProgress();
-  const add = useAddElevationFiles();
-  return progress ? (
-    <Progress {...progress} />
-  ) : (
-    <ActionButton label="Add elevation file" emphasis="tonal" onPress={add} />
-  );
-}
-
-function Progress({ percent, cancel }: ImportProgress) {
+export function ImportProgress({ percent, cancel }: RunningImport) {
   const { colors } = useAppTheme();
   return (
     <View style={styles.row}>
@@ -30,8 +15,6 @@ function Progress({ percent, cancel }: ImportProgress) {
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuenow={percent}
-        // A notice around it would read out every step.
-        aria-live="off"
         style={styles.progress}
       >
         <Text variant="labelLarge">Adding… {percent}%</Text>
