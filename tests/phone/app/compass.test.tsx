@@ -1,4 +1,4 @@
-import { screen } from "expo-router/testing-library";
+import { fireEvent, screen } from "expo-router/testing-library";
 import { lightTheme } from "../../../components/ui/theme";
 import {
   bannerColour,
@@ -13,8 +13,10 @@ import {
 import { location } from "../../doubles/location";
 import {
   field,
+  open,
   press,
   setAppState,
+  start,
   startIn,
   type,
   wait,
@@ -145,4 +147,33 @@ test("it aims at the unsaved draft, stops off screen, and leaves the draft intac
   expect(sensors.areRunning()).toBe(false);
   expect(location.watches()).toEqual({ gps: 0, heading: 0 });
   expect(field("S2 azimuth")).toHaveDisplayValue(/^130/);
+});
+
+async function openTab(name: string) {
+  await fireEvent.press(await screen.findByLabelText(name));
+  await wait();
+}
+
+test("the tab aims at a saved project, and follows its next save", async () => {
+  await start(SITE);
+  await openTab("Compass");
+  await wait();
+  await findNorth();
+  await hold(90);
+  expectText("No target");
+  await press("Choose a project");
+  await press(SITE.name, "radio");
+  await wait();
+  expectText("Turn right 10°");
+
+  await openTab("Projects");
+  expect(sensors.areRunning()).toBe(false);
+  await open(SITE.name);
+  await type("S1 azimuth", "70");
+  await press("Save");
+  await press("Back");
+  await openTab("Compass");
+  await findNorth();
+  await hold(90);
+  expectText("Turn left 20°");
 });

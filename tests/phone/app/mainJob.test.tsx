@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "expo-router/testing-library";
+import { act, fireEvent, screen } from "expo-router/testing-library";
 import { Platform } from "react-native";
 import { listProjects, openProject } from "../../../services/storage/projects";
 import { phoneStore } from "../../doubles/phoneStore";
@@ -14,15 +14,30 @@ import {
   pressHardwareBack,
   restart,
   rotate,
+  search,
   start,
   startIn,
+  tapField,
   type,
   wait,
 } from "../support/phone";
+import { focus } from "../../doubles/textInput";
 
 const TOWER = { lat: 55.78, lon: 37.55 };
 const drawnAzimuths = () =>
   mapPage.drawn("site")?.sectors.map(({ azimuthDeg }) => azimuthDeg);
+
+async function startNewSite() {
+  await start();
+  await press("New project");
+  await mapPage.start();
+  await mapPage.says({
+    type: "mapTap",
+    point: TOWER,
+    sector: null,
+    item: null,
+  });
+}
 
 test("place a tower, type its sectors, pick a layer, save, restart and reopen", async () => {
   await start();
@@ -114,15 +129,7 @@ test("a failed write says so and keeps the draft, which then saves", async () =>
 });
 
 test("leaving a new site asks, then asks for its name, then leaves", async () => {
-  await start();
-  await press("New project");
-  await mapPage.start();
-  await mapPage.says({
-    type: "mapTap",
-    point: TOWER,
-    sector: null,
-    item: null,
-  });
+  await startNewSite();
   await (Platform.OS === "android" ? pressHardwareBack() : press("Back"));
   expect(screen.getByText("Unsaved changes")).toBeOnTheScreen();
   await press("Save");
@@ -133,4 +140,67 @@ test("leaving a new site asks, then asks for its name, then leaves", async () =>
   expect((await listProjects()).projects).toMatchObject([
     { name: "Mill Lane", centre: TOWER },
   ]);
+});
+
+const BY_NEXT = Object.entries({
+  "S1 azimuth": "10",
+  "S1 beamwidth": "65",
+  "S1 length": "400",
+  "S2 azimuth": "145",
+  "S2 beamwidth": "33",
+  "S2 length": "600",
+  "S3 azimuth": "260",
+  "S3 beamwidth": "90",
+  "S3 length": "800",
+});
+const focusedName = () => focus.field()?.props["aria-label"];
+
+test("all nine sector fields are typed by Next under one keyboard, saved and reopened", async () => {
+  await startNewSite();
+  await tapField("S1 azimuth");
+  for (const [name, text] of BY_NEXT) {
+    expect(focusedName()).toBe(name);
+    expect(field(name)).toBeVisible();
+    await type(name, text);
+    await press(name === "S3 length" ? "Done" : "Next");
+  }
+  expect(focus.field()).toBeNull();
+  await press("Save");
+  await type("Project name", "Depot roof");
+  await press("Save");
+
+  await restart();
+  await open("Depot roof");
+  for (const [name, text] of BY_NEXT)
+    expect(field(name)).toHaveDisplayValue(new RegExp(`^${text}(\\.0)?$`));
+  expect(mapPage.drawn("site")).toMatchObject({
+    centre: TOWER,
+    sectors: [10, 145, 260].map((azimuthDeg) => ({ azimuthDeg })),
+  });
+});
+
+test.each(["focus", "keyboard"] as const)(
+  "no field is hidden for the one typed in before it, when the %s is reported first",
+  async (first) => {
+    await startIn(sampleProject());
+    await tapField("Search", first);
+    await search("55.78, 37.55");
+    await act(focus.drop);
+    await tapField("S2 azimuth", first);
+    expect(field("S2 azimuth")).toBeVisible();
+    await press("Done");
+
+    await rotate(LANDSCAPE);
+    await tapField("Search", first);
+    expect(field("Search")).toBeVisible();
+  },
+);
+
+test("a field that keeps the focus while its keyboard is away has Next when it returns", async () => {
+  await startIn(sampleProject());
+  await tapField("S1 azimuth");
+  await keyboard("Hide");
+  await keyboard("Show");
+  await press("Next");
+  expect(focusedName()).toBe("S1 beamwidth");
 });
