@@ -1,8 +1,9 @@
+import { debounce } from "es-toolkit";
 import { receive, send } from "./bridge";
 import { createViewport } from "./viewport/viewport";
 import { createMoves } from "./viewport/moves";
 import { describeView } from "./viewport/describeView";
-import { fromScreen } from "./viewport/view";
+import { createTapReader } from "./taps";
 import { createItemLayer } from "./items/itemLayer";
 import { addDiv } from "./dom";
 import { createImagery } from "./imagery/imagery";
@@ -46,16 +47,25 @@ const terrain = createTerrainLayer(terrainLayer, viewport, {
   isClear: (rect) => site.isClear(rect) && items.isClear(rect),
   showInterval: site.setContourInterval,
 });
-// A project is framed as it opens, before the imagery can say how deep it goes.
-const moves = createMoves(viewport, (point) =>
-  imagerySettled.then(() => imagery.deepestZoomAt(point)),
-);
+const moves = createMoves(viewport, {
+  // A project is fitted as it opens, before the imagery can say how deep it goes.
+  deepestZoomAt: (point) =>
+    imagerySettled.then(() => imagery.deepestZoomAt(point)),
+  freeSpace: site.freeSpace,
+});
+const readTap = createTapReader(viewport, { site, tools, items });
+
+const moveLabelsOffLines = () => items.avoidLines(site.lines());
+// Not for each key or each frame of a drag, which would then cost more on a crowded site.
+const moveLabelsAfterPause = debounce(moveLabelsOffLines, 250);
+viewport.onRest(moveLabelsOffLines);
 
 function setLayout(layout: Layout) {
   document.body.classList.toggle("dark", layout.dark);
   overlayLayers.style.setProperty("--credits", `${creditsTop(layout)}px`);
   imagery.setInsets(layout.insets);
   site.setLayout(layout);
+  moves.uncover();
   terrain.configure({ dark: layout.dark, units: layout.units });
   terrain.makeWay();
 }
@@ -66,28 +76,29 @@ viewport.onRest((view) =>
 viewport.onTap((at) => {
   const url = imagery.linkAt(at);
   if (url) return send({ type: "openLink", url });
-  send({
-    type: "mapTap",
-    point: fromScreen(viewport.view(), at),
-    at,
-    sector: site.sectorAt(at),
-    item: tools.itemAt(at) ?? items.itemAt(at),
-  });
+  const tap = readTap(at);
+  // Selecting it may unfold the panel or open a card.
+  if (tap.item) moves.keepInView(tap.point);
+  send(tap);
 });
 
 receive((message) => {
   switch (message.type) {
     case "setCenter":
-      if (message.exact) return moves.showExactly(message);
-      return moves.showWithinImagery((deepest) => ({
-        centre: message.centre,
-        zoom: Math.min(message.zoom, deepest),
-      }));
+      return message.exact
+        ? moves.showExactly(message)
+        : moves.showPlace(message);
+    case "reveal":
+      return moves.reveal(message.point);
     case "fitSite":
-      return moves.showWithinImagery(site.chooseView());
+      return moves.showSite({ choose: site.fit, isCovered: site.isCovered });
     case "zoomBy":
-      return moves.zoomBy(message.levels);
+      return moves.zoomBy(message.levels, site.centreInView());
     case "setOverlays":
+      if (message.site !== undefined) {
+        moves.endFit();
+        moveLabelsAfterPause();
+      }
       items.update(message);
       tools.update(message);
       terrain.makeWay();

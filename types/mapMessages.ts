@@ -34,6 +34,8 @@ const toPage = v.variant("type", [
   /** `exact` restores a view; otherwise the zoom stops at the deepest imagery there. */
   message("setCenter", { centre: latLon, zoom: finite, exact: v.boolean() }),
   message("fitSite", {}),
+  /** Pans only if the point is off the screen or under a control. */
+  message("reveal", { point: latLon }),
   message("zoomBy", { levels: finite }),
   message("setLayer", { layer: v.picklist(MAP_LAYERS) }),
   /** The elevation files to draw: none on any layer but Terrain. */
@@ -110,13 +112,14 @@ const fromPage = v.variant("type", [
   message("ready", {}),
   message("failed", {}),
   message("viewChanged", { view: mapView }),
-  /** `sector` and `item` are what lay under the finger, if anything. */
+  /** `sector`, `item` or the pin is what the finger meant, if anything. */
   message("mapTap", {
     point: latLon,
     /** Where the finger was, in CSS pixels from the top left corner. */
     at: v.optional(v.object({ x: finite, y: finite })),
     sector: v.nullable(sectorLabel),
     item: v.nullable(itemRef),
+    isOnPin: v.exactOptional(v.literal(true)),
   }),
   message("pinDrag", { phase: dragPhase, point: latLon }),
   message("azimuthDrag", {

@@ -24,10 +24,3 @@ export function clipLine(line: Line, rect: ScreenRect): Line {
 
 export const clipOutline = (outline: Line, rect: ScreenRect): Line =>
   PolyUtil.clipPolygon(outline.map(toPoint), toBounds(rect));
-
-export const distanceToLine = (at: ScreenPoint, line: Line) =>
-  Math.min(
-    ...segmentsOf(line).map(([from, to]) =>
-      LineUtil.pointToSegmentDistance(toPoint(at), toPoint(from), toPoint(to)),
-    ),
-  );

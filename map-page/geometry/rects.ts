@@ -75,6 +75,16 @@ export const fits = (rect: ScreenRect, { area, taken }: FreeSpace) =>
   rect.y + rect.height <= area.y + area.height + EPSILON &&
   !taken.some((other) => overlap(rect, other));
 
+/** The middle of the screen, or the nearest point with as much free space round it as can be had. */
+export function clearMiddle({ width, height }: Size, space: FreeSpace) {
+  const middle = { x: width / 2, y: height / 2 };
+  for (const reach of [64, 44, 24]) {
+    const clear = nearestFit(squareAround(middle, reach), space);
+    if (clear) return middleOf(clear);
+  }
+  return middle;
+}
+
 /** The shortest move that makes `wanted` fit, or null if it fits nowhere. */
 export function nearestFit(
   wanted: ScreenRect,

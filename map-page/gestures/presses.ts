@@ -13,6 +13,8 @@ export interface DragTarget {
   onCancel?(): void;
   /** Comes on lifting, so that a hold that turns into a drag is only a drag. */
   onLongPress?(): void;
+  /** True once lifting would be a long press, and false when the finger then moves or leaves. */
+  onHold?(isHeld: boolean): void;
 }
 
 export interface Finger extends ScreenPoint {
@@ -29,6 +31,8 @@ interface PressHandlers {
 /** A gloved tap wobbles. Travel is across plus down, as Leaflet measures it. */
 export const PAN_SLOP_PX = 10;
 const DRAG_SLOP_PX = 5;
+/** A finger that is held still wobbles by three pixels each way. */
+const HOLD_SLOP_PX = 9;
 const LONG_PRESS_MS = 600;
 
 const MAP_PAN: DragTarget = { pansMap: true };
@@ -50,9 +54,16 @@ export function trackPresses({
   nextFrame,
 }: PressHandlers) {
   let press: Press | null = null;
+  let holdTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function endHold() {
+    clearTimeout(holdTimer);
+    press?.dragTarget.onHold?.(false);
+  }
   let lastTap: Finger | null = null;
 
   function cancel() {
+    endHold();
     const ended = press;
     press = null;
     if (ended?.travel) ended.dragTarget.onCancel?.();
@@ -64,9 +75,11 @@ export function trackPresses({
     const { landed, dragTarget } = moved;
     const travel = { x: finger.x - landed.x, y: finger.y - landed.y };
     if (!moved.travel) {
-      const dragSlop = moved.isSecond ? DOUBLE_TAP_REACH : DRAG_SLOP_PX;
+      const firstSlop = dragTarget.onLongPress ? HOLD_SLOP_PX : DRAG_SLOP_PX;
+      const dragSlop = moved.isSecond ? DOUBLE_TAP_REACH : firstSlop;
       const slop = dragTarget.pansMap ? PAN_SLOP_PX : dragSlop;
       if (Math.abs(travel.x) + Math.abs(travel.y) < slop) return;
+      endHold();
       dragTarget.onStart?.();
     }
     moved.travel = travel;
@@ -80,6 +93,7 @@ export function trackPresses({
 
   function lift(finger: Finger) {
     if (press?.landed.id !== finger.id) return;
+    endHold();
     const { landed, dragTarget, travel, isSecond } = press;
     press = null;
     const isLong = finger.timeMs - landed.timeMs >= LONG_PRESS_MS;
@@ -103,6 +117,8 @@ export function trackPresses({
         awaitsFrame: false,
         isSecond: isSecondTap(lastTap, finger),
       };
+      if (dragTarget.onHold)
+        holdTimer = setTimeout(dragTarget.onHold, LONG_PRESS_MS, true);
     },
     move,
     lift,

@@ -1,14 +1,8 @@
+import { distanceToRect } from "../geometry/distance";
 import type { ScreenPoint } from "../viewport/view";
 
 /** The provider's links are a line of small print, and fingers are gloved. */
 const REACH_PX = 8;
-
-function distanceTo({ x, y }: ScreenPoint, box: DOMRect) {
-  return Math.hypot(
-    Math.max(box.left - x, 0, x - box.right),
-    Math.max(box.top - y, 0, y - box.bottom),
-  );
-}
 
 /** The nearest visible https link within reach. The gesture surface lies on top, so links get no taps of their own. */
 export function linkNear(element: HTMLElement, at: ScreenPoint): string | null {
@@ -20,7 +14,7 @@ export function linkNear(element: HTMLElement, at: ScreenPoint): string | null {
     if (!url?.startsWith("https://")) continue;
     if (getComputedStyle(link).visibility !== "visible") continue;
     for (const box of link.getClientRects()) {
-      const distance = distanceTo(at, box);
+      const distance = distanceToRect(at, box);
       if (distance > reach) continue;
       reach = distance;
       nearest = url;

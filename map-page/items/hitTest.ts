@@ -1,4 +1,4 @@
-import { LineUtil, point } from "leaflet";
+import { distanceToLine } from "../geometry/distance";
 import { worldSize } from "../viewport/projection";
 import { type ScreenPoint, type View } from "../viewport/view";
 import type { ScreenRect } from "../../types/mapMessages";
@@ -30,18 +30,13 @@ function footprintRank(
   reach: number,
 ) {
   let isInside = false;
-  let toEdge = Infinity;
+
   corners.forEach((a, index) => {
     const b = corners[(index + 1) % corners.length]!;
     const crossingX = a.x + ((at.y - a.y) * (b.x - a.x)) / (b.y - a.y);
     if (a.y > at.y !== b.y > at.y && at.x < crossingX) isInside = !isInside;
-    const distance = LineUtil.pointToSegmentDistance(
-      point(at),
-      point(a),
-      point(b),
-    );
-    toEdge = Math.min(toEdge, distance);
   });
+  const toEdge = distanceToLine(at, [...corners, corners[0]!]);
   if (isInside) return toEdge;
   return toEdge <= reach ? WORLD + toEdge : Infinity;
 }
@@ -56,15 +51,11 @@ function rank(item: Item, touch: Touch) {
     : Math.hypot(item.at.x - at.x, item.at.y - at.y);
 }
 
-/** The item that a touch most likely means. Of equals it is the last, which is drawn on top. */
-export function touchedItem(items: Iterable<Item>, touch: Touch) {
-  let best: Item | null = null;
-  let bestRank = Number.MAX_VALUE;
-  for (const item of items) {
-    const itemRank = rank(item, touch);
-    if (itemRank > bestRank) continue;
-    best = item;
-    bestRank = itemRank;
-  }
-  return best;
-}
+/** The items under a touch, the likeliest first. Of equals that is the last, which is drawn on top. */
+export const touchedItems = (items: Iterable<Item>, touch: Touch) =>
+  [...items]
+    .reverse()
+    .map((item) => ({ item, rank: rank(item, touch) }))
+    .filter((each) => each.rank < Infinity)
+    .sort((a, b) => a.rank - b.rank)
+    .map(({ item }) => item);

@@ -1,17 +1,21 @@
 import type { ScreenRect } from "../../types/mapMessages";
 import type { Changes, ItemRef, Overlays } from "../../types/overlays";
 import { addDiv } from "../dom";
+import type { Line } from "../geometry/lines";
+import { worldSize } from "../viewport/projection";
 import { createLevelSwitch } from "../tiles/levelSwitch";
 import type { Viewport } from "../viewport/viewport";
 import type { ScreenPoint, View } from "../viewport/view";
 import { footprintItem, markerItem, towerItem, type Item } from "./items";
-import { touchAt, touchedItem } from "./hitTest";
+import { touchAt, touchedItems } from "./hitTest";
 import { createZoomLevel } from "./zoomLevel";
 
 export interface ItemLayer {
   update(overlays: Overlays): void;
-  /** What a finger there means: a marker before a tower, and a tower before a footprint. */
-  itemAt(at: ScreenPoint): ItemRef | null;
+  /** What a finger there may mean: markers, then towers, then footprints. */
+  itemsAt(at: ScreenPoint): ItemRef[];
+  /** Moves labels off these lines on the screen. */
+  avoidLines(lines: Line[]): void;
   /** Whether a part of the screen, at rest, has no marker or label on it. */
   isClear(rect: ScreenRect): boolean;
 }
@@ -30,8 +34,12 @@ export function createItemLayer(
     footprints: new Map(),
   };
 
+  /** In world pixels at zoom 0. */
+  let avoided: Line[] = [];
+
   const switchLevel = createLevelSwitch((level) => {
     const fresh = createZoomLevel(pane, level);
+    fresh.avoidLines(avoided);
     for (const group of Object.values(groups)) group.forEach(fresh.add);
     fresh.refresh();
     return fresh;
@@ -70,13 +78,26 @@ export function createItemLayer(
       const { left, top } = viewport.view();
       return zoomLevel.isClear({ ...rect, x: rect.x + left, y: rect.y + top });
     },
-    itemAt(at) {
+    itemsAt(at) {
       const touch = touchAt(viewport.view(), at);
-      for (const group of Object.values(groups)) {
-        const item = touchedItem(group.values(), touch);
-        if (item) return { group: item.group, id: item.id };
-      }
-      return null;
+      return Object.values(groups)
+        .flatMap((group) => touchedItems(group.values(), touch))
+        .map(({ group, id }) => ({ group, id }));
+    },
+    avoidLines(lines) {
+      const view = viewport.view();
+      const world = worldSize(view.zoom);
+      const left =
+        view.left - world * Math.floor((view.left + view.width / 2) / world);
+      const scale = 2 ** view.zoom;
+      avoided = lines.map((line) =>
+        line.map(({ x, y }) => ({
+          x: (left + x) / scale,
+          y: (view.top + y) / scale,
+        })),
+      );
+      zoomLevel.avoidLines(avoided);
+      zoomLevel.refresh();
     },
   };
 }

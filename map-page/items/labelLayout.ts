@@ -1,4 +1,6 @@
 import type { ScreenRect } from "../../types/mapMessages";
+import { crosses } from "../geometry/distance";
+import type { Line } from "../geometry/lines";
 import { grown, rectAt } from "../geometry/rects";
 import { createRectIndex } from "./rectIndex";
 import type { PointItem } from "./items";
@@ -7,6 +9,7 @@ import type { Shape } from "../tiles/shapeTiles";
 import { labelShape, type ShapeLayer } from "./shapes";
 
 const GAP = 2;
+const CLEAR_OF_LINES = 4;
 
 /** An icon that labels keep clear of, with its own label if that has found space. */
 interface LabelledIcon {
@@ -26,27 +29,43 @@ function labelTextFor(item: PointItem) {
   return labelTexts.get(item)!;
 }
 
-/** Right, left, below and above: the order of preference. */
+/** Right, left, below, above and then the corners: the order of preference. */
 function placesBeside(icon: ScreenRect, width: number) {
   const { height } = LABEL_LOOK;
   const around = grown(icon, GAP);
   const centred = around.x + (around.width - width) / 2;
   const level = around.y + (around.height - height) / 2;
-  return [
-    rectAt(around.x + around.width, level, width, height),
-    rectAt(around.x - width, level, width, height),
-    rectAt(centred, around.y + around.height, width, height),
-    rectAt(centred, around.y - height, width, height),
-  ];
+  const [right, left] = [around.x + around.width, around.x - width];
+  const [below, above] = [around.y + around.height, around.y - height];
+  const places = [
+    [right, level],
+    [left, level],
+    [centred, below],
+    [centred, above],
+    [right, below],
+    [left, below],
+    [right, above],
+    [left, above],
+  ] as const;
+  return places.map(([x, y]) => rectAt(x, y, width, height));
 }
 
-/** Lays out labels at one zoom so that none overlaps another or a marker. A change moves only its neighbours. */
+/** Lays out labels at one zoom so that none overlaps another, a marker or a sector's line. A change moves only its neighbours. */
 export function createLabelLayout(layer: ShapeLayer, worldWidth: number) {
   const anchors = new Map<PointItem, LabelledIcon>();
   const icons = createRectIndex<LabelledIcon>(worldWidth);
   const labels = createRectIndex<Label>(worldWidth);
   const addedMarkers = new Set<LabelledIcon>();
   const waiting = new Set<LabelledIcon>();
+
+  /** Icons that had a place refused for a line, and so may find one when the lines move. */
+  const besideLines = new Set<LabelledIcon>();
+  let lines: Line[] = [];
+
+  function isOnLine(box: ScreenRect) {
+    const around = grown(box, CLEAR_OF_LINES);
+    return lines.some((line) => crosses(line, around));
+  }
 
   function removeLabel(label: Label) {
     labels.delete(label);
@@ -58,9 +77,11 @@ export function createLabelLayout(layer: ShapeLayer, worldWidth: number) {
   function place(anchor: LabelledIcon, mayDisplace: boolean) {
     if (anchor.label || !anchor.item.label) return;
     const labelText = labelTextFor(anchor.item);
-    const places = placesBeside(anchor.box, labelText.width).filter(
+    const offIcons = placesBeside(anchor.box, labelText.width).filter(
       (box) => !icons.some(box),
     );
+    const places = offIcons.filter((box) => !isOnLine(box));
+    if (places.length < offIcons.length) besideLines.add(anchor);
     const box =
       places.find((free) => !labels.some(grown(free, GAP))) ??
       (mayDisplace ? places[0] : undefined);
@@ -79,6 +100,13 @@ export function createLabelLayout(layer: ShapeLayer, worldWidth: number) {
 
   return {
     isClear: (box: ScreenRect) => !icons.some(box) && !labels.some(box),
+    avoidLines(next: Line[]) {
+      lines = next;
+      for (const { label } of anchors.values())
+        if (label && isOnLine(label.box)) removeLabel(label);
+      for (const anchor of besideLines) waiting.add(anchor);
+      besideLines.clear();
+    },
     add(item: PointItem, box: ScreenRect) {
       const anchor = { item, box, label: null };
       anchors.set(item, anchor);
@@ -97,6 +125,7 @@ export function createLabelLayout(layer: ShapeLayer, worldWidth: number) {
         removeLabel(anchor.label);
       }
       addedMarkers.delete(anchor);
+      besideLines.delete(anchor);
       waiting.delete(anchor);
     },
     /** Places labels after a batch of changes. An added or edited marker may displace other labels, so that its own shows. */

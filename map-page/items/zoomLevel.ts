@@ -1,3 +1,4 @@
+import type { Line } from "../geometry/lines";
 import { worldSize } from "../viewport/projection";
 import type { Item } from "./items";
 import { createLabelLayout } from "./labelLayout";
@@ -15,6 +16,13 @@ export function createZoomLevel(element: HTMLElement, level: number) {
     follow: tiles.follow,
     release: tiles.release,
     isClear: labels.isClear,
+    /** The lines are in world pixels at zoom 0. */
+    avoidLines: (lines: Line[]) =>
+      labels.avoidLines(
+        lines.map((line) =>
+          line.map(({ x, y }) => ({ x: x * 2 ** level, y: y * 2 ** level })),
+        ),
+      ),
     add(item: Item) {
       const shape = shapeOf(item, 2 ** level);
       shapes.set(item, shape);

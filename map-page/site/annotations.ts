@@ -1,6 +1,6 @@
 import type { ScreenRect } from "../../types/mapMessages";
 import type { SiteOverlay } from "../../types/overlays";
-import { SECTOR_LABELS, type SectorLabel } from "../../types/project";
+import { SECTOR_LABELS } from "../../types/project";
 import { formatAzimuth } from "../../utils/geo/angles";
 import { formatCoordinates } from "../../utils/geo/formatCoordinates";
 import { destination } from "../../utils/geo/geodesy";
@@ -17,7 +17,11 @@ import {
 import type { Drawn } from "./drawing";
 import { createHandle, HANDLE_KNOB, handlePosition } from "./handle";
 import type { SiteDrag } from "./draggedSite";
-import { LABEL_SIZE, placeLabel, type LabelPlace } from "./labelPlacement";
+import {
+  LABEL_SIZE,
+  createLabelPlacer,
+  type LabelPlaces,
+} from "./labelPlacement";
 import { pinBox } from "./pin";
 import { createLabel } from "./label";
 import type { SitePanes } from "./panes";
@@ -31,7 +35,7 @@ export interface AnnotationInput {
   drag: SiteDrag | null;
   view: View;
   space: FreeSpace;
-  covered: ScreenRect[];
+
   /** How far the pane has slid since `drawn` was traced. */
   slide: ScreenPoint;
   drawn: Drawn;
@@ -40,7 +44,7 @@ export interface AnnotationInput {
 /** Where things are on the screen, for a finger to find them. */
 export interface ScreenSite extends Drawn {
   handle: ScreenPoint | null;
-  labels: Partial<Record<SectorLabel, LabelPlace | null>>;
+  labels: LabelPlaces;
   /** What they have left. */
   freeSpace: FreeSpace;
 }
@@ -70,7 +74,7 @@ function findHandle(
   if (drag?.part === "handle")
     return toScreen(
       view,
-      destination(site.centre, drag.azimuthDeg, drag.reachM),
+      destination(site.centre, drag.azimuthDeg + drag.asideDeg, drag.reachM),
     );
   const sector = sectors.find(({ label }) => label === site.selected);
   if (!sector || site.locked || drag) return null;
@@ -88,12 +92,12 @@ export function createAnnotations(panes: SitePanes) {
       "data-sector-label": label,
     }),
   );
-  const labels: ScreenSite["labels"] = {};
+  const placeLabels = createLabelPlacer();
 
   return (input: AnnotationInput): ScreenSite => {
-    const { site, drag, covered, slide } = input;
+    const { site, drag, slide } = input;
     const { tip, sectors } = onScreen(input);
-    const onSheet = (at: ScreenPoint | null) => at && shifted(at, slide, -1);
+    const onPane = (at: ScreenPoint | null) => at && shifted(at, slide, -1);
 
     // Each thing that is placed leaves less space for the next.
     const space = { area: input.space.area, taken: [...input.space.taken] };
@@ -103,7 +107,7 @@ export function createAnnotations(panes: SitePanes) {
 
     const handle = findHandle(input, { tip, sectors });
     take(handle && rectAround(handle, HANDLE_KNOB));
-    drawHandle(site && site.selected, onSheet(handle), drag?.part === "handle");
+    drawHandle(site && site.selected, onPane(handle), drag?.part === "handle");
 
     const dragged = drag?.part === "pin" && tip ? { ...drag, tip } : null;
     const readout =
@@ -117,24 +121,17 @@ export function createAnnotations(panes: SitePanes) {
       );
     take(readout);
     drawReadout(
-      onSheet(readout),
+      onPane(readout),
       dragged ? formatCoordinates(dragged.centre) : "",
     );
 
-    const lines = sectors.flatMap(({ line, extension }) => [line, extension]);
-    sectors.forEach(({ label, line, extension }, index) => {
-      const place = placeLabel(
-        line.length > 0 ? line : extension,
-        lines.filter((other) => other !== line),
-        space,
-        covered,
-        labels[label]?.side ?? 1,
-      );
-      labels[label] = place;
+    const labels = placeLabels(sectors, space);
+    sectors.forEach(({ label }, index) => {
+      const place = labels[label] ?? null;
       take(place && place.rect);
       const sector = site?.sectors.find((given) => given.label === label);
       drawLabels[index]!(
-        onSheet(place && place.rect),
+        onPane(place && place.rect),
         sector ? `${label} ${formatAzimuth(sector.azimuthDeg)}` : "",
         site?.selected === label,
       );

@@ -1,13 +1,17 @@
-import { clamp } from "es-toolkit";
 import type { LatLon } from "../../types/geo";
 import type { DragPhase } from "../../types/mapMessages";
 import type { SectorOverlay } from "../../types/overlays";
 import { roundAzimuth } from "../../utils/geo/angles";
 import { bearingDeg, distanceM } from "../../utils/geo/geodesy";
-import { MAX_MAP_LATITUDE } from "../../utils/geo/mapLimits";
+
 import type { Send } from "../bridge";
 import type { Viewport } from "../viewport/viewport";
-import { fromScreen, toScreen, type ScreenPoint } from "../viewport/view";
+import {
+  fromScreen,
+  toScreen,
+  withinMap,
+  type ScreenPoint,
+} from "../viewport/view";
 import type { DragTarget } from "../gestures/presses";
 import { pixelDistance, shifted } from "../geometry/lines";
 import type { DraggedSite, SiteDrag } from "./draggedSite";
@@ -56,16 +60,23 @@ export function createDragTargets(
     }),
 
     pin: (centre: LatLon, tip: ScreenPoint) =>
-      draggable({ part: "pin", centre }, (travel) => {
-        const { lat, lon } = fromScreen(viewport.view(), shifted(tip, travel));
-        const shownLat = clamp(lat, -MAX_MAP_LATITUDE, MAX_MAP_LATITUDE);
-        return { part: "pin", centre: { lat: shownLat, lon } };
-      }),
+      draggable({ part: "pin", centre }, (travel) => ({
+        part: "pin",
+        centre: withinMap(fromScreen(viewport.view(), shifted(tip, travel))),
+      })),
 
     handle(centre: LatLon, sector: SectorOverlay, knob: ScreenPoint) {
       const { label, azimuthDeg } = sector;
-      const reachM = distanceM(centre, fromScreen(viewport.view(), knob));
-      let aim: SiteDrag = { part: "handle", label, azimuthDeg, reachM };
+      const held = fromScreen(viewport.view(), knob);
+      const asideDeg = (bearingDeg(centre, held) ?? azimuthDeg) - azimuthDeg;
+      const start = {
+        part: "handle",
+        label,
+        azimuthDeg,
+        asideDeg,
+        reachM: distanceM(centre, held),
+      } as const;
+      let aim = start;
       return draggable(aim, (travel) => {
         const view = viewport.view();
         const at = shifted(knob, travel);
@@ -75,9 +86,8 @@ export function createDragTargets(
           pixelDistance(toScreen(view, centre), at) > DEAD_ZONE_PX;
         if (bearing !== null && isClear) {
           aim = {
-            part: "handle",
-            label,
-            azimuthDeg: roundAzimuth(bearing),
+            ...start,
+            azimuthDeg: roundAzimuth(bearing - asideDeg),
             reachM: distanceM(centre, target),
           };
         }

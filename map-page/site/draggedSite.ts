@@ -2,10 +2,16 @@ import type { LatLon } from "../../types/geo";
 import type { SiteOverlay } from "../../types/overlays";
 import type { SectorLabel } from "../../types/project";
 
-/** What a finger has made of the site. `reachM` is how far along the line it holds the handle. */
+/** What a finger has made of the site. It holds the handle `reachM` from the tower, and `asideDeg` off the line. */
 export type SiteDrag =
   | { part: "pin"; centre: LatLon }
-  | { part: "handle"; label: SectorLabel; azimuthDeg: number; reachM: number };
+  | {
+      part: "handle";
+      label: SectorLabel;
+      azimuthDeg: number;
+      reachM: number;
+      asideDeg: number;
+    };
 
 /** The app echoes each step of a drag, and the last few echoes arrive after the finger has left. */
 const ECHO_MS = 1000;

@@ -3,7 +3,13 @@ import { SECTOR_COLOURS } from "../../utils/siteLook";
 import type { ScreenPoint } from "../viewport/view";
 import { html, onChange, positionWriter } from "../dom";
 import { pixelDistance, pointsAlong } from "../geometry/lines";
-import { fits, rectAround, type FreeSpace } from "../geometry/rects";
+import {
+  fits,
+  middleOf,
+  nearestFit,
+  rectAround,
+  type FreeSpace,
+} from "../geometry/rects";
 import type { ScreenSector } from "./sector";
 import type { SitePanes } from "./panes";
 
@@ -11,23 +17,27 @@ export const HANDLE_TARGET = { width: 52, height: 52 };
 /** What must be in the clear: the knob, and a little of the target round it. */
 export const HANDLE_KNOB = { width: 40, height: 40 };
 /** Nearer the tower, a finger would cover the pin and a pixel would be a degree. */
-const CLEAR_OF_TOWER_PX = 76;
+const CLEAR_OF_TOWER_PX = [76, 40];
 
-/** The line's end, or the last free point before it, or else the first along the dashes. */
+/** The line's end, or the last free point before it, or the first along the dashes, or else the nearest free place. */
 export function handlePosition(
   { line, extension }: ScreenSector,
   tower: ScreenPoint,
   space: FreeSpace,
 ): ScreenPoint | null {
-  for (const points of [pointsAlong(line, 1), pointsAlong(extension, 0)]) {
-    for (const point of points) {
-      const isFree =
-        pixelDistance(tower, point) >= CLEAR_OF_TOWER_PX &&
-        fits(rectAround(point, HANDLE_KNOB), space);
-      if (isFree) return point;
+  let wanted: ScreenPoint | undefined;
+  for (const clearPx of CLEAR_OF_TOWER_PX) {
+    for (const points of [pointsAlong(line, 1), pointsAlong(extension, 0)]) {
+      for (const point of points) {
+        if (pixelDistance(tower, point) < clearPx) continue;
+        if (fits(rectAround(point, HANDLE_KNOB), space)) return point;
+        wanted ??= point;
+      }
     }
   }
-  return null;
+  wanted ??= line[line.length - 1];
+  const free = wanted && nearestFit(rectAround(wanted, HANDLE_KNOB), space);
+  return free ? middleOf(free) : null;
 }
 
 export function createHandle(panes: SitePanes) {

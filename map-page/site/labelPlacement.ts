@@ -1,6 +1,8 @@
+import { range, sortBy } from "es-toolkit";
 import type { ScreenRect } from "../../types/mapMessages";
+import type { SectorLabel } from "../../types/project";
 import type { ScreenPoint } from "../viewport/view";
-import { clipLine } from "../geometry/clip";
+import { crosses, distanceToLine, gapToLine } from "../geometry/distance";
 import {
   lengthOf,
   shifted,
@@ -12,23 +14,29 @@ import {
   contains,
   fits,
   grown,
+  middleOf,
   nearestFit,
   rectAround,
   type FreeSpace,
 } from "../geometry/rects";
+import type { ScreenSector } from "./sector";
 
 /** It holds "S3 359.9°". */
 export const LABEL_SIZE = { width: 84, height: 26 };
 const GAP_TO_LINE = 8;
 const CLEAR_OF_LINES = 4;
+const CLEAR_OF_LABELS = 3;
 const PREFERRED_SHARE = 0.62;
 /** A label beside a shorter line would hide its wedge, so it goes past the end. */
 const SHORT_LINE_PX = 100;
+const PAST_END_PX = range(0, 128, 16);
+/** Two sectors may share an azimuth, and a label's edge is never square to both. */
+const TIE_PX = { middle: 0.5, edge: 2.5 };
 
 /** Clockwise of the line is 1. */
-export type Side = 1 | -1;
+type Side = 1 | -1;
 
-export interface LabelPlace {
+interface LabelPlace {
   rect: ScreenRect;
   side: Side;
 }
@@ -47,43 +55,118 @@ function offFrom(point: ScreenPoint, direction: ScreenPoint): ScreenRect {
 const beside = (point: LinePoint, side: Side) =>
   offFrom(point, { x: -point.direction.y * side, y: point.direction.x * side });
 
+/** A sector's visible line and dashes. */
+type Strokes = Pick<ScreenSector, "line" | "extension">;
+
+/** In order of preference: beside the line, past its end, and beside its dashes. */
+function* placesFor(
+  { line, extension }: Strokes,
+  lastSide: Side,
+): Generator<LabelPlace> {
+  const sides = [lastSide, -lastSide as Side];
+  const [end] = pointsAlong(line, 1);
+  const pastEnd = end
+    ? PAST_END_PX.map((away) => ({
+        rect: offFrom(shifted(end, end.direction, away), end.direction),
+        side: lastSide,
+      }))
+    : [];
+  const isShort = lengthOf(line) < SHORT_LINE_PX;
+  if (isShort) yield* pastEnd.slice(0, 1);
+  for (const point of pointsAlong(line, isShort ? 1 : PREFERRED_SHARE))
+    for (const side of sides) yield { rect: beside(point, side), side };
+  yield* pastEnd;
+  for (const point of pointsAlong(
+    extension,
+    line.length > 0 ? 0 : PREFERRED_SHARE,
+  ))
+    for (const side of sides) yield { rect: beside(point, side), side };
+}
+
+function isNearest(rect: ScreenRect, own: Line, others: Line[]) {
+  const middle = middleOf(rect);
+  const gap = gapToLine(rect, own) - TIE_PX.edge;
+  const distance = distanceToLine(middle, own) - TIE_PX.middle;
+  return others.every(
+    (other) =>
+      distanceToLine(middle, other) >= distance &&
+      gapToLine(rect, other) >= gap,
+  );
+}
+
 /**
- * Finds a place beside the visible part of a line, off the other lines if it can.
+ * Finds a free place for a sector's label, which is never nearer another sector's line than its own.
  * It keeps to `lastSide` where either would do, so that a label does not flit in a pan.
  */
-export function placeLabel(
-  line: Line,
-  otherLines: Line[],
+function placeLabel(
+  sector: Strokes,
+  otherSectors: Strokes[],
   space: FreeSpace,
-  covered: ScreenRect[],
   lastSide: Side,
 ): LabelPlace | null {
-  const isShort = lengthOf(line) < SHORT_LINE_PX;
-  const sides = [lastSide, -lastSide as Side];
-  const hidesLine = (rect: ScreenRect) =>
-    otherLines.some(
-      (other) => clipLine(other, grown(rect, CLEAR_OF_LINES)).length > 0,
+  const whole = ({ line, extension }: Strokes) => [...line, ...extension];
+  const own = whole(sector);
+  const others = otherSectors.map(whole);
+  const isGood = (rect: ScreenRect) =>
+    fits(rect, space) && isNearest(rect, own, others);
+  const isOffLines = (rect: ScreenRect) => {
+    const around = grown(rect, CLEAR_OF_LINES);
+    return (
+      !crosses(own, around) && !others.some((other) => crosses(other, around))
     );
+  };
 
-  let end: LinePoint | null = null;
-  let firstInView: LinePoint | null = null;
-  let overAnotherLine: LabelPlace | null = null;
-  for (const point of pointsAlong(line, isShort ? 1 : PREFERRED_SHARE)) {
-    end ??= point;
-    if (covered.some((rect) => contains(rect, point))) continue;
-    const places = sides.map((side) => ({ rect: beside(point, side), side }));
-    if (isShort && point === end)
-      places.unshift({ rect: offFrom(point, point.direction), side: lastSide });
-    firstInView ??= point;
-    for (const place of places) {
-      if (!fits(place.rect, space)) continue;
-      if (!hidesLine(place.rect)) return place;
-      overAnotherLine ??= place;
-    }
-  }
-  if (overAnotherLine || !firstInView) return overAnotherLine;
+  for (const place of placesFor(sector, lastSide))
+    if (isOffLines(place.rect) && isGood(place.rect)) return place;
 
   // The line is a stub, or only cuts a corner: its label goes as near as there is space.
-  const rect = nearestFit(beside(firstInView, lastSide), space);
-  return rect && { rect, side: lastSide };
+  const points = [...pointsAlong(own, PREFERRED_SHARE)];
+  const inView = points.filter((point) => contains(space.area, point));
+  const near =
+    points[0] && nearestFit(beside(inView[0] ?? points[0], lastSide), space);
+  if (near && isOffLines(near) && isGood(near))
+    return { rect: near, side: lastSide };
+
+  // Between two close lines, only a label on its own line cannot be misread.
+  const rect = inView
+    .map((point) => rectAround(point, LABEL_SIZE))
+    .find(isGood);
+  return rect ? { rect, side: lastSide } : null;
+}
+
+export type LabelPlaces = Partial<Record<SectorLabel, LabelPlace | null>>;
+
+/** Gives a function that places every sector's label. One that finds no place has first choice from then on. */
+export function createLabelPlacer() {
+  let places: LabelPlaces = {};
+  let first: SectorLabel | undefined;
+
+  function placeAll(sectors: ScreenSector[], { area, taken }: FreeSpace) {
+    const space = { area, taken: [...taken] };
+    const found: LabelPlaces = {};
+    for (const own of sortBy(sectors, [
+      ({ label }) => Number(label !== first),
+    ])) {
+      const others = sectors.filter((other) => other !== own);
+      const place = placeLabel(
+        own,
+        others,
+        space,
+        places[own.label]?.side ?? 1,
+      );
+      if (place) space.taken.push(grown(place.rect, CLEAR_OF_LABELS));
+      found[own.label] = place;
+    }
+    return (places = found);
+  }
+
+  return (sectors: ScreenSector[], space: FreeSpace) => {
+    placeAll(sectors, space);
+    const unplaced = sectors.find(
+      ({ label, line }) => line.length > 0 && !places[label],
+    );
+    if (!unplaced || unplaced.label === first) return places;
+    first = unplaced.label;
+    return placeAll(sectors, space);
+  };
 }

@@ -3,16 +3,18 @@ import type { Overlays } from "../../types/overlays";
 import type { SectorLabel } from "../../types/project";
 import type { Send } from "../bridge";
 import type { ViewportControls } from "../viewport/viewport";
-import type { ViewChooser } from "../viewport/moves";
+
 import type { ScreenPoint, View } from "../viewport/view";
 import type { DragTarget } from "../gestures/presses";
-import { clipLine, distanceToLine } from "../geometry/clip";
+import { crosses, distanceToLine } from "../geometry/distance";
 import { pixelDistance } from "../geometry/lines";
 import {
   contains,
   fits,
   grown,
+  overlap,
   rectAround,
+  squareAround,
   type FreeSpace,
 } from "../geometry/rects";
 import { createScaleBar } from "../layout/scaleBar";
@@ -22,7 +24,7 @@ import { fitSite } from "./fitSite";
 import { createDragTargets } from "./dragTargets";
 import { HANDLE_TARGET } from "./handle";
 import { createDraggedSite } from "./draggedSite";
-import { pinTarget } from "./pin";
+import { pinBox, pinTarget } from "./pin";
 import { createPlaces } from "./places";
 import { isOnMap } from "./shapes";
 import { createSlidingPane, type DrawArea } from "./slidingPane";
@@ -33,6 +35,8 @@ import { createAnnotations, type ScreenSite } from "./annotations";
 const LINE_REACH_PX = 22;
 const LABEL_REACH_PX = 9;
 const LINE_WIDTH_PX = 6;
+
+export type SiteLayer = ReturnType<typeof createSiteLayer>;
 
 /** The site, the fix and the found place. They are drawn in screen space, and so stay sharp and exact in a gesture. */
 export function createSiteLayer(
@@ -82,7 +86,7 @@ export function createSiteLayer(
       site: shownSite(),
       drag: site.drag(),
       space: currentSpace(),
-      covered: layout.covered,
+
       view,
       slide,
       drawn,
@@ -125,6 +129,9 @@ export function createSiteLayer(
     return nearest?.label ?? null;
   }
 
+  const lines = () =>
+    visible.sectors.flatMap(({ line, extension }) => [line, extension]);
+
   viewport.onFrame((view) => arrange(view, pane.follow(view)));
   viewport.onRest(redraw);
   viewport.addDragTargets(dragTargetAt);
@@ -132,6 +139,26 @@ export function createSiteLayer(
 
   return {
     sectorAt,
+    lines,
+    freeSpace: currentSpace,
+    selected: () => site.current()?.selected,
+    isOnPin: (at: ScreenPoint) =>
+      visible.tip !== null &&
+      contains(grown(pinBox(visible.tip), LABEL_REACH_PX), at),
+    /** The tower centre, while its pin can be seen. */
+    centreInView() {
+      const { tip } = visible;
+      const isInView =
+        tip && fits(squareAround(tip, 0), freeSpaceIn(viewport.view(), layout));
+      return isInView ? shownSite()?.centre : undefined;
+    },
+    /** Whether a control lies over the pin or a line. */
+    isCovered: () =>
+      layout.covered.some(
+        (rect) =>
+          (visible.tip && overlap(pinBox(visible.tip), rect)) ||
+          visible.sectors.some(({ line }) => crosses(line, rect)),
+      ),
     update(overlays: Overlays) {
       places.update(overlays);
       if (overlays.site !== undefined) site.receive(overlays.site);
@@ -150,18 +177,13 @@ export function createSiteLayer(
     },
     /** Whether a small part of the screen is in the free space, and off the pin, the lines and their labels. */
     isClear(rect: ScreenRect) {
-      const lines = visible.sectors.flatMap(({ line, extension }) => [
-        line,
-        extension,
-      ]);
+      const around = grown(rect, LINE_WIDTH_PX);
       return (
         fits(rect, visible.freeSpace) &&
-        lines.every(
-          (line) => clipLine(line, grown(rect, LINE_WIDTH_PX)).length === 0,
-        )
+        !lines().some((line) => crosses(line, around))
       );
     },
-    chooseView: (): ViewChooser => (deepestZoom) => {
+    fit(deepestZoom: number) {
       const current = site.current();
       return (
         current &&

@@ -1,5 +1,5 @@
 import type { LatLon } from "../../types/geo";
-import { CASING_COLOUR } from "../../utils/siteLook";
+import { CASING_COLOUR, TOWER_PIN } from "../../utils/siteLook";
 import type { ScreenPoint, View } from "../viewport/view";
 import { fitLabel, paintLabel } from "../items/paint";
 import { pixelDistance } from "../geometry/lines";
@@ -10,6 +10,7 @@ type Context = CanvasRenderingContext2D;
 
 const LINE_COLOUR = "#FFFFFF";
 const HANDLE_RADIUS = 9;
+const DELETE_RADIUS = 44;
 
 const OVERDRAW_PX = 16;
 
@@ -64,4 +65,14 @@ export function paintName(
   if (!name) return;
   const labelText = fitLabel(name);
   paintLabel(context, labelText, x - labelText.width / 2, y + gap);
+}
+
+/** Wider than a gloved fingertip, with its words above. */
+export function paintDeleteMark(context: Context, at: ScreenPoint) {
+  context.beginPath();
+  context.arc(at.x, at.y, DELETE_RADIUS, 0, 2 * Math.PI);
+  context.fillStyle = `${TOWER_PIN.fill}99`;
+  context.fill();
+  strokeCased(context);
+  paintName(context, "Lift to delete", at, -DELETE_RADIUS - 24);
 }

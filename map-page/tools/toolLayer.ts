@@ -1,5 +1,6 @@
 import type { LatLon } from "../../types/geo";
 import type { Overlays } from "../../types/overlays";
+import { MIN_CORNERS } from "../../types/project";
 import type { Send } from "../bridge";
 import type { ViewportControls } from "../viewport/viewport";
 import {
@@ -18,8 +19,11 @@ import {
   type SelectedItem,
 } from "./selectedItem";
 import { measureGuide, outlineGuide, type Guide } from "./guides";
+import { paintDeleteMark } from "./paint";
 
 const REACH_PX = 26;
+
+export type ToolLayer = ReturnType<typeof createToolLayer>;
 
 /** The active tool's own canvas. A drag here repaints no tiles. */
 export function createToolLayer(
@@ -35,6 +39,9 @@ export function createToolLayer(
     {};
   /** Kept apart from the item, so that an update from the app never moves what is under the finger. */
   let dragged: { index: number; point: LatLon } | null = null;
+
+  /** The corner that lifting the finger would delete. */
+  let heldCorner: LatLon | undefined;
 
   const selected = () => items.marker ?? items.footprint;
 
@@ -60,6 +67,7 @@ export function createToolLayer(
     context.clearRect(0, 0, view.width, view.height);
     guide?.(context, view);
     item?.paint(context, view, screenPoints(view, item));
+    if (heldCorner) paintDeleteMark(context, toScreen(view, heldCorner));
   }
 
   function handleAt(at: ScreenPoint) {
@@ -97,7 +105,16 @@ export function createToolLayer(
         item.onDrop(index, after(travel));
         dragTo(null);
       },
-      onLongPress: () => item.onLongPress?.(index),
+      ...(item.onLongPress && {
+        onLongPress: () => item.onLongPress?.(index),
+        onHold(isHeld: boolean) {
+          heldCorner =
+            isHeld && item.points.length > MIN_CORNERS
+              ? item.points[index]
+              : undefined;
+          draw();
+        },
+      }),
     };
   }
 
@@ -105,6 +122,7 @@ export function createToolLayer(
   viewport.addDragTargets(dragTargetAt);
 
   return {
+    selectedId: () => selected()?.ref.id,
     itemAt: (at: ScreenPoint) => handleAt(at)?.item.ref ?? null,
     update({
       measure,

@@ -1,5 +1,20 @@
+import { clamp } from "es-toolkit";
 import type { LatLon } from "../../types/geo";
-import { MAX_ZOOM } from "../../utils/geo/mapLimits";
+import { MAX_ZOOM, MIN_ZOOM } from "../../utils/geo/mapLimits";
+import { pixelDistance } from "../geometry/lines";
+import {
+  clearMiddle,
+  fits,
+  squareAround,
+  type FreeSpace,
+} from "../geometry/rects";
+import {
+  centreOf,
+  centreThatPuts,
+  toScreen,
+  withinMap,
+  type ScreenPoint,
+} from "./view";
 import type { ViewportControls } from "./viewport";
 
 export interface ViewTarget {
@@ -7,54 +22,131 @@ export interface ViewTarget {
   zoom: number;
 }
 
-/** Chooses a view no deeper than the given zoom, or null if there is nothing to show. */
-export type ViewChooser = (deepestZoom: number) => ViewTarget | null;
+/** What is to be shown. It stands until a touch or the next move, since a card may open over it. */
+interface Request {
+  /** A view no deeper than this zoom, or null to stay. */
+  choose(deepestZoom: number): ViewTarget | null;
+  isCovered(): boolean;
+  /** A resize ends a fit, since a keyboard must not change the zoom. */
+  isFit?: true;
+}
+
+interface MoveContext {
+  deepestZoomAt(point: LatLon): Promise<number>;
+  freeSpace(): FreeSpace;
+}
+
+/** A place this near a control is as good as covered. */
+const PLACE_REACH_PX = 16;
 
 /** The moves that the app asks for. Each happens at once, and the newest always wins. */
 export function createMoves(
   viewport: ViewportControls,
-  deepestZoomAt: (point: LatLon) => Promise<number>,
+  { deepestZoomAt, freeSpace }: MoveContext,
 ) {
-  let unfinished: ViewChooser | null = null;
-  let awaitsSize = false;
+  let request: Request | null = null;
+  let deepestZoom = MAX_ZOOM;
+  let size = viewport.view();
 
-  function supersede() {
-    unfinished = null;
-    awaitsSize = false;
+  const hasSize = ({ width, height } = viewport.view()) =>
+    width > 0 && height > 0;
+  const isClear = (at: ScreenPoint) =>
+    fits(squareAround(at, PLACE_REACH_PX), freeSpace());
+  const isCovered = (place: LatLon) =>
+    !isClear(toScreen(viewport.view(), place));
+  const middle = () => clearMiddle(viewport.view(), freeSpace());
+  const putting = (place: LatLon, at: ScreenPoint, zoom: number) => ({
+    centre: centreThatPuts(place, at, { ...viewport.view(), zoom }),
+    zoom,
+  });
+
+  function carryOut() {
+    const target = hasSize() ? request?.choose(deepestZoom) : null;
+    if (target) viewport.moveTo(target.centre, target.zoom);
+    return target;
   }
 
   /** Steps back out if the imagery there turns out to end sooner. */
-  async function showWithinImagery(chooseView: ViewChooser) {
+  async function showWithinImagery(next: Request) {
+    request = null;
     viewport.measure();
-    const { width, height } = viewport.view();
-    unfinished = chooseView;
-    awaitsSize = width === 0 || height === 0;
-    const target = awaitsSize ? null : chooseView(MAX_ZOOM);
+    request = next;
+    deepestZoom = MAX_ZOOM;
+    const target = carryOut();
     if (!target) return;
-    viewport.moveTo(target.centre, target.zoom);
-
     const deepest = await deepestZoomAt(target.centre);
-    if (unfinished !== chooseView || deepest >= target.zoom) return;
-    const wider = chooseView(deepest);
-    if (wider) viewport.moveTo(wider.centre, wider.zoom);
+    if (request !== next || deepest >= target.zoom) return;
+    deepestZoom = deepest;
+    carryOut();
   }
 
-  viewport.onTouch(supersede);
-  // A WebView can load before it has been laid out.
-  viewport.onFrame(({ width, height }) => {
-    if (awaitsSize && unfinished && width > 0 && height > 0)
-      void showWithinImagery(unfinished);
+  function showExactly({ centre, zoom }: ViewTarget) {
+    request = null;
+    viewport.moveTo(centre, zoom);
+  }
+
+  /** Keeps a place where it is on the screen while that is clear, and otherwise centres it. */
+  function keepInView(place: LatLon) {
+    const first = toScreen(viewport.view(), place);
+    request = {
+      isCovered: () => isCovered(place),
+      choose() {
+        const view = viewport.view();
+        const at = isClear(first) ? first : middle();
+        return pixelDistance(at, toScreen(view, place)) < 1
+          ? null
+          : putting(place, at, view.zoom);
+      },
+    };
+  }
+
+  viewport.onTouch(() => (request = null));
+  viewport.onFrame((view) => {
+    const before = size;
+    size = view;
+    if (
+      !request ||
+      (view.width === before.width && view.height === before.height)
+    )
+      return;
+    // A WebView can load before it has been laid out.
+    if (!hasSize(before)) void showWithinImagery(request);
+    else if (request.isFit) request = null;
+    else carryOut();
   });
 
   return {
-    showWithinImagery,
-    showExactly({ centre, zoom }: ViewTarget) {
-      supersede();
-      viewport.moveTo(centre, zoom);
+    showExactly,
+    keepInView,
+    showPlace: ({ centre, zoom }: ViewTarget) =>
+      showWithinImagery({
+        choose: (deepest) =>
+          putting(withinMap(centre), middle(), Math.min(zoom, deepest)),
+        isCovered: () => isCovered(withinMap(centre)),
+      }),
+    showSite: (site: Omit<Request, "isFit">) =>
+      showWithinImagery({ ...site, isFit: true }),
+    reveal(place: LatLon) {
+      keepInView(withinMap(place));
+      carryOut();
     },
-    zoomBy(levels: number) {
-      supersede();
-      viewport.zoomBy(levels);
+    /** About a place, which keeps its spot on the screen, or else about the middle. */
+    zoomBy(levels: number, about: LatLon | undefined) {
+      const view = viewport.view();
+      const zoom = clamp(Math.round(view.zoom) + levels, MIN_ZOOM, MAX_ZOOM);
+      showExactly(
+        about
+          ? putting(about, toScreen(view, about), zoom)
+          : { centre: centreOf(view), zoom },
+      );
+    },
+    /** Call when the app's controls have changed. */
+    uncover() {
+      if (request?.isCovered()) carryOut();
+    },
+    /** Once the site is edited, fitting it again would move the view unasked. */
+    endFit() {
+      if (request?.isFit) request = null;
     },
   };
 }

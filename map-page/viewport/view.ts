@@ -1,4 +1,6 @@
+import { clamp } from "es-toolkit";
 import type { LatLon } from "../../types/geo";
+import { MAX_MAP_LATITUDE } from "../../utils/geo/mapLimits";
 import { fromWorld, toWorld, worldSize } from "./projection";
 
 export interface ScreenPoint {
@@ -14,6 +16,11 @@ export interface View {
   width: number;
   height: number;
 }
+
+export const withinMap = ({ lat, lon }: LatLon): LatLon => ({
+  lat: clamp(lat, -MAX_MAP_LATITUDE, MAX_MAP_LATITUDE),
+  lon,
+});
 
 /** Unrounded, and in the copy of the world nearest the viewport. */
 export function toScreen(view: View, place: LatLon): ScreenPoint {

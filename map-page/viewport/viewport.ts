@@ -1,4 +1,3 @@
-import { clamp } from "es-toolkit";
 import { map as leafletMap } from "leaflet";
 import "leaflet/dist/leaflet.css";
 import type { LatLon } from "../../types/geo";
@@ -10,7 +9,13 @@ import {
 import { watchGestures, type DragTargetFinder } from "../gestures/gestures";
 import { watchPinch } from "../gestures/pinch";
 import { PROJECTION } from "./projection";
-import { centreOf, centreThatPuts, type ScreenPoint, type View } from "./view";
+import {
+  centreOf,
+  centreThatPuts,
+  withinMap,
+  type ScreenPoint,
+  type View,
+} from "./view";
 
 /** What a layer needs in order to follow the map. */
 export interface Viewport {
@@ -25,11 +30,10 @@ export interface Viewport {
   moveTo(centre: LatLon, zoom: number): void;
   /** Stops a pinch past this level. It never moves a view that is already deeper. */
   limitZoom(deepest: number): void;
+  zoomLimit(): number;
 }
 
 export interface ViewportControls extends Viewport {
-  zoomBy(levels: number): void;
-
   /** Takes up a change of size now, without waiting to be told of it. */
   measure(): void;
   addDragTargets(finder: DragTargetFinder): void;
@@ -82,13 +86,13 @@ export function createViewport(element: HTMLElement): ViewportControls {
     map.options.maxZoom = Math.max(deepestZoom, reached);
   }
 
-  function moveTo({ lat, lon }: LatLon, zoom: number) {
+  function moveTo(centre: LatLon, zoom: number) {
     isPlaced = true;
     // A pan under way would carry on from where the map used to be.
     if (map.dragging.enabled()) map.dragging.disable().enable();
     map.options.maxZoom = MAX_ZOOM;
-    const shownLat = clamp(lat, -MAX_MAP_LATITUDE, MAX_MAP_LATITUDE);
-    map.setView([shownLat, lon], zoom, JUMP);
+    const { lat, lon } = withinMap(centre);
+    map.setView([lat, lon], zoom, JUMP);
   }
 
   function measure() {
@@ -131,10 +135,8 @@ export function createViewport(element: HTMLElement): ViewportControls {
 
     moveTo,
     measure,
-    zoomBy(levels) {
-      map.options.maxZoom = MAX_ZOOM;
-      map.setZoom(map.getZoom() + levels, { animate: false });
-    },
+
+    zoomLimit: () => deepestZoom,
     limitZoom(deepest) {
       if (deepest === deepestZoom) return;
       deepestZoom = deepest;

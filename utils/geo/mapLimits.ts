@@ -6,6 +6,8 @@ export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 21;
 /** Close enough to tell a mast from its shelter. */
 export const SITE_ZOOM = 17;
+/** A fenced compound fills the screen. */
+export const COMPOUND_ZOOM = 20;
 /** Farther out, a view would need more elevation files than anyone keeps. */
 export const MIN_TERRAIN_ZOOM = 8;
 

@@ -91,14 +91,14 @@ test("labels give way to each other, and return when there is room", async ({
   page,
   map,
 }) => {
-  const ids = ["a", "b", "c", "d", "e"];
+  const ids = [..."abcdefghi"];
   const texts = await watchCanvas<[string]>(page, "fillText");
   const painted = async () => new Set((await texts()).map(([text]) => text));
   const markers = ids.map((id) => view.marker(id, MIDDLE, id));
   await map.send(draw({ markers: put(...markers) }));
-  // An icon has four sides, and the marker that came last is sure of one.
-  expect(await painted()).toEqual(new Set(["b", "c", "d", "e"]));
-  await map.send(draw({ markers: { put: [], remove: ["e"] } }));
+  // An icon has eight places, and the marker that came last is sure of one.
+  expect(await painted()).toEqual(new Set("bcdefghi"));
+  await map.send(draw({ markers: { put: [], remove: ["i"] } }));
   expect(await painted()).toContain("a");
 });
 

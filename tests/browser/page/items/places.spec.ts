@@ -32,6 +32,8 @@ for (const [name, centre, zoom] of [
     const view = viewOf(centre, zoom);
     const markers = put(...CORNERS.map((at, n) => view.marker(`${n}`, at)));
     await map.send(view.show, { type: "setOverlays", markers });
+    // Coasts are dark too.
+    await page.locator(".world").evaluate((world) => world.remove());
     for (const at of CORNERS) expect(await missAt(page, at)).toBeLessThan(1);
   });
 }

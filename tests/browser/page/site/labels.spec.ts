@@ -65,6 +65,40 @@ test("labels keep clear of each other, the pin and the buttons, even on lines th
   }
 });
 
+test("a label is never nearer another line than its own, nor over one", async ({
+  page,
+  map,
+}) => {
+  await map.send(layout());
+  for (const azimuths of [
+    [0, 120, 240],
+    [230, 236, 240],
+    [80, 95, 110],
+    [10, 30, 200],
+    [170, 180, 190],
+  ]) {
+    for (const zoom of [13, 14, 15]) {
+      await map.send(lookAt(DENVER, zoom), site(azimuths));
+      const lines = await Promise.all(
+        SECTOR_LABELS.map((label) => drawnLine(page, label)),
+      );
+      for (const [index, label] of SECTOR_LABELS.entries()) {
+        expect([
+          azimuths,
+          zoom,
+          label,
+          await boxAt(page, labelOf(label)),
+        ]).not.toContain(null);
+        const middle = await middleAt(page, labelOf(label));
+        const gaps = lines.map((line) => gapToLine(middle, line));
+        // Labels lie on whole pixels.
+        expect(gaps[index]).toBeLessThan(Math.min(...gaps) + 1.5);
+        if (gaps[index]! > 1) expect(Math.min(...gaps)).toBeGreaterThan(13);
+      }
+    }
+  }
+});
+
 test("a label stays beside its line wherever the line crosses the screen, and leaves with it", async ({
   page,
   map,
