@@ -5,6 +5,15 @@ import { emptyRaster, type Raster } from "./raster";
 /** A point of a fitted spline depends on samples this far away. */
 export const SPLINE_REACH = 4;
 
+/** Heights this close are level, given that the files round them. */
+const LEVEL_M = 0.5;
+
+/** A curve overshoots at the foot of a slope, and would dig a ditch along a lake. So it may not dip below level ground. */
+function floorBeside(here: number, near: number, far: number) {
+  const isLevelBelow = Math.abs(near - far) <= LEVEL_M && near <= here + LEVEL_M;
+  return isLevelBelow ? Math.min(here, near, far) : -Infinity;
+}
+
 function fitRows({ width, height, values }: Raster) {
   const fitted = emptyRaster(height, width);
   const target = fitted.values;
@@ -14,13 +23,11 @@ function fitRows({ width, height, values }: Raster) {
       const here = values[at]!;
       const [left, right] = [values[at - 1]!, values[at + 1]!];
       const [farLeft, farRight] = [values[at - 2]!, values[at + 2]!];
-      // A curve overshoots at the foot of a slope, and would dig a ditch along a lake's shore.
-      const isLevel =
-        (left === here && (farLeft === here || right === here)) ||
-        (right === here && farRight === here);
-      target[x * height + y] = isLevel
-        ? here
-        : (54 * here - 10 * (left + right) + farLeft + farRight) / 36;
+      target[x * height + y] = Math.max(
+        (54 * here - 10 * (left + right) + farLeft + farRight) / 36,
+        floorBeside(here, left, farLeft),
+        floorBeside(here, right, farRight),
+      );
     }
   }
   return fitted;

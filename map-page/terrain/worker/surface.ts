@@ -54,7 +54,7 @@ function pixelPlaces({ west, east, latitudes }: TileGround): PixelPlaces {
 }
 
 /** The finest lattice whose samples are over a pixel apart. Each is a whole stride in any file that is as fine. */
-export const samplesPerDegree = (level: number) =>
+const samplesPerDegree = (level: number) =>
   level >= 13 ? FINE : level === 12 ? FINE / 2 : COARSE / 2 ** (11 - level);
 
 function areaAround({ lons, lats }: PixelPlaces, perDegree: number) {
@@ -121,7 +121,7 @@ function blend(
   return fine;
 }
 
-/** Null where no file reaches the tile. */
+/** Null where the tile has no elevation. */
 export async function surfaceOf(
   ground: TileGround,
   level: number,
@@ -149,7 +149,8 @@ export async function surfaceOf(
   }));
   const rasters =
     fine && coarse ? blend(fine, coarse, squares, places) : fine || coarse;
-  if (!rasters) return null;
+  if (!rasters || rasters.coverage.values.every((share) => share === 0))
+    return null;
 
   const degreesPerPixel = (ground.east - ground.west) / TILE_SIZE;
   return {

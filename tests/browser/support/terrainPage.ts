@@ -1,49 +1,23 @@
-import type { Page } from "@playwright/test";
-import type { ElevationFile, SamplesPerSide } from "../../../types/elevation";
+import type { Frame, Page } from "@playwright/test";
 import type { MessageOf, ToPage } from "../../../types/mapMessages";
-import { squareNamedIn, VOID } from "../../../utils/elevation/hgt";
 import { encodeSamples } from "../../../utils/elevation/sampleText";
-import type { Ground } from "../../support/elevationGrids";
+import { samplesOf, storedFile, type GroundFile, type StoredGroundFile } from "../../support/groundFiles";
 import type { MapPage } from "./mapPage";
 
-/** A file whose samples are worked out as they are asked for. */
-export interface GroundFile {
-  name: string;
-  ground: Ground;
-  samples?: SamplesPerSide;
-}
-
-function samplesOf(
-  { south, west, samples }: ElevationFile,
-  ground: Ground,
-  { row, column, rows, columns, stride }: MessageOf<"needSamples">["window"],
-) {
-  const last = Math.max(
-    row + (rows - 1) * stride,
-    column + (columns - 1) * stride,
-  );
-  if (last >= samples) throw new RangeError("The window leaves its file");
-  return Int16Array.from({ length: rows * columns }, (_, index) => {
-    const down = row + Math.floor(index / columns) * stride;
-    const across = column + (index % columns) * stride;
-    const metres = ground({
-      lat: south + 1 - down / (samples - 1),
-      lon: west + across / (samples - 1),
-    });
-    return metres === null ? VOID : Math.round(metres);
-  });
-}
+/** Waits until no tile is left to paint. */
+export const terrainDrawn = (map: Page | Frame) =>
+  map.waitForFunction(() => document.querySelector(".terrain[aria-busy=false]"));
 
 /** Plays the app's part in drawing terrain on the map page alone. */
 export async function serveTerrain(page: Page, map: Pick<MapPage, "send">) {
-  let stored: (ElevationFile & GroundFile)[] = [];
+  let stored: StoredGroundFile[] = [];
   let revision = 0;
 
   await page.exposeFunction("answerSamples", (text: string) => {
     const { key, name, window }: MessageOf<"needSamples"> = JSON.parse(text);
     const file = stored.find((each) => each.name === name);
     const samples = file
-      ? encodeSamples(samplesOf(file, file.ground, window))
+      ? encodeSamples(samplesOf(file, window))
       : null;
     return JSON.stringify({
       type: "setSamples",
@@ -62,19 +36,14 @@ export async function serveTerrain(page: Page, map: Pick<MapPage, "send">) {
   }`);
 
   const drawn = () =>
-    page.locator(".terrain[aria-busy=false]").waitFor({ state: "attached" });
+    terrainDrawn(page);
 
   return {
     drawn,
     /** Each call stores its files anew. */
     async setFiles(...files: GroundFile[]) {
       revision++;
-      stored = files.map((file) => ({
-        samples: 1201,
-        revision,
-        ...squareNamedIn(file.name)!,
-        ...file,
-      }));
+      stored = files.map((file) => storedFile(file, revision));
       await map.send({ type: "setTerrain", files: stored });
       await drawn();
     },
