@@ -20,19 +20,26 @@ export interface TerrainStyle {
   pixelRatio: number;
 }
 
+export interface JobTile {
+  ground: TileGround;
+  /** Undefined unless it is already painted. */
+  steepness: number | undefined;
+  /** Only these have a say in the interval. */
+  isInView: boolean;
+}
+
 export interface PaintJob {
   type: "paint";
   level: number;
   style: TerrainStyle;
-  /** Every tile of the view. Those that are already painted have a steepness. */
-  tiles: { ground: TileGround; steepness: number | undefined }[];
-  /** Theirs, in the user's units. Null if there is none yet. */
+  tiles: JobTile[];
+  /** That of the painted tiles, in the user's units. Null if there is none yet. */
   interval: number | null;
   mayChangeInterval: boolean;
 }
 
 /** A stretch of contour that could carry its height. `x` and `y` are its middle. */
-export interface LabelSpot {
+export interface LabelPosition {
   x: number;
   y: number;
   text: string;
@@ -40,7 +47,7 @@ export interface LabelSpot {
   /** Radians clockwise, and never upside down. */
   angle: number;
   isIndex: boolean;
-  /** The lower, the better the spot. */
+  /** The lower, the better the position. */
   cost: number;
   /** The colour of the relief there, with which a label covers its line. */
   ground: string;
@@ -53,12 +60,12 @@ export interface PaintedTile {
   steepness: number;
   bitmap: ImageBitmap | null;
   /** In the tile's pixels. */
-  spots: LabelSpot[];
+  labelPositions: LabelPosition[];
 }
 
 export interface PaintResult {
   type: "painted";
-  /** Null if no tile has elevation. */
+  /** Null if no tile in view has elevation. */
   interval: number | null;
   tiles: PaintedTile[];
 }

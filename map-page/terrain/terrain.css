@@ -1,12 +1,8 @@
-.terrain-sheet,
 .contour-labels {
   position: absolute;
+  z-index: 1;
   transform-origin: 0 0;
   will-change: transform;
-}
-
-.contour-labels {
-  z-index: 1;
   font-size: 11px;
   font-weight: 600;
 }

@@ -5,21 +5,26 @@ import { onChange } from "../dom";
 import type { View } from "../viewport/view";
 import type { Viewport } from "../viewport/viewport";
 import { createContourLabels, type IsClear } from "./contourLabels";
-import type { PaintResult, SamplesReply, TerrainStyle } from "./jobs";
+import type { PaintResult, SamplesReply } from "./jobs";
 import { LOOKS } from "./looks";
-import { startPainter, type Painter } from "./painter";
-import { createSheet, type Sheet } from "./sheet";
 import { BARE_SETTINGS, styleFor, type TerrainSettings } from "./style";
 import "./terrain.css";
+import {
+  createTerrainTiles,
+  type TerrainTile,
+  type TerrainTiles,
+} from "./terrainTiles";
+import { startTileWorker, type TileWorker } from "./tileWorker";
 
-/** Tiles this near the view are painted before a pan shows them. */
-const AHEAD_PX = 48;
-/** A sheet stands in for the next one if it is within this many zoom levels. */
+/** Once the map has stayed still, tiles this near the view are painted too, so that a pan finds them ready. */
+const AHEAD_PX = 160;
+const AHEAD_AFTER_MS = 400;
+/** The last zoom's tiles stay until the next one's are painted, if it is within this many levels. */
 const MOST_STRETCH = 3;
-/** Labels make way once an edit pauses, and so add nothing to its frames. */
+/** Labels move aside once an edit pauses, and so add nothing to its frames. */
 const EDIT_PAUSE_MS = 200;
 
-interface Surroundings {
+interface TerrainHost {
   send: Send;
   isClear: IsClear;
   /** Takes "20 m", or null when no contours are drawn. */
@@ -30,78 +35,89 @@ interface Surroundings {
 export function createTerrainLayer(
   element: HTMLElement,
   viewport: Viewport,
-  { send, isClear, showInterval }: Surroundings,
+  { send, isClear, showInterval }: TerrainHost,
 ) {
   const labels = createContourLabels(element, isClear);
   const showBusy = onChange((isBusy: boolean) =>
     element.setAttribute("aria-busy", String(isBusy)),
   );
   let settings = BARE_SETTINGS;
-  let style: TerrainStyle = styleFor(settings);
-  let painter: Painter | null = null;
-  let sheet: Sheet | null = null;
-  /** The last zoom's tiles, which stay until this one's are ready. */
-  let standIn: Sheet | null = null;
+  let style = styleFor(settings);
+  let worker: TileWorker | null = null;
+  let tiles: TerrainTiles | null = null;
+  let lastZoomTiles: TerrainTiles | null = null;
   let interval: number | null = null;
   /** The interval changes only at rest, and never under a moving finger. */
   let mayChangeInterval = false;
   let isAtRest = true;
+  /** The last view at the tiles' own zoom. */
+  let tiledView = viewport.view();
 
-  function dropStandIn() {
-    standIn?.remove();
-    standIn = null;
+  const isIdle = () => isAtRest && worker !== null && !worker.isBusy();
+
+  function placeLabels() {
+    if (!tiles || !isIdle()) return;
+    const positions = tiles.all().flatMap((tile) => tile.labelPositions);
+    labels.place(positions, viewport.view(), LOOKS[style.look].label);
+  }
+  const placeLabelsSoon = debounce(placeLabels, EDIT_PAUSE_MS);
+
+  const paintAheadSoon = debounce(() => {
+    if (!tiles || !isIdle()) return;
+    tiles.cover(viewport.view(), AHEAD_PX);
+    paintWhatIsMissing();
+  }, AHEAD_AFTER_MS);
+
+  function dropLastZoom() {
+    lastZoomTiles?.remove();
+    lastZoomTiles = null;
   }
 
   function stop() {
-    dropStandIn();
-    sheet?.remove();
-    painter?.stop();
-    sheet = painter = interval = null;
+    dropLastZoom();
+    tiles?.remove();
+    worker?.stop();
+    tiles = worker = interval = null;
     labels.clear();
     showInterval(null);
     showBusy(false);
   }
 
-  function arrangeLabels() {
-    if (!sheet || !isAtRest || painter?.isBusy()) return;
-    const spots = sheet.tiles().flatMap((tile) => tile.spots);
-    labels.arrange(spots, viewport.view(), LOOKS[style.look].label);
-  }
-  const arrangeLabelsSoon = debounce(arrangeLabels, EDIT_PAUSE_MS);
-
   /** Shows a job's tiles all at once, so that neighbours never differ in interval or look. */
-  function show(result: PaintResult, tiles: ReturnType<Sheet["tiles"]>) {
-    for (const painted of result.tiles) tiles[painted.index]!.show(painted);
-    dropStandIn();
+  function show(result: PaintResult, jobTiles: TerrainTile[]) {
+    for (const painted of result.tiles) jobTiles[painted.index]!.show(painted);
+    dropLastZoom();
     if (result.interval !== interval) labels.clear();
     interval = result.interval;
     showInterval(interval === null ? null : `${interval} ${style.units}`);
   }
 
   function paintWhatIsMissing() {
-    if (!sheet || !painter || painter.isBusy()) return;
-    const tiles = sheet.tiles();
+    if (!tiles || !worker || worker.isBusy()) return;
+    const jobTiles = tiles.all();
     const hasWork =
       mayChangeInterval ||
-      tiles.some(({ steepness }) => steepness === undefined);
+      jobTiles.some(({ steepness }) => steepness === undefined);
     showBusy(hasWork);
     if (!hasWork) return;
 
-    const asked = { sheet, style };
-    painter.paint(
+    const asked = { tiles, style };
+    worker.paint(
       {
         type: "paint",
-        level: sheet.level,
+        level: tiles.level,
         style,
-        tiles: tiles.map(({ ground, steepness }) => ({ ground, steepness })),
+        tiles: jobTiles.map((tile) => tile.forJob(tiledView)),
         interval,
         mayChangeInterval,
       },
       (result) => {
-        if (asked.sheet === sheet && asked.style === style) show(result, tiles);
+        const isWanted = asked.tiles === tiles && asked.style === style;
+        if (isWanted) show(result, jobTiles);
         else for (const { bitmap } of result.tiles) bitmap?.close();
         paintWhatIsMissing();
-        arrangeLabels();
+        placeLabels();
+        paintAheadSoon();
       },
     );
     mayChangeInterval = false;
@@ -109,36 +125,37 @@ export function createTerrainLayer(
 
   /** A pinch only stretches the tiles that there are. */
   function follow(view: View) {
-    if (!sheet) return;
-    if (view.zoom === sheet.level) {
-      sheet.cover(view, AHEAD_PX);
+    if (!tiles) return;
+    if (view.zoom === tiles.level) {
+      tiledView = view;
+      tiles.cover(view, 0, AHEAD_PX);
       paintWhatIsMissing();
     }
-    sheet.align(view);
-    standIn?.align(view);
+    tiles.align(view);
+    lastZoomTiles?.align(view);
     labels.align(view);
   }
 
-  function startSheet(level: number) {
-    // While there is a stand-in, the sheet is still blank.
-    if (standIn) sheet?.remove();
-    else standIn = sheet;
-    if (standIn && Math.abs(standIn.level - level) > MOST_STRETCH) {
-      dropStandIn();
+  function startLevel(level: number) {
+    // While an earlier zoom's tiles still show, these are blank.
+    if (lastZoomTiles) tiles?.remove();
+    else lastZoomTiles = tiles;
+    if (lastZoomTiles && Math.abs(lastZoomTiles.level - level) > MOST_STRETCH) {
+      dropLastZoom();
       labels.clear();
     }
-    sheet = createSheet(element, level);
+    tiles = createTerrainTiles(element, level);
     interval = null;
   }
 
   function settle(view: View) {
     const level = Math.round(view.zoom);
     if (style.files.length === 0 || level < MIN_TERRAIN_ZOOM) {
-      if (sheet) stop();
+      if (tiles) stop();
       return;
     }
-    if (sheet?.level !== level) startSheet(level);
-    painter ??= startPainter(send);
+    if (tiles?.level !== level) startLevel(level);
+    worker ??= startTileWorker(send);
     mayChangeInterval = true;
     follow(view);
   }
@@ -160,13 +177,13 @@ export function createTerrainLayer(
       if (JSON.stringify(styleFor(settings)) === JSON.stringify(style)) return;
       style = styleFor(settings);
       interval = null;
-      for (const tile of sheet?.tiles() ?? []) tile.steepness = undefined;
+      for (const tile of tiles?.all() ?? []) tile.steepness = undefined;
       settle(viewport.view());
     },
     /** For when something over the terrain has moved. */
     makeWay() {
-      if (sheet) arrangeLabelsSoon();
+      if (tiles) placeLabelsSoon();
     },
-    giveSamples: (reply: SamplesReply) => painter?.giveSamples(reply),
+    giveSamples: (reply: SamplesReply) => worker?.giveSamples(reply),
   };
 }

@@ -41,7 +41,7 @@ export function createTileGrid<Tile extends GridTile>(
       element.append(canvas);
     });
 
-  function coverRect(seen: ScreenRect) {
+  function coverRect(seen: ScreenRect, kept: ScreenRect) {
     const first = {
       left: Math.floor(seen.x / TILE_SIZE) * TILE_SIZE,
       top: Math.floor(seen.y / TILE_SIZE) * TILE_SIZE,
@@ -51,7 +51,6 @@ export function createTileGrid<Tile extends GridTile>(
       dropTiles();
       origin = first;
     }
-    const kept = grown(seen, KEEP_MARGIN);
     // Tiles belong to one copy of the world, so here it must not wrap.
     dropTiles(({ frame }) => !overlap(frame, kept));
     for (let top = first.top; top < seen.y + seen.height; top += TILE_SIZE) {
@@ -68,8 +67,12 @@ export function createTileGrid<Tile extends GridTile>(
 
   return {
     tiles: () => tiles.values(),
-    /** Makes the tiles within `aheadPx` of the view, and drops those that it has left. */
-    cover({ zoom, left, top, width, height }: View, aheadPx = 0) {
+    /** Makes the tiles within `aheadPx` of the view, and drops those well beyond `keptPx`. */
+    cover(
+      { zoom, left, top, width, height }: View,
+      aheadPx = 0,
+      keptPx = aheadPx,
+    ) {
       const scale = 2 ** (zoom - level);
       const seen = rectAt(
         left / scale,
@@ -77,7 +80,7 @@ export function createTileGrid<Tile extends GridTile>(
         width / scale,
         height / scale,
       );
-      coverRect(grown(seen, aheadPx));
+      coverRect(grown(seen, aheadPx), grown(seen, keptPx + KEEP_MARGIN));
     },
     /** Slides and stretches the tiles that there are. */
     align({ zoom, left, top }: View) {

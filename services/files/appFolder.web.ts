@@ -1,4 +1,27 @@
-import type { Folder } from "../../types/files";
+import { sumBy } from "es-toolkit";
+import type { ByteRange, Folder } from "../../types/files";
+
+const MOST_SPAN_BYTES = 4e6;
+
+const bytesOf = async (blob: Blob) => new Uint8Array(await blob.arrayBuffer());
+
+/** Each slice is a call to another process, which costs more than reading what lies between near ranges. */
+async function readRanges(file: File, ranges: ByteRange[]) {
+  const start = Math.min(...ranges.map(({ offset }) => offset));
+  const end = Math.max(...ranges.map(({ offset, length }) => offset + length));
+  if (ranges.length === 0 || end - start > MOST_SPAN_BYTES) {
+    const parts = ranges.map(({ offset, length }) => file.slice(offset, offset + length));
+    return bytesOf(new Blob(parts));
+  }
+  const span = await bytesOf(file.slice(start, end));
+  const bytes = new Uint8Array(sumBy(ranges, ({ length }) => length));
+  let filled = 0;
+  for (const { offset, length } of ranges) {
+    bytes.set(span.subarray(offset - start, offset - start + length), filled);
+    filled += length;
+  }
+  return bytes;
+}
 
 /** In the browser's private file system for this origin. */
 export function appFolder(folderName: string): Folder {
@@ -17,13 +40,7 @@ export function appFolder(folderName: string): Folder {
       }
       return Promise.all(files);
     },
-    async read(name, ranges) {
-      const whole = await file(name);
-      const parts = ranges.map(({ offset, length }) =>
-        whole.slice(offset, offset + length),
-      );
-      return new Uint8Array(await new Blob(parts).arrayBuffer());
-    },
+    read: async (name, ranges) => readRanges(await file(name), ranges),
     async write(name, fill) {
       const stream = await (await handle(name, true)).createWritable();
       try {

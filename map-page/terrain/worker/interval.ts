@@ -1,6 +1,6 @@
 import type { Units } from "../../../types/settings";
 import { inUnits } from "../../../utils/geo/units";
-import { MARGIN, SIDE, type Surface } from "./surface";
+import { MARGIN_PX, type Surface } from "./surface";
 
 /** The intervals of printed maps. Five times each is a round number. */
 const INTERVALS = {
@@ -11,7 +11,7 @@ const INTERVALS = {
 export const INDEX_EVERY = 5;
 /** An interval stays until the ground asks for one this much larger or smaller. */
 const SLACK = 1.3;
-const PROBE_GAP_PX = 8;
+const PROBE_GAP_PX = 16;
 
 /** The value that three in four are below. NaN if there is none. */
 function upperQuartile(values: number[]) {
@@ -22,15 +22,17 @@ function upperQuartile(values: number[]) {
 }
 
 /** Metres of height for each pixel on a tile's steeper slopes, or NaN if it has no elevation. */
-export function steepnessOf({ heights: { values }, coverage }: Surface) {
+export function steepnessOf({ heights, coverage, cellPx }: Surface) {
+  const { values, width } = heights;
+  const [margin, gap] = [MARGIN_PX / cellPx, PROBE_GAP_PX / cellPx];
   const slopes: number[] = [];
-  for (let y = MARGIN; y <= SIDE - MARGIN; y += PROBE_GAP_PX) {
-    for (let x = MARGIN; x <= SIDE - MARGIN; x += PROBE_GAP_PX) {
-      const at = y * SIDE + x;
+  for (let y = margin; y <= width - margin; y += gap) {
+    for (let x = margin; x <= width - margin; x += gap) {
+      const at = y * width + x;
       if (coverage.values[at] === 0) continue;
       const east = values[at + 1]! - values[at - 1]!;
-      const south = values[at + SIDE]! - values[at - SIDE]!;
-      slopes.push(Math.hypot(east, south) / 2);
+      const south = values[at + width]! - values[at - width]!;
+      slopes.push(Math.hypot(east, south) / (2 * cellPx));
     }
   }
   return upperQuartile(slopes);

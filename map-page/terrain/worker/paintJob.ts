@@ -4,7 +4,7 @@ import { paintTile } from "./paintTile";
 import type { ReadBlock } from "./sampleBlocks";
 import { surfaceOf } from "./surface";
 
-const BLANK = { bitmap: null, spots: [] };
+const BLANK = { bitmap: null, labelPositions: [] };
 
 /** Paints the tiles that are missing, and the rest too if the view calls for another interval. */
 export async function runPaintJob(
@@ -16,16 +16,18 @@ export async function runPaintJob(
 
   const survey = (chosen: typeof tiles) =>
     Promise.all(
-      chosen.map(async ({ ground, index }) => {
+      chosen.map(async ({ ground, index, isInView }) => {
         const surface = await surfaceOf(ground, level, style.files, read);
         const steepness = surface ? steepnessOf(surface) : NaN;
-        return { index, surface, steepness };
+        return { index, isInView, surface, steepness };
       }),
     );
 
   const drawn = tiles.filter(({ steepness }) => steepness !== undefined);
   const due = await survey(tiles.filter((tile) => !drawn.includes(tile)));
-  const steepnesses = [...drawn, ...due].map(({ steepness }) => steepness!);
+  const steepnesses = [...drawn, ...due]
+    .filter(({ isInView }) => isInView)
+    .map(({ steepness }) => steepness!);
   const interval =
     job.mayChangeInterval || job.interval === null
       ? chooseInterval(steepnesses, level, style.units, job.interval)
@@ -35,8 +37,9 @@ export async function runPaintJob(
   return {
     type: "painted",
     interval,
-    tiles: due.map(({ surface, ...tile }): PaintedTile => ({
-      ...tile,
+    tiles: due.map(({ surface, index, steepness }): PaintedTile => ({
+      index,
+      steepness,
       ...(surface ? paintTile(surface, level, interval, style) : BLANK),
     })),
   };

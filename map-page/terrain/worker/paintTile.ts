@@ -3,16 +3,17 @@ import { TILE_SIZE } from "../../tiles/tileCanvas";
 import type { TerrainStyle } from "../jobs";
 import { LOOKS } from "../looks";
 import { traceContours, type Contour } from "./contours";
-import { findLabelSpots } from "./labelSpots";
+import { findLabelPositions } from "./labelPositions";
 import { colourAt, shade } from "./shading";
-import { MARGIN, SIDE, type Surface } from "./surface";
+import { MARGIN_PX, type Surface } from "./surface";
 
-const LINE_WIDTH = 0.7;
+/** One device pixel on a phone, which a canvas strokes many times faster than anything wider. */
+const LINE_WIDTH = 0.5;
 const INDEX_LINE_WIDTH = 1.25;
 
 // Kept off the GPU, which the page needs for its frames.
 const newContext = () =>
-  new OffscreenCanvas(SIDE, SIDE).getContext("2d", {
+  new OffscreenCanvas(1, 1).getContext("2d", {
     willReadFrequently: true,
   })!;
 const relief = newContext();
@@ -21,7 +22,7 @@ const context = newContext();
 function strokeContours(contours: Contour[], colour: string, width: number) {
   context.strokeStyle = colour;
   context.lineWidth = width;
-  context.lineJoin = "round";
+  context.lineJoin = "bevel";
   for (const { points } of contours) {
     context.beginPath();
     for (const { x, y } of points) context.lineTo(x, y);
@@ -41,8 +42,10 @@ export function paintTile(
   context.scale(pixelRatio, pixelRatio);
 
   const image = shade(surface, level, look);
+  relief.canvas.width = relief.canvas.height = image.width;
   relief.putImageData(image, 0, 0);
-  context.drawImage(relief.canvas, -MARGIN, -MARGIN);
+  const side = TILE_SIZE + 2 * MARGIN_PX;
+  context.drawImage(relief.canvas, -MARGIN_PX, -MARGIN_PX, side, side);
 
   const contours = interval ? traceContours(surface, interval, units) : [];
   const [index, plain] = partition(contours, ({ isIndex }) => isIndex);
@@ -50,9 +53,9 @@ export function paintTile(
   strokeContours(index, look.indexContour, INDEX_LINE_WIDTH);
   return {
     bitmap: context.canvas.transferToImageBitmap(),
-    spots: findLabelSpots(contours).map((spot) => ({
-      ...spot,
-      ground: colourAt(image, spot),
+    labelPositions: findLabelPositions(contours).map((position) => ({
+      ...position,
+      ground: colourAt(image, position, surface.cellPx),
     })),
   };
 }

@@ -5,11 +5,18 @@ export interface Raster {
   values: Float32Array;
 }
 
-export const emptyRaster = (width: number, height: number): Raster => ({
+export const filledRaster = (
+  width: number,
+  height: number,
+  value: number,
+): Raster => ({
   width,
   height,
-  values: new Float32Array(width * height).fill(NaN),
+  values: new Float32Array(width * height).fill(value),
 });
+
+export const emptyRaster = (width: number, height: number) =>
+  filledRaster(width, height, NaN);
 
 /** Writes rows as columns, so that two passes blur both ways. */
 function blurRows({ width, height, values }: Raster, radius: number) {

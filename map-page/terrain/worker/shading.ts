@@ -1,7 +1,7 @@
 import { clamp, memoize, range } from "es-toolkit";
 import type { Colour, Look } from "../looks";
 import type { ScreenPoint } from "../../viewport/view";
-import { MARGIN, SIDE, type Surface } from "./surface";
+import { MARGIN_PX, type Surface } from "./surface";
 
 const TINT_STEP_M = 5;
 const HIGHEST_M = 9000;
@@ -36,22 +36,25 @@ function lighting(riseEast: number, riseSouth: number) {
   return clamp(facing - 0.3 * squared * scale * scale, -1, 1);
 }
 
-/** Tints and shades a surface, a pixel for each of its own. */
+/** Tints and shades a surface, with a pixel for each of its cells. */
 export function shade(surface: Surface, level: number, look: Look) {
-  const { coverage, metresPerPixel } = surface;
-  const heights = surface.heights.values;
+  const { coverage, metresPerCell, cellPx } = surface;
+  const { values: heights, width } = surface.heights;
   const { light, shadow } = look;
   const tints = tintTable(look);
-  const image = new ImageData(SIDE, SIDE);
+  const image = new ImageData(width, width);
   const { data } = image;
   // Enlarging the image reads a little past the tile.
-  const [first, last] = [MARGIN - 2, SIDE - MARGIN + 2];
+  const [first, last] = [
+    MARGIN_PX / cellPx - 2,
+    width - MARGIN_PX / cellPx + 2,
+  ];
   for (let y = first; y < last; y++) {
-    const perMetre = exaggeration(level) / (2 * metresPerPixel[y]!);
-    for (let at = y * SIDE + first; at < y * SIDE + last; at++) {
+    const perMetre = exaggeration(level) / (2 * metresPerCell[y]!);
+    for (let at = y * width + first; at < y * width + last; at++) {
       const lit = lighting(
         (heights[at + 1]! - heights[at - 1]!) * perMetre,
-        (heights[at + SIDE]! - heights[at - SIDE]!) * perMetre,
+        (heights[at + width]! - heights[at - width]!) * perMetre,
       );
       if (Number.isNaN(lit + heights[at]!)) continue;
       const tint =
@@ -75,8 +78,13 @@ export function shade(surface: Surface, level: number, look: Look) {
 }
 
 /** A shaded image's colour at a point of its tile. Where it is see-through, a street map's white lies beneath. */
-export function colourAt({ data }: ImageData, { x, y }: ScreenPoint) {
-  const at = ((Math.floor(y) + MARGIN) * SIDE + Math.floor(x) + MARGIN) * 4;
+export function colourAt(
+  { data, width }: ImageData,
+  { x, y }: ScreenPoint,
+  cellPx: number,
+) {
+  const cell = (px: number) => Math.floor((px + MARGIN_PX) / cellPx);
+  const at = (cell(y) * width + cell(x)) * 4;
   const alpha = data[at + 3]! / 255;
   const parts = [...data.subarray(at, at + 3)].map((part) =>
     Math.round(part * alpha + STREET_MAP_WHITE * (1 - alpha)),

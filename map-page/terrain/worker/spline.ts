@@ -10,7 +10,8 @@ const LEVEL_M = 0.5;
 
 /** A curve overshoots at the foot of a slope, and would dig a ditch along a lake. So it may not dip below level ground. */
 function floorBeside(here: number, near: number, far: number) {
-  const isLevelBelow = Math.abs(near - far) <= LEVEL_M && near <= here + LEVEL_M;
+  const isLevelBelow =
+    Math.abs(near - far) <= LEVEL_M && near <= here + LEVEL_M;
   return isLevelBelow ? Math.min(here, near, far) : -Infinity;
 }
 

@@ -3,14 +3,15 @@ import type { ElevationFile } from "../../../types/elevation";
 import { TILE_SIZE } from "../../tiles/tileCanvas";
 import type { TileGround } from "../jobs";
 import { filesIn, readLattice, type LatticeArea } from "./lattice";
-import type { Raster } from "./raster";
+import { filledRaster, type Raster } from "./raster";
 import { evenTerraces, extendIntoVoids, REPAIR_REACH } from "./repairs";
 import type { ReadBlock } from "./sampleBlocks";
 import { evaluateSpline, fitSpline, SPLINE_REACH } from "./spline";
 
-/** A surface runs this many pixels past its tile, so that what crosses an edge is the same on both sides. */
-export const MARGIN = 14;
-export const SIDE = TILE_SIZE + 2 * MARGIN;
+/** A surface runs this far past its tile, so that what crosses an edge is the same on both sides. */
+export const MARGIN_PX = 16;
+/** From this zoom on, even a fine file's samples are over 3 px apart, and a cell for every 2 px loses nothing. */
+const WIDE_CELL_ZOOM = 14;
 
 /** Samples to a degree in the two kinds of file. */
 const COARSE = 1200;
@@ -19,16 +20,18 @@ const FINE = 3600;
 const BLEND_DEG = 15 / 3600;
 const METRES_PER_DEGREE = 111_320;
 
-/** The ground at the middle of each pixel of a tile and its margin. */
+/** The ground at the middle of each square cell of a tile and its margin. */
 export interface Surface {
+  cellPx: number;
   /** In metres. */
   heights: Raster;
   /** 1 among real samples, falling to 0 at the last one before a void. */
   coverage: Raster;
-  metresPerPixel: number[];
+  /** For each row. */
+  metresPerCell: number[];
 }
 
-interface PixelPlaces {
+interface CellPlaces {
   lons: number[];
   lats: number[];
 }
@@ -39,9 +42,14 @@ const smoothStep = (value: number, from: number, to: number) => {
 };
 
 /** Over one tile, a parabola follows the projection to a hundredth of a pixel. */
-function pixelPlaces({ west, east, latitudes }: TileGround): PixelPlaces {
+function cellPlaces(
+  { west, east, latitudes }: TileGround,
+  cellPx: number,
+): CellPlaces {
   const [top, middle, bottom] = latitudes;
-  const shares = range(SIDE).map((at) => (at - MARGIN + 0.5) / TILE_SIZE);
+  const shares = range(-MARGIN_PX, TILE_SIZE + MARGIN_PX, cellPx).map(
+    (at) => (at + cellPx / 2) / TILE_SIZE,
+  );
   return {
     lons: shares.map((share) => west + (east - west) * share),
     lats: shares.map(
@@ -57,7 +65,7 @@ function pixelPlaces({ west, east, latitudes }: TileGround): PixelPlaces {
 const samplesPerDegree = (level: number) =>
   level >= 13 ? FINE : level === 12 ? FINE / 2 : COARSE / 2 ** (11 - level);
 
-function areaAround({ lons, lats }: PixelPlaces, perDegree: number) {
+function areaAround({ lons, lats }: CellPlaces, perDegree: number) {
   const reach = REPAIR_REACH + SPLINE_REACH;
   const column = Math.floor(lons[0]! * perDegree) - reach;
   const row = Math.floor(-lats[0]! * perDegree) - reach;
@@ -65,31 +73,35 @@ function areaAround({ lons, lats }: PixelPlaces, perDegree: number) {
     perDegree,
     column,
     row,
-    width: Math.ceil(lons[SIDE - 1]! * perDegree) + reach - column + 1,
-    height: Math.ceil(-lats[SIDE - 1]! * perDegree) + reach - row + 1,
+    width: Math.ceil(Math.max(...lons) * perDegree) + reach - column + 1,
+    height: Math.ceil(-Math.min(...lats) * perDegree) + reach - row + 1,
   } satisfies LatticeArea;
 }
 
-type Rasters = Omit<Surface, "metresPerPixel">;
+type Rasters = Pick<Surface, "heights" | "coverage">;
 
 function interpolate(
   lattice: Raster,
   { perDegree, column, row }: LatticeArea,
-  { lons, lats }: PixelPlaces,
+  { lons, lats }: CellPlaces,
 ): Rasters {
   const places = {
     columns: lons.map((lon) => lon * perDegree - column),
     rows: lats.map((lat) => -lat * perDegree - row),
   };
-  const repaired = extendIntoVoids(evenTerraces(lattice));
+  const evened = evenTerraces(lattice);
+  const heightsOf = (samples: Raster) =>
+    evaluateSpline(fitSpline(samples), places);
+  if (!lattice.values.includes(NaN)) {
+    const coverage = filledRaster(lons.length, lats.length, 1);
+    return { heights: heightsOf(evened), coverage };
+  }
+
   const isReal = lattice.values.map((metres) => (Number.isNaN(metres) ? 0 : 1));
   const coverage = evaluateSpline({ ...lattice, values: isReal }, places);
   // At the last sample before a straight edge, the spline gives 5/6.
   coverage.values = coverage.values.map((share) => smoothStep(share, 5 / 6, 1));
-  return {
-    heights: evaluateSpline(fitSpline(repaired), places),
-    coverage,
-  };
+  return { heights: heightsOf(extendIntoVoids(evened)), coverage };
 }
 
 /** Turns `fine` into `coarse` on the way to any of the coarse squares. */
@@ -97,7 +109,7 @@ function blend(
   fine: Rasters,
   coarse: Rasters,
   squares: { west: number; north: number }[],
-  { lons, lats }: PixelPlaces,
+  { lons, lats }: CellPlaces,
 ) {
   const outside = (value: number, least: number) =>
     Math.max(least - value, value - least - 1, 0);
@@ -110,7 +122,7 @@ function blend(
       }
       const share = smoothStep(distance, BLEND_DEG / 5, BLEND_DEG);
       if (share === 1) return;
-      const at = y * SIDE + x;
+      const at = y * lons.length + x;
       for (const part of ["heights", "coverage"] as const) {
         const from = coarse[part].values[at]!;
         const { values } = fine[part];
@@ -128,7 +140,8 @@ export async function surfaceOf(
   files: ElevationFile[],
   read: ReadBlock,
 ): Promise<Surface | null> {
-  const places = pixelPlaces(ground);
+  const cellPx = level >= WIDE_CELL_ZOOM ? 2 : 1;
+  const places = cellPlaces(ground, cellPx);
   const perDegree = samplesPerDegree(level);
   const wideArea = areaAround(places, Math.min(perDegree, COARSE));
   const near = filesIn(wideArea, files);
@@ -152,12 +165,13 @@ export async function surfaceOf(
   if (!rasters || rasters.coverage.values.every((share) => share === 0))
     return null;
 
-  const degreesPerPixel = (ground.east - ground.west) / TILE_SIZE;
+  const degreesPerCell = ((ground.east - ground.west) * cellPx) / TILE_SIZE;
   return {
     ...rasters,
-    metresPerPixel: places.lats.map(
+    cellPx,
+    metresPerCell: places.lats.map(
       (lat) =>
-        METRES_PER_DEGREE * degreesPerPixel * Math.cos((lat * Math.PI) / 180),
+        METRES_PER_DEGREE * degreesPerCell * Math.cos((lat * Math.PI) / 180),
     ),
   };
 }

@@ -8,7 +8,11 @@ import type { Point } from "../../support/fingers";
 import { viewOf } from "../../support/itemPixels";
 import { test } from "../../support/mapPage";
 import { serveTerrain } from "../../support/terrainPage";
-import { contourLabels, intervalNote, pixelsIn } from "../../support/terrainPixels";
+import {
+  contourLabels,
+  intervalNote,
+  pixelsIn,
+} from "../../support/terrainPixels";
 
 const PATCH = 96;
 const PATCHES = [
@@ -64,7 +68,10 @@ for (const { zoom, rise, files, ...centre } of VIEWS) {
             const isFine =
               files === "fine" || (files === "mixed" && (north + east) % 2);
             return {
-              name: squareAt({ lat: centre.lat + north, lon: centre.lon + east }).name,
+              name: squareAt({
+                lat: centre.lat + north,
+                lon: centre.lon + east,
+              }).name,
               samples: isFine ? (3601 as const) : (1201 as const),
               ground,
             };
@@ -77,14 +84,17 @@ for (const { zoom, rise, files, ...centre } of VIEWS) {
       for (const patch of PATCHES) {
         const pixels = await pixelsIn(page, patch);
         const paper = median(pixels.map(({ brightness }) => brightness));
-        const inked = pixels.filter(({ brightness }) => brightness < paper - 20);
+        const inked = pixels.filter(
+          ({ brightness }) => brightness < paper - 20,
+        );
         const lines = Object.entries(
           groupBy(inked, (pixel) => Math.round(heightAt(pixel) / interval)),
         ).filter(([, line]) => line.length > 40);
         expect(lines.length).toBeGreaterThan(0);
         for (const [count, line] of lines) {
           const offsets = line.map(
-            (pixel) => (heightAt(pixel) - Number(count) * interval) / slopeAt(pixel),
+            (pixel) =>
+              (heightAt(pixel) - Number(count) * interval) / slopeAt(pixel),
           );
           const middle = sumBy(offsets, Number) / offsets.length;
           worst = Math.max(worst, Math.abs(middle));
@@ -97,9 +107,16 @@ for (const { zoom, rise, files, ...centre } of VIEWS) {
       const labels = await contourLabels(page);
       expect(labels.length).toBeGreaterThan(1);
       for (const { value, middle } of labels)
-        expect(Math.abs(heightAt(middle) - value) / slopeAt(middle)).toBeLessThan(1);
+        expect(
+          Math.abs(heightAt(middle) - value) / slopeAt(middle),
+        ).toBeLessThan(1);
     }
-    test.info().annotations.push({ type: "worst", description: `${worst.toFixed(2)} px` });
+    test
+      .info()
+      .annotations.push({
+        type: "worst",
+        description: `${worst.toFixed(2)} px`,
+      });
     expect(worst).toBeLessThanOrEqual(1);
   });
 }

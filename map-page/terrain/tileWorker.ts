@@ -6,10 +6,10 @@ declare const TERRAIN_WORKER_SCRIPT: string;
 
 let scriptUrl: string | undefined;
 
-export type Painter = ReturnType<typeof startPainter>;
+export type TileWorker = ReturnType<typeof startTileWorker>;
 
 /** Starts the worker that paints tiles, one job at a time. Its requests for samples go on to the app. */
-export function startPainter(send: Send) {
+export function startTileWorker(send: Send) {
   scriptUrl ??= URL.createObjectURL(
     new Blob([TERRAIN_WORKER_SCRIPT], { type: "text/javascript" }),
   );

@@ -1,10 +1,12 @@
 import type { ScreenRect } from "../../types/mapMessages";
 import { addDiv } from "../dom";
 import { shifted } from "../geometry/lines";
+import { overlap, rectAt } from "../geometry/rects";
 import { returnCanvas, showBitmap, takeCanvas } from "../tiles/tileCanvas";
 import { createTileGrid, type Mount } from "../tiles/tileGrid";
 import { fromWorld, worldSize } from "../viewport/projection";
-import type { LabelSpot, PaintedTile, TileGround } from "./jobs";
+import type { View } from "../viewport/view";
+import type { JobTile, LabelPosition, PaintedTile, TileGround } from "./jobs";
 
 function groundUnder({ x, y, width, height }: ScreenRect, level: number) {
   const longitude = (at: number) => (at / worldSize(level) - 0.5) * 360;
@@ -19,6 +21,7 @@ function groundUnder({ x, y, width, height }: ScreenRect, level: number) {
 function createTile(frame: ScreenRect, level: number, mount: Mount) {
   let canvas: HTMLCanvasElement | null = null;
   let isReleased = false;
+  const ground = groundUnder(frame, level);
 
   function clear() {
     if (canvas) returnCanvas(canvas);
@@ -27,15 +30,22 @@ function createTile(frame: ScreenRect, level: number, mount: Mount) {
 
   const tile = {
     frame,
-    ground: groundUnder(frame, level),
     /** Undefined while the tile waits to be painted. */
     steepness: undefined as number | undefined,
     /** In world pixels. */
-    spots: [] as LabelSpot[],
-    show({ steepness, bitmap, spots }: PaintedTile) {
+    labelPositions: [] as LabelPosition[],
+    forJob: ({ left, top, width, height }: View): JobTile => ({
+      ground,
+      steepness: tile.steepness,
+      isInView: overlap(frame, rectAt(left, top, width, height)),
+    }),
+    show({ steepness, bitmap, labelPositions }: PaintedTile) {
       if (isReleased) return bitmap?.close();
       tile.steepness = steepness;
-      tile.spots = spots.map((spot) => ({ ...spot, ...shifted(spot, frame) }));
+      tile.labelPositions = labelPositions.map((position) => ({
+        ...position,
+        ...shifted(position, frame),
+      }));
       if (!bitmap) return clear();
       if (!canvas) mount((canvas = takeCanvas()));
       showBitmap(canvas, bitmap);
@@ -48,17 +58,18 @@ function createTile(frame: ScreenRect, level: number, mount: Mount) {
   return tile;
 }
 
-export type Sheet = ReturnType<typeof createSheet>;
+export type TerrainTile = ReturnType<typeof createTile>;
+export type TerrainTiles = ReturnType<typeof createTerrainTiles>;
 
 /** The terrain's tiles at one whole zoom. */
-export function createSheet(parent: HTMLElement, level: number) {
-  const pane = addDiv(parent, "terrain-sheet");
+export function createTerrainTiles(parent: HTMLElement, level: number) {
+  const pane = addDiv(parent, "tile-pane");
   const grid = createTileGrid(pane, level, (frame, mount) =>
     createTile(frame, level, mount),
   );
   return {
     level,
-    tiles: () => [...grid.tiles()],
+    all: () => [...grid.tiles()],
     cover: grid.cover,
     align: grid.align,
     remove() {

@@ -1,29 +1,34 @@
+import { partition } from "es-toolkit";
 import { pixelDistance } from "../../geometry/lines";
 import { contains, rectAt } from "../../geometry/rects";
 import { TILE_SIZE } from "../../tiles/tileCanvas";
-import type { LabelSpot } from "../jobs";
+import type { LabelPosition } from "../jobs";
 import type { Contour } from "./contours";
 
 const TILE = rectAt(0, 0, TILE_SIZE, TILE_SIZE);
-/** Between a tile's spots, so that the page gets few, all over it. */
+/** Between a tile's positions, so that the page gets few, all over it. */
 const SPACING_PX = 44;
 /** A line that strays farther from a label's baseline does not seem to run through it. */
 const MOST_BEND_PX = 2.5;
-/** More than any index contour's spot can cost. */
+/** More than any index contour's position can cost. */
 const PLAIN_CONTOUR_COST = 10;
+const ENOUGH = 5;
 const CHARACTER_PX = 6.4;
 const PADDING_PX = 2;
 
-type Stretch = Omit<LabelSpot, "ground">;
+type Stretch = Omit<LabelPosition, "ground">;
 
-/** Made once, since making one is slow. */
-const HEIGHT_FORMAT = new Intl.NumberFormat("en-US");
+/** "1,200" or "−40". Intl would take longer to start than a view takes to label. */
+const heightText = (height: number) =>
+  String(height)
+    .replace(/\B(?=\d{3}$)/, ",")
+    .replace("-", "−");
 
 function straightStretches({ points, height, isIndex }: Contour) {
-  const text = HEIGHT_FORMAT.format(height).replace("-", "−");
+  const text = heightText(height);
   const width = text.length * CHARACTER_PX + 2 * PADDING_PX;
   const stretches: Stretch[] = [];
-  for (let start = 0; start < points.length; start += 4) {
+  for (let start = 0; start < points.length; start += 3) {
     const from = points[start]!;
     let end = start;
     while (end < points.length && pixelDistance(from, points[end]!) < width)
@@ -46,13 +51,18 @@ function straightStretches({ points, height, isIndex }: Contour) {
   return stretches;
 }
 
-/** The best places on a tile for contours' heights: straight and level stretches, of index contours first. */
-export function findLabelSpots(contours: Contour[]) {
-  const spots: Stretch[] = [];
-  const stretches = contours.flatMap(straightStretches);
-  for (const stretch of stretches.sort((a, b) => a.cost - b.cost)) {
-    if (spots.every((spot) => pixelDistance(spot, stretch) >= SPACING_PX))
-      spots.push(stretch);
+/** The best places on a tile for contours' heights: straight and level stretches, of index contours if it has enough. */
+export function findLabelPositions(contours: Contour[]) {
+  const positions: Stretch[] = [];
+  for (const lines of partition(contours, ({ isIndex }) => isIndex)) {
+    if (positions.length >= ENOUGH) break;
+    const stretches = lines.flatMap(straightStretches);
+    for (const stretch of stretches.sort((a, b) => a.cost - b.cost)) {
+      if (
+        positions.every((other) => pixelDistance(other, stretch) >= SPACING_PX)
+      )
+        positions.push(stretch);
+    }
   }
-  return spots;
+  return positions;
 }
