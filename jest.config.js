@@ -1,10 +1,11 @@
 const { transformIgnorePatterns } = require("jest-expo/jest-preset");
 
-const ES_MODULES = "ky|nanoid|p-limit|p-timeout|yocto-queue|geodesy";
+const ES_MODULES =
+  "ky|nanoid|p-limit|p-timeout|yocto-queue|geodesy|d3-contour|d3-array|internmap";
 
 const common = (platform) => ({
   transform: {
-    "\\.[jt]sx?$": ["<rootDir>/tests/support/transform.js", { platform }],
+    "\\.m?[jt]sx?$": ["<rootDir>/tests/support/transform.js", { platform }],
   },
   // Each use of a global is a slow call out of Jest's sandbox.
   sandboxInjectedGlobals: ["Array", "Math", "Object"],

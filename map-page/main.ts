@@ -67,7 +67,7 @@ function setLayout(layout: Layout) {
   site.setLayout(layout);
   moves.uncover();
   terrain.configure({ dark: layout.dark, units: layout.units });
-  terrain.makeWay();
+  terrain.placeLabelsSoon();
 }
 
 viewport.onRest((view) =>
@@ -101,7 +101,7 @@ receive((message) => {
       }
       items.update(message);
       tools.update(message);
-      terrain.makeWay();
+      terrain.placeLabelsSoon();
       return site.update(message);
     case "setLayer":
       return imagery.setLayer(message.layer);

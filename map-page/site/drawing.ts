@@ -1,5 +1,6 @@
 import type { SiteOverlay } from "../../types/overlays";
 import { SECTOR_LABELS } from "../../types/project";
+import type { Line } from "../geometry/lines";
 import type { ScreenPoint } from "../viewport/view";
 import { createPin } from "./pin";
 import { createSector, type ScreenSector } from "./sector";
@@ -12,6 +13,10 @@ export interface Drawn {
   sectors: ScreenSector[];
 }
 
+export interface DrawnSite extends Drawn {
+  wedgeOutlines: Line[];
+}
+
 /** Draws what is fixed to the ground: the pin, and each sector's wedge, line and dashes. */
 export function createDrawing(panes: SitePanes) {
   const drawPin = createPin(panes);
@@ -21,12 +26,16 @@ export function createDrawing(panes: SitePanes) {
     site: SiteOverlay | null,
     isDragged: boolean,
     drawArea: DrawArea,
-  ): Drawn => {
+  ): DrawnSite => {
     const transform = site && transformAt(drawArea, site.centre);
     const visible = sectors.map((draw) => draw(site, transform, drawArea.view));
     const tip = markPoint(transform);
     const hasLines = visible.some(({ line }) => line.length > 0);
     drawPin(tip, { hasLines, isDragged });
-    return { tip, sectors: visible };
+    return {
+      tip,
+      sectors: visible,
+      wedgeOutlines: visible.map(({ outline }) => outline),
+    };
   };
 }

@@ -23,6 +23,10 @@ export interface ScreenSector {
   extension: Line;
 }
 
+interface DrawnSector extends ScreenSector {
+  outline: Line;
+}
+
 interface SectorState {
   centre: LatLon;
   given: SectorOverlay;
@@ -95,10 +99,10 @@ export function createSector(panes: SitePanes, label: SectorLabel) {
       dashed.setAttribute("stroke-dashoffset", String(offset));
   });
 
-  const erased = { label, line: [], extension: [] };
+  const erased = { label, line: [], extension: [], outline: [] };
   const shapeOf = rememberLast(sectorShape);
 
-  const draw = rememberLast((sector: SectorState | null): ScreenSector => {
+  const draw = rememberLast((sector: SectorState | null): DrawnSector => {
     if (!sector) {
       for (const trace of [traceWedge, traceLine, traceExtension]) trace([]);
       return erased;
@@ -114,7 +118,8 @@ export function createSector(panes: SitePanes, label: SectorLabel) {
         ? clipLine(shape.extension(transform), transform.window)
         : [],
     };
-    traceWedge(clipOutline(shape.wedge(transform), transform.window));
+    const corners = clipOutline(shape.wedge(transform), transform.window);
+    traceWedge(corners);
     setTint(
       tintOf(
         pixelDistance(transform.origin, end) / screenPx,
@@ -126,7 +131,7 @@ export function createSector(panes: SitePanes, label: SectorLabel) {
     // Dashes are counted from the line's end, so that they keep to the ground.
     const cutOff = pixelDistance(end, visible.extension[0] ?? end);
     slideDashes(Math.round(cutOff + DASH_PX) % DASH_PERIOD_PX);
-    return visible;
+    return { ...visible, outline: [...corners, ...corners.slice(0, 1)] };
   });
 
   return (

@@ -19,7 +19,7 @@ import {
 } from "../geometry/rects";
 import { createScaleBar } from "../layout/scaleBar";
 import { BARE_LAYOUT, freeSpaceIn, type Layout } from "../layout/layout";
-import { createDrawing, type Drawn } from "./drawing";
+import { createDrawing, type DrawnSite } from "./drawing";
 import { fitSite } from "./fitSite";
 import { createDragTargets } from "./dragTargets";
 import { HANDLE_TARGET } from "./handle";
@@ -53,7 +53,7 @@ export function createSiteLayer(
   const site = createDraggedSite(redraw);
   const dragTargets = createDragTargets(viewport, site, send);
 
-  let drawn: Drawn;
+  let drawn: DrawnSite;
   let visible: ScreenSite;
   let layout = BARE_LAYOUT;
   let contourInterval: string | null = null;
@@ -175,12 +175,14 @@ export function createSiteLayer(
       cached = null;
       redraw();
     },
-    /** Whether a small part of the screen is in the free space, and off the pin, the lines and their labels. */
+    /** Whether a small part of the screen, at rest, is in the free space and off the pin, lines, wedges' edges and labels. */
     isClear(rect: ScreenRect) {
       const around = grown(rect, LINE_WIDTH_PX);
       return (
         fits(rect, visible.freeSpace) &&
-        !lines().some((line) => crosses(line, around))
+        ![...lines(), ...drawn.wedgeOutlines].some((line) =>
+          crosses(line, around),
+        )
       );
     },
     fit(deepestZoom: number) {

@@ -1,9 +1,9 @@
 export type LookName = "light" | "dark" | "overStreets";
 
-export type Colour = [red: number, green: number, blue: number, alpha: number];
+type Colour = [red: number, green: number, blue: number, alpha: number];
 
 export interface Look {
-  /** The colour of level ground, by its height in metres. */
+  /** The colour of level ground, by its height in whole tens of metres. */
   tints: [metres: number, colour: Colour][];
   /** Laid over slopes that face the light, and those that face away. */
   light: Colour;

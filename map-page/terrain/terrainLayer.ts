@@ -181,7 +181,7 @@ export function createTerrainLayer(
       settle(viewport.view());
     },
     /** For when something over the terrain has moved. */
-    makeWay() {
+    placeLabelsSoon() {
       if (tiles) placeLabelsSoon();
     },
     giveSamples: (reply: SamplesReply) => worker?.giveSamples(reply),

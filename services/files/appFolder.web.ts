@@ -10,7 +10,9 @@ async function readRanges(file: File, ranges: ByteRange[]) {
   const start = Math.min(...ranges.map(({ offset }) => offset));
   const end = Math.max(...ranges.map(({ offset, length }) => offset + length));
   if (ranges.length === 0 || end - start > MOST_SPAN_BYTES) {
-    const parts = ranges.map(({ offset, length }) => file.slice(offset, offset + length));
+    const parts = ranges.map(({ offset, length }) =>
+      file.slice(offset, offset + length),
+    );
     return bytesOf(new Blob(parts));
   }
   const span = await bytesOf(file.slice(start, end));

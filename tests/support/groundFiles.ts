@@ -20,7 +20,10 @@ export function samplesOf(
   { south, west, samples, ground }: StoredGroundFile,
   { row, column, rows, columns, stride }: SampleWindow,
 ) {
-  const last = Math.max(row + (rows - 1) * stride, column + (columns - 1) * stride);
+  const last = Math.max(
+    row + (rows - 1) * stride,
+    column + (columns - 1) * stride,
+  );
   if (last >= samples) throw new RangeError("The window leaves its file");
   const { floor, round } = Math;
   return Int16Array.from({ length: rows * columns }, (_, index) => {

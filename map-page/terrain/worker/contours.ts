@@ -83,7 +83,8 @@ export function traceContours(
   if (lowest > highest) return [];
 
   const intervalM = interval * METRES_PER[units];
-  const values = Array.from(nodes.values);
+  // d3-contour reads any array by index, though its types ask for a plain one.
+  const values = nodes.values as unknown as number[];
   const tracer = contours().size([nodes.width, nodes.height]);
   return range(
     Math.ceil(lowest / intervalM),

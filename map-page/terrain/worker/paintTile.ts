@@ -1,4 +1,4 @@
-import { partition } from "es-toolkit";
+import { memoize, partition } from "es-toolkit";
 import { TILE_SIZE } from "../../tiles/tileCanvas";
 import type { TerrainStyle } from "../jobs";
 import { LOOKS } from "../looks";
@@ -11,15 +11,19 @@ import { MARGIN_PX, type Surface } from "./surface";
 const LINE_WIDTH = 0.5;
 const INDEX_LINE_WIDTH = 1.25;
 
-// Kept off the GPU, which the page needs for its frames.
-const newContext = () =>
-  new OffscreenCanvas(1, 1).getContext("2d", {
+/** One context for each size. They are kept off the GPU, which the page needs for its frames. */
+const contextOf = memoize((side: number) =>
+  new OffscreenCanvas(side, side).getContext("2d", {
     willReadFrequently: true,
-  })!;
-const relief = newContext();
-const context = newContext();
+  })!,
+);
 
-function strokeContours(contours: Contour[], colour: string, width: number) {
+function strokeContours(
+  context: OffscreenCanvasRenderingContext2D,
+  contours: Contour[],
+  colour: string,
+  width: number,
+) {
   context.strokeStyle = colour;
   context.lineWidth = width;
   context.lineJoin = "bevel";
@@ -37,20 +41,19 @@ export function paintTile(
   { look: lookName, units, pixelRatio }: TerrainStyle,
 ) {
   const look = LOOKS[lookName];
-  // Sizing a canvas also resets its context.
-  context.canvas.width = context.canvas.height = TILE_SIZE * pixelRatio;
-  context.scale(pixelRatio, pixelRatio);
+  const context = contextOf(TILE_SIZE * pixelRatio);
+  context.setTransform(pixelRatio, 0, 0, pixelRatio, 0, 0);
 
   const image = shade(surface, level, look);
-  relief.canvas.width = relief.canvas.height = image.width;
+  const relief = contextOf(image.width);
   relief.putImageData(image, 0, 0);
   const side = TILE_SIZE + 2 * MARGIN_PX;
   context.drawImage(relief.canvas, -MARGIN_PX, -MARGIN_PX, side, side);
 
   const contours = interval ? traceContours(surface, interval, units) : [];
   const [index, plain] = partition(contours, ({ isIndex }) => isIndex);
-  strokeContours(plain, look.contour, LINE_WIDTH);
-  strokeContours(index, look.indexContour, INDEX_LINE_WIDTH);
+  strokeContours(context, plain, look.contour, LINE_WIDTH);
+  strokeContours(context, index, look.indexContour, INDEX_LINE_WIDTH);
   return {
     bitmap: context.canvas.transferToImageBitmap(),
     labelPositions: findLabelPositions(contours).map((position) => ({

@@ -1,27 +1,27 @@
-import { clamp, memoize, range } from "es-toolkit";
-import type { Colour, Look } from "../looks";
+import { clamp, memoize } from "es-toolkit";
 import type { ScreenPoint } from "../../viewport/view";
+import type { Look } from "../looks";
 import { MARGIN_PX, type Surface } from "./surface";
 
 const TINT_STEP_M = 5;
-const HIGHEST_M = 9000;
-const STREET_MAP_WHITE = 244;
 /** Light and shadow overlap this much on level ground, or their meeting would show as an edge. */
 const OVERLAP = 0.25;
+const STREET_MAP_WHITE = 244;
 
-/** A look's tint at each step of height. */
-const tintTable = memoize(({ tints }: Look) =>
-  range(0, HIGHEST_M + 1, TINT_STEP_M).map((metres): Colour => {
-    const next = tints.findIndex(([from]) => from > metres);
-    if (next < 0) return tints[tints.length - 1]![1];
-    const [low, lowColour] = tints[next - 1]!;
-    const [high, highColour] = tints[next]!;
-    const share = (metres - low) / (high - low);
-    return lowColour.map(
-      (part, index) => part + share * (highColour[index]! - part),
-    ) as Colour;
-  }),
-);
+/** A look's colours as red, green, blue and alpha: its light, its shadow, then its tint at each step of height. */
+const paletteOf = memoize(({ light, shadow, tints }: Look) => {
+  const palette = [...light, ...shadow];
+  tints.forEach(([low, from], index) => {
+    const [high, to] = tints[index + 1] ?? [low + TINT_STEP_M, from];
+    for (let metres = low; metres < high; metres += TINT_STEP_M) {
+      const share = (metres - low) / (high - low);
+      for (let part = 0; part < 4; part++)
+        palette.push(from[part]! + share * (to[part]! - from[part]!));
+    }
+  });
+  return Float32Array.from(palette);
+});
+const [LIGHT, SHADOW, FIRST_TINT, ALPHA] = [0, 4, 8, 3];
 
 /** Farther out, samples are farther apart and slopes between them gentler. */
 const exaggeration = (level: number) => 1.25 * 1.22 ** Math.max(0, 13 - level);
@@ -33,46 +33,51 @@ function lighting(riseEast: number, riseSouth: number) {
   const scale = 1 / (0.45 + Math.sqrt(squared));
   const facing = (0.78 * riseEast + 0.62 * riseSouth) * scale;
   // Steep ground is darker whichever way it faces, or ridges along the light would vanish.
-  return clamp(facing - 0.3 * squared * scale * scale, -1, 1);
+  return Math.max(facing - 0.3 * squared * scale * scale, -1);
+}
+
+function shadeRow(
+  pixels: Uint8ClampedArray,
+  { heights: { values, width }, coverage, cellPx }: Surface,
+  y: number,
+  slopePerMetre: number,
+  palette: Float32Array,
+) {
+  // Enlarging the image reads a little past the tile.
+  const unused = MARGIN_PX / cellPx - 2;
+  const lastTint = palette.length - 4;
+  for (let at = y * width + unused; at < (y + 1) * width - unused; at++) {
+    const metres = values[at]!;
+    const lit = lighting(
+      (values[at + 1]! - values[at - 1]!) * slopePerMetre,
+      (values[at + width]! - values[at - width]!) * slopePerMetre,
+    );
+    if (Number.isNaN(lit + metres)) continue;
+    const step = Math.round(metres / TINT_STEP_M);
+    const tint = clamp(FIRST_TINT + 4 * step, FIRST_TINT, lastTint);
+    const strength = Math.sqrt(lit * lit + OVERLAP * OVERLAP);
+    const lightShare = (palette[LIGHT + ALPHA]! * (strength + lit)) / 2;
+    const shadowShare = (palette[SHADOW + ALPHA]! * (strength - lit)) / 2;
+    const tintShare = palette[tint + ALPHA]! * (1 - lightShare - shadowShare);
+    const alpha = lightShare + shadowShare + tintShare;
+    for (let part = 0; part < ALPHA; part++) {
+      const mixed =
+        palette[LIGHT + part]! * lightShare +
+        palette[SHADOW + part]! * shadowShare +
+        palette[tint + part]! * tintShare;
+      pixels[at * 4 + part] = mixed / alpha;
+    }
+    pixels[at * 4 + ALPHA] = 255 * alpha * coverage.values[at]!;
+  }
 }
 
 /** Tints and shades a surface, with a pixel for each of its cells. */
 export function shade(surface: Surface, level: number, look: Look) {
-  const { coverage, metresPerCell, cellPx } = surface;
-  const { values: heights, width } = surface.heights;
-  const { light, shadow } = look;
-  const tints = tintTable(look);
-  const image = new ImageData(width, width);
-  const { data } = image;
-  // Enlarging the image reads a little past the tile.
-  const [first, last] = [
-    MARGIN_PX / cellPx - 2,
-    width - MARGIN_PX / cellPx + 2,
-  ];
-  for (let y = first; y < last; y++) {
-    const perMetre = exaggeration(level) / (2 * metresPerCell[y]!);
-    for (let at = y * width + first; at < y * width + last; at++) {
-      const lit = lighting(
-        (heights[at + 1]! - heights[at - 1]!) * perMetre,
-        (heights[at + width]! - heights[at - width]!) * perMetre,
-      );
-      if (Number.isNaN(lit + heights[at]!)) continue;
-      const tint =
-        tints[Math.round(clamp(heights[at]!, 0, HIGHEST_M) / TINT_STEP_M)]!;
-      const strength = Math.sqrt(lit * lit + OVERLAP * OVERLAP);
-      const lightShare = (light[3] * (strength + lit)) / 2;
-      const shadowShare = (shadow[3] * (strength - lit)) / 2;
-      const tintShare = tint[3] * (1 - lightShare - shadowShare);
-      const alpha = lightShare + shadowShare + tintShare;
-      for (let part = 0; part < 3; part++) {
-        data[at * 4 + part] =
-          (light[part]! * lightShare +
-            shadow[part]! * shadowShare +
-            tint[part]! * tintShare) /
-          alpha;
-      }
-      data[at * 4 + 3] = 255 * alpha * coverage.values[at]!;
-    }
+  const { width, height } = surface.heights;
+  const image = new ImageData(width, height);
+  for (let y = 1; y < height - 1; y++) {
+    const slopePerMetre = exaggeration(level) / (2 * surface.metresPerCell[y]!);
+    shadeRow(image.data, surface, y, slopePerMetre, paletteOf(look));
   }
   return image;
 }
@@ -85,8 +90,8 @@ export function colourAt(
 ) {
   const cell = (px: number) => Math.floor((px + MARGIN_PX) / cellPx);
   const at = (cell(y) * width + cell(x)) * 4;
-  const alpha = data[at + 3]! / 255;
-  const parts = [...data.subarray(at, at + 3)].map((part) =>
+  const alpha = data[at + ALPHA]! / 255;
+  const parts = [...data.subarray(at, at + ALPHA)].map((part) =>
     Math.round(part * alpha + STREET_MAP_WHITE * (1 - alpha)),
   );
   return `rgb(${parts.join()})`;

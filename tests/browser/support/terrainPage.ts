@@ -1,12 +1,19 @@
 import type { Frame, Page } from "@playwright/test";
 import type { MessageOf, ToPage } from "../../../types/mapMessages";
 import { encodeSamples } from "../../../utils/elevation/sampleText";
-import { samplesOf, storedFile, type GroundFile, type StoredGroundFile } from "../../support/groundFiles";
+import {
+  samplesOf,
+  storedFile,
+  type GroundFile,
+  type StoredGroundFile,
+} from "../../support/groundFiles";
 import type { MapPage } from "./mapPage";
 
 /** Waits until no tile is left to paint. */
 export const terrainDrawn = (map: Page | Frame) =>
-  map.waitForFunction(() => document.querySelector(".terrain[aria-busy=false]"));
+  map.waitForFunction(() =>
+    document.querySelector(".terrain[aria-busy=false]"),
+  );
 
 /** Plays the app's part in drawing terrain on the map page alone. */
 export async function serveTerrain(page: Page, map: Pick<MapPage, "send">) {
@@ -16,9 +23,7 @@ export async function serveTerrain(page: Page, map: Pick<MapPage, "send">) {
   await page.exposeFunction("answerSamples", (text: string) => {
     const { key, name, window }: MessageOf<"needSamples"> = JSON.parse(text);
     const file = stored.find((each) => each.name === name);
-    const samples = file
-      ? encodeSamples(samplesOf(file, window))
-      : null;
+    const samples = file ? encodeSamples(samplesOf(file, window)) : null;
     return JSON.stringify({
       type: "setSamples",
       key,
@@ -35,8 +40,7 @@ export async function serveTerrain(page: Page, map: Pick<MapPage, "send">) {
     };
   }`);
 
-  const drawn = () =>
-    terrainDrawn(page);
+  const drawn = () => terrainDrawn(page);
 
   return {
     drawn,

@@ -1,9 +1,8 @@
 import { act } from "expo-router/testing-library";
-import { elevationFilesQuery } from "../../../hooks/elevation/useElevationFiles";
-import { queryClient } from "../../../providers/queryClient";
 import { importElevationFiles } from "../../../services/elevation/files";
 import { VOID } from "../../../utils/elevation/hgt";
 import { decodeSamples } from "../../../utils/elevation/sampleText";
+import { documentPicker } from "../../doubles/documentPicker";
 import { named, readable } from "../../support/archives";
 import { hgtBytes, hills, type Ground } from "../../support/elevationGrids";
 import { samplesOf, storedFile } from "../../support/groundFiles";
@@ -12,10 +11,10 @@ import { mapPage, press, startIn, wait } from "../support/phone";
 
 const name = "N39W105";
 const WINDOW = { row: 598, column: 0, rows: 151, columns: 151, stride: 4 };
-const withVoid: Ground = (point) => (point.lon < -104.9 ? null : hills(point)! - 800);
+const withVoid: Ground = (point) =>
+  point.lon < -104.9 ? null : hills(point)! - 800;
 
-const store = (ground: Ground) =>
-  importElevationFiles([readable(named(`${name}.hgt`, hgtBytes(name, ground)))]);
+const fileOf = (ground: Ground) => named(`${name}.hgt`, hgtBytes(name, ground));
 const drawnFiles = () => mapPage.heard("setTerrain").at(-1)!.files;
 
 async function ask(key: string, file = name, window = WINDOW) {
@@ -31,7 +30,7 @@ async function chooseLayer(layer: string) {
 }
 
 test("the page is told of the files on Terrain alone, and gets the samples that it asks for", async () => {
-  await store(withVoid);
+  await importElevationFiles([readable(fileOf(withVoid))]);
   await startIn(sampleProject({ mapLayer: "street" }));
   expect(drawnFiles()).toEqual([]);
   expect(await ask("on Street")).toBeNull();
@@ -41,18 +40,27 @@ test("the page is told of the files on Terrain alone, and gets the samples that 
   expect(file).toMatchObject({ name, south: 39, west: -105, samples: 1201 });
   const samples = await ask("a block");
   expect(samples).toContain(VOID);
-  expect(samples).toEqual(samplesOf(storedFile({ name, ground: withVoid }, 1), WINDOW));
+  expect(samples).toEqual(
+    samplesOf(storedFile({ name, ground: withVoid }, 1), WINDOW),
+  );
   expect(await ask("no such file", "N40W105")).toBeNull();
   expect(await ask("past the edge", name, { ...WINDOW, row: 1200 })).toBeNull();
 
   const told = mapPage.heard("setTerrain").length;
   await mapPage.says({ type: "ready" });
-  expect(mapPage.heard("setTerrain").slice(told)).toEqual([{ type: "setTerrain", files: [file] }]);
+  expect(mapPage.heard("setTerrain").slice(told)).toEqual([
+    { type: "setTerrain", files: [file] },
+  ]);
 
-  await act(async () => {
-    await store(() => 7);
-    await queryClient.invalidateQueries(elevationFilesQuery);
+  // A view of the next square makes Terrain offer to add a file.
+  const centre = { lat: 40.5, lon: -104.5 };
+  const bounds = { south: 40.4, north: 40.6, west: -104.6, east: -104.4 };
+  await mapPage.says({
+    type: "viewChanged",
+    view: { centre, bounds, zoom: 12, canZoomIn: true, canZoomOut: true },
   });
+  await press("Add elevation file");
+  await act(() => documentPicker.pick(fileOf(() => 7)));
   await wait();
   expect(drawnFiles()[0]!.revision).not.toBe(file!.revision);
   expect(new Set(await ask("replaced"))).toEqual(new Set([7]));

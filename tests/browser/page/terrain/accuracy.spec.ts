@@ -111,12 +111,10 @@ for (const { zoom, rise, files, ...centre } of VIEWS) {
           Math.abs(heightAt(middle) - value) / slopeAt(middle),
         ).toBeLessThan(1);
     }
-    test
-      .info()
-      .annotations.push({
-        type: "worst",
-        description: `${worst.toFixed(2)} px`,
-      });
+    test.info().annotations.push({
+      type: "worst",
+      description: `${worst.toFixed(2)} px`,
+    });
     expect(worst).toBeLessThanOrEqual(1);
   });
 }
