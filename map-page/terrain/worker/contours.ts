@@ -10,6 +10,8 @@ import { MARGIN_PX, type Surface } from "./surface";
 
 /** A ring smaller than this is a speck. It fits in the margin, so neighbouring tiles agree on it. */
 const SPECK_PX = 7;
+/** So many contours between two nodes are a blot, and a spike in a file would take minutes to trace. */
+const CLIFF_INTERVALS = 12;
 /** Level ground at exactly a contour's height, such as the sea, counts as above it. */
 const HAIR_M = 0.002;
 
@@ -69,36 +71,63 @@ function isSpeck(points: ScreenPoint[]) {
   return Math.max(width, height) < SPECK_PX;
 }
 
+/** Takes the heights off cliffs, and gives the largest step that is left between neighbouring nodes. */
+function leaveOutCliffs({ values, width }: Raster, cliffM: number) {
+  let steepest = 0;
+  for (let at = values.length - 1; at >= width; at--) {
+    const across = Math.abs(values[at]! - values[at - 1]!) || 0;
+    const down = Math.abs(values[at]! - values[at - width]!) || 0;
+    const step = Math.max(across, down);
+    if (step > cliffM) values[at] = NaN;
+    else if (step > steepest) steepest = step;
+  }
+  return steepest;
+}
+
+/**
+ * Heights as a zigzag that passes through zero at `firstM` and every `gapM` from it. One pass of
+ * d3-contour then finds all those contours, and exactly, if no step between nodes is over half the gap.
+ */
+function zigzag({ values }: Raster, firstM: number, gapM: number) {
+  const folded = new Array<number>(values.length);
+  for (let at = 0; at < values.length; at++) {
+    const gaps = (values[at]! - firstM) / gapM;
+    const nearest = Math.round(gaps);
+    folded[at] = nearest & 1 ? nearest - gaps : gaps - nearest;
+  }
+  return folded;
+}
+
 export function traceContours(
   surface: Surface,
   interval: number,
   units: Units,
 ): Contour[] {
   const nodes = nodeHeights(surface);
-  let [lowest, highest] = [Infinity, -Infinity];
-  for (const metres of nodes.values) {
-    if (metres < lowest) lowest = metres;
-    if (metres > highest) highest = metres;
-  }
-  if (lowest > highest) return [];
-
+  const stepPx = 2 * surface.cellPx;
   const intervalM = interval * METRES_PER[units];
-  // d3-contour reads any array by index, though its types ask for a plain one.
-  const values = nodes.values as unknown as number[];
+  const steepestM = leaveOutCliffs(nodes, CLIFF_INTERVALS * intervalM);
+  const passes = Math.floor((2 * steepestM) / intervalM) + 1;
+  const gapM = passes * intervalM;
   const tracer = contours().size([nodes.width, nodes.height]);
-  return range(
-    Math.ceil(lowest / intervalM),
-    Math.floor((highest + HAIR_M) / intervalM) + 1,
-  ).flatMap((count) =>
-    tracer
-      .contour(values, count * intervalM - HAIR_M)
+
+  return range(passes).flatMap((pass) => {
+    const firstM = pass * intervalM - HAIR_M;
+    return tracer
+      .contour(zigzag(nodes, firstM, gapM), 0)
       .coordinates.flat()
-      .flatMap((ring) => realParts(ring, nodes, 2 * surface.cellPx))
+      .flatMap((ring) => realParts(ring, nodes, stepPx))
       .filter((points) => !isSpeck(points))
-      .map((points) => ({
-        height: count * interval,
-        isIndex: count % INDEX_EVERY === 0,
-        points,
-      })),
-  );
+      .map((points) => {
+        const node = (px: number) => Math.floor((px + MARGIN_PX) / stepPx);
+        const { x, y } = points[0]!;
+        const nearM = nodes.values[node(y) * nodes.width + node(x)]!;
+        const count = pass + passes * Math.round((nearM - firstM) / gapM);
+        return {
+          height: count * interval,
+          isIndex: count % INDEX_EVERY === 0,
+          points,
+        };
+      });
+  });
 }
