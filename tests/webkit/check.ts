@@ -6,10 +6,13 @@ import { createServer } from "node:http";
 import { html } from "../../assets/generated/mapPage.json";
 import type { FromPage, ToPage } from "../../types/mapMessages";
 import { SECTOR_LABELS } from "../../types/project";
+import { encodeSamples } from "../../utils/elevation/sampleText";
 import { destination } from "../../utils/geo/geodesy";
 import { screenDirection } from "../browser/support/drawnSite";
 import type { Point } from "../browser/support/fingers";
 import { worldPixels } from "../browser/support/mercator";
+import { hills } from "../support/elevationGrids";
+import { samplesOf, storedFile } from "../support/groundFiles";
 import { listenOnLoopback, startWebKit } from "./webDriver";
 
 const TOWER = { lat: 41.8771, lon: -87.6298 };
@@ -51,6 +54,15 @@ async function checkPage(webKit: WebKit) {
       // Bearings are spherical and the projection is not, which is worth up to 0.2°.
       expect(Math.abs(direction - (10 + 120 * index))).toBeLessThan(0.2);
     }
+  }
+
+  async function expectInkOn(tiles: string) {
+    const hasInk = `return [...document.querySelectorAll("${tiles}")].some((tile) => {
+      const copy = new OffscreenCanvas(tile.width, tile.height).getContext("2d");
+      copy.drawImage(tile, 0, 0);
+      return copy.getImageData(0, 0, tile.width, tile.height).data.some(Boolean);
+    })`;
+    expect(await webKit.run(hasInk)).toBe(true);
   }
 
   async function step(name: string, assertion: () => Promise<void>) {
@@ -107,14 +119,7 @@ async function checkPage(webKit: WebKit) {
     ...destination(TOWER, 200, 60),
   } as const;
   await send({ type: "setOverlays", markers: { put: [gate], remove: [] } });
-  await step("paints the crowd", async () => {
-    const hasInk = `return [...document.querySelectorAll(".items canvas")].some((tile) => {
-      const copy = new OffscreenCanvas(tile.width, tile.height).getContext("2d");
-      copy.drawImage(tile, 0, 0);
-      return copy.getImageData(0, 0, tile.width, tile.height).data.some(Boolean);
-    })`;
-    expect(await webKit.run(hasInk)).toBe(true);
-  });
+  await step("paints the items", () => expectInkOn(".items canvas"));
 
   await send({ type: "setOverlays", selectedMarker: { ...gate, ...TOWER } });
   await webKit.drag(panned, { x: 50, y: 0 });
@@ -123,6 +128,19 @@ async function checkPage(webKit: WebKit) {
     expect(
       worldPixels(drag!.point, ZOOM).x - worldPixels(TOWER, ZOOM).x,
     ).toBeCloseTo(50, 0);
+  });
+
+  const file = storedFile({ name: "N41W088", ground: hills }, 1);
+  await send({ type: "setTerrain", files: [file] });
+  await step("paints terrain in a worker", async () => {
+    for (const message of await sentToApp()) {
+      if (message.type !== "needSamples") continue;
+      const samples = encodeSamples(samplesOf(file, message.window));
+      await send({ type: "setSamples", key: message.key, samples });
+    }
+    await expectInkOn(".terrain canvas");
+    const labels = "return document.querySelectorAll('.contour-label').length";
+    expect(await webKit.run(labels)).toBeGreaterThan(0);
   });
 
   await step("throws nothing and requests nothing", async () => {
