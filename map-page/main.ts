@@ -31,13 +31,18 @@ let onImagerySettled: () => void;
 const imagerySettled = new Promise<void>(
   (resolve) => (onImagerySettled = resolve),
 );
-const imagery = createImagery(imageryLayer, viewport, (message) => {
-  send(message);
-  if (message.type !== "imageryChanged" || message.status.state === "loading")
-    return;
-  onImagerySettled();
-  terrain.configure({ hasStreets: message.status.state === "shown" });
-});
+const imagery = createImagery(
+  imageryLayer,
+  viewport,
+  (message) => {
+    send(message);
+    if (message.type !== "imageryChanged" || message.status.state === "loading")
+      return;
+    onImagerySettled();
+    terrain.configure({ hasStreets: message.status.state === "shown" });
+  },
+  (mayShow) => site.keepOffCredits(mayShow),
+);
 const items = createItemLayer(itemLayer, viewport);
 // Before the site, so that a handle being edited wins over the pin beneath it.
 const tools = createToolLayer(toolLayer, viewport, send);

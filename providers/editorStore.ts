@@ -18,7 +18,7 @@ import {
   type History,
 } from "../utils/editing/history";
 import { movesPinOrLines } from "../utils/editing/lock";
-import { firstMode, IDLE, modeAfter } from "../utils/editing/modeFor";
+import { firstMode, hasPanel, IDLE, modeAfter } from "../utils/editing/modeFor";
 import { refusalOf } from "../utils/editing/refusal";
 import { isSameDraft } from "../utils/editing/sameDraft";
 import type { AimCell } from "../utils/editing/sectorAim";
@@ -77,7 +77,7 @@ export function createEditor({ projectId, saved, recovered }: OpenedProject) {
     pickingLayer: false,
     hasPopover: false,
     wantedField: null,
-    panelFolded: false,
+    panelFolded: saved.centre !== null && !recovered,
     lastFocus: null,
   }));
   const draft = () => draftOf(store.getState());
@@ -159,11 +159,16 @@ export function createEditor({ projectId, saved, recovered }: OpenedProject) {
 
   /** Waits for the user's word if that would leave an outline unfinished. */
   function switchTool(mode: Mode) {
-    store.setState(
-      draft().outline.length > 0
-        ? { awaitedTool: mode }
-        : { mode, awaitedTool: null },
-    );
+    if (draft().outline.length > 0)
+      return store.setState({ awaitedTool: mode });
+    // A folded panel would hide the tool that has just been taken up.
+    const { mode: before, panelFolded } = store.getState();
+    const opensTool = !hasPanel(before) && hasPanel(mode);
+    store.setState({
+      mode,
+      awaitedTool: null,
+      panelFolded: panelFolded && !opensTool,
+    });
   }
 
   return {

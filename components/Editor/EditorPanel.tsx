@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { useBackButton } from "../../hooks/device/useBackButton";
 import { useLandscape } from "../../hooks/device/useDevice";
 import { usePanelFolded } from "../../hooks/editor/usePanelFolded";
@@ -8,13 +8,18 @@ import {
   useEditor,
   useEditorState,
 } from "../../providers/EditorProvider";
-import { IDLE } from "../../utils/editing/modeFor";
-import { SectorChips } from "../Sectors/SectorChips";
+import { hasPanel, IDLE } from "../../utils/editing/modeFor";
+
 import { SectorTable } from "../Sectors/SectorTable";
 import { ActiveTool } from "../Tools/ActiveTool";
-import { Panel, PanelContent } from "../ui/Panel";
+import { CuedScrollView } from "../ui/CuedScrollView";
+import { Panel, PanelContent, useSheetRoom } from "../ui/Panel";
+import { FoldedSite } from "./FoldedSite";
 import { SiteHeading } from "./SiteHeading";
 import { Toolbar } from "./Toolbar";
+
+const OPEN_HEIGHT = 244;
+const TOOLBAR_HEIGHT = 53;
 
 export function EditorPanel() {
   const editor = useEditor();
@@ -23,11 +28,13 @@ export function EditorPanel() {
   const typingIn = useTypingIn();
   const mode = useEditorState((state) => state.mode);
   const isPlaced = useDraft((draft) => draft.centre !== null);
-  const tool = mode.kind === "idle" || mode.kind === "placeTower" ? null : mode;
+  const tool = hasPanel(mode) ? mode : null;
   useBackButton(tool !== null || (mode.kind === "placeTower" && isPlaced), () =>
     editor.switchTool(IDLE),
   );
 
+  // One height for every tool, so that the map never shifts between two taps.
+  const minHeight = Math.min(OPEN_HEIGHT, useSheetRoom() - TOOLBAR_HEIGHT);
   const isShrunk = typingIn !== null && typingIn !== "search";
   const fold = { folded, onChange: editor.foldPanel };
   return (
@@ -38,28 +45,25 @@ export function EditorPanel() {
     >
       {!isShrunk && <Toolbar />}
       <PanelContent key={tool?.kind ?? String(folded)}>
-        <ScrollView
-          keyboardShouldPersistTaps="always"
+        <CuedScrollView
           contentContainerStyle={[
             styles.content,
-            !isShrunk && !folded && styles.open,
+            !isShrunk && !folded && !isLandscape && { minHeight },
           ]}
         >
           {tool ? (
             <ActiveTool mode={tool} />
+          ) : folded ? (
+            <FoldedSite />
           ) : (
             <>
               {!isShrunk && <SiteHeading />}
-              {folded ? (
-                <SectorChips />
-              ) : (
-                <SectorTable
-                  shrunkTo={typeof typingIn === "object" ? typingIn : null}
-                />
-              )}
+              <SectorTable
+                shrunkTo={typeof typingIn === "object" ? typingIn : null}
+              />
             </>
           )}
-        </ScrollView>
+        </CuedScrollView>
       </PanelContent>
     </Panel>
   );
@@ -67,6 +71,4 @@ export function EditorPanel() {
 
 const styles = StyleSheet.create({
   content: { gap: 2, paddingHorizontal: 8, paddingBottom: 8 },
-  // One height for every tool, so that the map never shifts between two taps.
-  open: { minHeight: 244 },
 });

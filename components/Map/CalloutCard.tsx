@@ -1,7 +1,9 @@
+import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { useBackButton } from "../../hooks/device/useBackButton";
 import { useEditor } from "../../providers/EditorProvider";
+import { toasts } from "../../services/toasts";
 import { useAppTheme } from "../ui/theme";
 import { ActionButton, type ActionButtonProps } from "../ui/ActionButton";
 import { Card } from "../ui/Card";
@@ -19,6 +21,8 @@ export function CalloutCard({ title, detail, actions = [] }: CalloutCardProps) {
   const { colors } = useAppTheme();
   const close = () => editor.showCallout(null);
   useBackButton(true, close);
+  // A toast with a button would lie over the card.
+  useEffect(() => toasts.withdrawAction(), []);
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
@@ -31,7 +35,8 @@ export function CalloutCard({ title, detail, actions = [] }: CalloutCardProps) {
             numberOfLines={4}
             style={{ color: colors.onSurfaceVariant }}
           >
-            {detail}
+            {/* A hemisphere stays with its number. */}
+            {detail.replace(/° (?=[NSEW])/g, "°\u00a0")}
           </Text>
         </View>
         <IconButton icon="close" label="Close" onPress={close} />

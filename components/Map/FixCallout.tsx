@@ -1,6 +1,6 @@
 import { useEffect, useRef } from "react";
 import { useMapOverlay } from "../../hooks/map/useMapBridge";
-import { showAtSiteScale } from "../../hooks/map/useMapViewport";
+import { showPlace } from "../../hooks/map/useMapViewport";
 import { usePosition } from "../../hooks/device/usePosition";
 import { useMapLink } from "../../providers/mapLink";
 import { openSystemSettings } from "../../services/links";
@@ -48,7 +48,7 @@ export function FixCallout({ request }: { request: Callout }) {
   useEffect(() => {
     if (!fix || centredFor.current === request) return;
     centredFor.current = request;
-    showAtSiteScale(link, fix);
+    showPlace(link, fix);
   }, [link, fix, request]);
 
   if (position.state !== "fixed") {

@@ -50,7 +50,7 @@ export function ImageryNotice() {
         <Notice
           tone="warning"
           icon="key-remove"
-          text="No imagery – this build has no Yandex Maps key"
+          text="No imagery – no Yandex Maps key"
         />
       );
     case "layerRefused":
@@ -71,7 +71,8 @@ export function ImageryNotice() {
         <Notice
           tone="warning"
           icon="image-off-outline"
-          text="Imagery hidden – it was out of step with the map"
+          text="Imagery hidden"
+          detail="It was out of step with the map."
         />
       );
     default:

@@ -4,7 +4,7 @@ import { useSettings } from "../../providers/SettingsProvider";
 import { buildSettings } from "../../services/buildSettings";
 import { MAP_LAYERS, type MapLayer } from "../../types/project";
 import { SwitchRow } from "../form/SwitchRow";
-import { ListRow } from "../ui/ListRow";
+import { ToolButton } from "../ui/ToolButton";
 import { LAYER_LOOK } from "./layerLook";
 import { Popover } from "./Popover";
 
@@ -23,14 +23,18 @@ export function LayerPicker() {
 
   return (
     <Popover onClose={close}>
-      <View role="radiogroup">
+      <View role="radiogroup" style={styles.layers}>
         {MAP_LAYERS.map((layer) => (
-          <ListRow
+          <ToolButton
+            role="radio"
+            large
+            style={styles.layer}
             key={layer}
             label={LAYER_LOOK[layer].name}
             icon={LAYER_LOOK[layer].icon}
-            note={LAYER_LOOK[layer].note}
-            checked={layer === chosen}
+            accessibilityHint={LAYER_LOOK[layer].note}
+            aria-checked={layer === chosen}
+            active={layer === chosen}
             onPress={() => choose(layer)}
           />
         ))}
@@ -47,4 +51,9 @@ export function LayerPicker() {
   );
 }
 
-const styles = StyleSheet.create({ towers: { paddingLeft: 10 } });
+const styles = StyleSheet.create({
+  // Two rows of two, which fit the shortest map.
+  layers: { flexDirection: "row", flexWrap: "wrap" },
+  layer: { width: "50%", minHeight: 58 },
+  towers: { paddingLeft: 10 },
+});

@@ -1,10 +1,11 @@
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import { useLandscape } from "../../hooks/device/useDevice";
-import { showAtSiteScale } from "../../hooks/map/useMapViewport";
+import { showPlace } from "../../hooks/map/useMapViewport";
 import { usePlaceSearch } from "../../hooks/map/usePlaceSearch";
 import { useTypingIn } from "../../hooks/editor/useTypingIn";
 import { useEditor, useEditorState } from "../../providers/EditorProvider";
+import { hasUnsavedChanges } from "../../providers/editorStore";
 import { useMapLink } from "../../providers/mapLink";
 import type { Place } from "../../types/geo";
 import { useSave } from "../Editor/SaveFlow";
@@ -22,17 +23,18 @@ export function MapChrome() {
   const editor = useEditor();
   const link = useMapLink();
   const save = useSave();
+  const isUnsaved = useEditorState(hasUnsavedChanges);
   const typingIn = useTypingIn();
   const hasNoRoom =
     useLandscape() && typingIn !== null && typingIn !== "search";
   const pickingLayer = useEditorState((state) => state.pickingLayer);
   const { outcome, search, clear } = usePlaceSearch((point) =>
-    showPlace({ ...point, label: "Coordinates" }),
+    openPlace({ ...point, label: "Coordinates" }),
   );
 
-  function showPlace({ label, ...point }: Place) {
+  function openPlace({ label, ...point }: Place) {
     clear();
-    showAtSiteScale(link, point);
+    showPlace(link, point);
     editor.showCallout({ kind: "place", title: label, point });
   }
 
@@ -47,7 +49,12 @@ export function MapChrome() {
         <View style={styles.fill}>
           <SiteSearch onSearch={(text) => void search(text)} onChange={clear} />
         </View>
-        <MapButton icon="content-save" label="Save" filled onPress={save} />
+        <MapButton
+          icon={isUnsaved ? "content-save" : "content-save-outline"}
+          label="Save"
+          filled={isUnsaved}
+          onPress={save}
+        />
       </Cover>
       <View style={[styles.fill, typingIn !== null && styles.hidden]}>
         <MapSides />
@@ -58,7 +65,7 @@ export function MapChrome() {
           <LayerPicker />
         ) : (
           outcome && (
-            <SearchResults {...outcome} onPick={showPlace} onClose={clear} />
+            <SearchResults {...outcome} onPick={openPlace} onClose={clear} />
           )
         )}
       </View>

@@ -92,14 +92,22 @@ export function MapLayout({ children }: { children: ReactNode }) {
 }
 
 /** Something that lies over the map, which keeps its labels and its fitted view clear of it. */
-export function Cover(props: ViewProps) {
+export function Cover({ onLayout, ...props }: ViewProps) {
   const { add, measure } = use(CoverContext);
   const register = useCallback(
     (cover: HostView | null) => (cover ? add(cover) : undefined),
     [add],
   );
   return (
-    <View ref={register} collapsable={false} onLayout={measure} {...props} />
+    <View
+      ref={register}
+      collapsable={false}
+      onLayout={(event) => {
+        onLayout?.(event);
+        measure();
+      }}
+      {...props}
+    />
   );
 }
 

@@ -1,6 +1,7 @@
 import { useDraft, useEditorState } from "../../providers/EditorProvider";
+import { useMapState } from "../../providers/mapLink";
 
-import { MAX_MAP_LATITUDE } from "../../utils/geo/mapLimits";
+import { MAX_MAP_LATITUDE, ROUGH_ZOOM } from "../../utils/geo/mapLimits";
 import { TerrainNotice } from "../Elevation/TerrainNotice";
 import { Notice } from "../ui/Notice";
 import { ImageryNotice } from "./ImageryNotice";
@@ -14,6 +15,7 @@ export function MapNotices() {
   const isPlacing = useEditorState(
     ({ mode, callout }) => mode.kind === "placeTower" && !callout,
   );
+  const isFarOut = useMapState(({ view }) => !view || view.zoom < ROUGH_ZOOM);
   return (
     <>
       <MapFailureNotice />
@@ -23,13 +25,18 @@ export function MapNotices() {
         <Notice
           tone="warning"
           icon="earth-off"
-          text={`The map cannot show a site beyond ${MAX_MAP_LATITUDE}° latitude`}
+          text="The site is off the map"
+          detail={`The map cannot show a site beyond ${MAX_MAP_LATITUDE}° latitude`}
         />
       )}
       {isPlacing && (
         <Notice
           icon="gesture-tap"
-          text="Tap the base of the tower: tops lean in imagery"
+          text={
+            isFarOut
+              ? "Search, use GPS or zoom in to find the tower"
+              : "Tap the base of the tower: tops lean in imagery"
+          }
         />
       )}
     </>

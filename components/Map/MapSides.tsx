@@ -1,65 +1,65 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useNearbyTowers } from "../../hooks/map/useNearbyTowers";
-import { useEditor, useEditorState } from "../../providers/EditorProvider";
+import { useEditorState } from "../../providers/EditorProvider";
 import { Notice } from "../ui/Notice";
-import { ButtonColumns } from "./ButtonColumns";
-import { MapButton } from "./MapButton";
+import { TOUCH_SIZE } from "../ui/theme";
+import { HistoryButtons } from "./HistoryButtons";
+import { COLUMN_WIDTH, CONTROL_GAP, Cover } from "./MapLayout";
 import { MapNotices } from "./MapNotices";
-import { CONTROL_GAP, Cover } from "./MapLayout";
+import { NoticeStack } from "./NoticeStack";
 import { TowerCredit } from "./TowerCredit";
-import { FitSiteButton, LocateButton, ZoomButton } from "./ViewButtons";
+import {
+  FitSiteButton,
+  LayersButton,
+  LocateButton,
+  ZoomButtons,
+} from "./ViewButtons";
 
-/** Edits on the left, the view on the right, and notices between them. */
+/** On a short map the last of these go to the left, so that + and − stay together. */
+const VIEW_BUTTONS = [LayersButton, LocateButton, FitSiteButton].map(
+  (Button, index) => <Button key={index} />,
+);
+
+/** Notices and edits on the left, and the view on the right. */
 export function MapSides() {
-  const editor = useEditor();
-  const canUndo = useEditorState((state) => state.history.past.length > 0);
-  const canRedo = useEditorState((state) => state.history.future.length > 0);
-  const pickingLayer = useEditorState((state) => state.pickingLayer);
   const { showsPublicTowers, towerWarning } = useNearbyTowers();
-  const [height, setHeight] = useState(Infinity);
+  const [onRight, setOnRight] = useState(VIEW_BUTTONS.length);
+  const onLeft = VIEW_BUTTONS.slice(onRight);
+
+  // On a short map a card would cover them, and they the place that it describes.
+  const givesWay =
+    useEditorState((state) => state.callout !== null) && onLeft.length > 0;
+
+  function fitInto(height: number) {
+    const fitting = Math.floor((height - 2 * TOUCH_SIZE) / COLUMN_WIDTH);
+    if (height > 0)
+      setOnRight(Math.min(Math.max(1, fitting), VIEW_BUTTONS.length));
+  }
+
   return (
     <View
       style={styles.sides}
-      onLayout={({ nativeEvent: { layout } }) =>
-        layout.height > 0 && setHeight(layout.height)
-      }
+      onLayout={({ nativeEvent }) => fitInto(nativeEvent.layout.height)}
     >
-      <ButtonColumns height={Infinity}>
-        <MapButton
-          icon="undo"
-          label="Undo"
-          repeatable
-          disabled={!canUndo}
-          onPress={editor.undo}
-        />
-        <MapButton
-          icon="redo"
-          label="Redo"
-          repeatable
-          disabled={!canRedo}
-          onPress={editor.redo}
-        />
-      </ButtonColumns>
-      <Cover style={styles.notices}>
-        <MapNotices />
-        {towerWarning && (
-          <Notice icon="clock-alert-outline" text={towerWarning} />
-        )}
+      <View style={[styles.left, givesWay && styles.hidden]}>
+        <NoticeStack>
+          <MapNotices />
+          {towerWarning && (
+            <Notice icon="clock-alert-outline" text={towerWarning} />
+          )}
+        </NoticeStack>
+        <View style={styles.wrapping}>
+          {onLeft.map((button) => (
+            <Cover key={button.key}>{button}</Cover>
+          ))}
+          <HistoryButtons />
+        </View>
+      </View>
+      <Cover style={styles.right}>
+        {VIEW_BUTTONS.slice(0, onRight)}
+        <ZoomButtons />
       </Cover>
-      <ButtonColumns height={height}>
-        <MapButton
-          icon="layers"
-          label="Map layers"
-          filled={pickingLayer}
-          aria-expanded={pickingLayer}
-          onPress={() => editor.showLayerPicker(!pickingLayer)}
-        />
-        <LocateButton />
-        <FitSiteButton />
-        <ZoomButton levels={1} />
-        <ZoomButton levels={-1} />
-      </ButtonColumns>
       {showsPublicTowers && <TowerCredit />}
     </View>
   );
@@ -69,9 +69,18 @@ const styles = StyleSheet.create({
   sides: {
     flex: 1,
     flexDirection: "row",
-    alignItems: "flex-start",
+    justifyContent: "flex-end",
     gap: CONTROL_GAP,
     pointerEvents: "box-none",
   },
-  notices: { flex: 1, gap: 6, pointerEvents: "box-none" },
+  left: { flex: 1, pointerEvents: "box-none" },
+  hidden: { display: "none" },
+  wrapping: {
+    flex: 1,
+    flexWrap: "wrap",
+    alignContent: "flex-start",
+    gap: CONTROL_GAP,
+    pointerEvents: "box-none",
+  },
+  right: { alignSelf: "flex-start", gap: CONTROL_GAP },
 });

@@ -1,11 +1,12 @@
 import { useEffect, type ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useBackButton } from "../../hooks/device/useBackButton";
 import { useMapEvent } from "../../hooks/map/useMapBridge";
 import { useEditor } from "../../providers/EditorProvider";
 import { RADIUS } from "../ui/theme";
 import { toasts } from "../../services/toasts";
 import { Card } from "../ui/Card";
+import { CuedScrollView } from "../ui/CuedScrollView";
 import { COLUMN_WIDTH } from "./MapLayout";
 
 /** A card under the search field. A tap on the map, or Android's Back, closes it and does nothing else. */
@@ -28,12 +29,9 @@ export function Popover({
   return (
     <View style={styles.area}>
       <Card style={styles.card}>
-        <ScrollView
-          keyboardShouldPersistTaps="always"
-          contentContainerStyle={styles.content}
-        >
+        <CuedScrollView contentContainerStyle={styles.content}>
           {children}
-        </ScrollView>
+        </CuedScrollView>
       </Card>
     </View>
   );
@@ -42,7 +40,7 @@ export function Popover({
 const styles = StyleSheet.create({
   area: {
     ...StyleSheet.absoluteFill,
-    left: COLUMN_WIDTH,
+
     right: COLUMN_WIDTH,
     pointerEvents: "box-none",
   },

@@ -5,17 +5,40 @@ import {
   useEditorState,
 } from "../../providers/EditorProvider";
 import { useMapLink, useMapState } from "../../providers/mapLink";
-import { useAppTheme } from "../ui/theme";
+import { Card } from "../ui/Card";
+import { IconButton } from "../ui/IconButton";
+import { RADIUS, useAppTheme } from "../ui/theme";
 import { MapButton } from "./MapButton";
 
-export function ZoomButton({ levels }: { levels: 1 | -1 }) {
+export function LayersButton() {
+  const editor = useEditor();
+  const isOpen = useEditorState((state) => state.pickingLayer);
+  return (
+    <MapButton
+      icon="layers"
+      label="Map layers"
+      filled={isOpen}
+      aria-expanded={isOpen}
+      onPress={() => editor.showLayerPicker(!isOpen)}
+    />
+  );
+}
+
+export const ZoomButtons = () => (
+  <Card style={{ borderRadius: RADIUS.control }}>
+    <ZoomButton levels={1} />
+    <ZoomButton levels={-1} />
+  </Card>
+);
+
+function ZoomButton({ levels }: { levels: 1 | -1 }) {
   const link = useMapLink();
   const isIn = levels > 0;
   const isAtLimit = useMapState(
     ({ view }) => view !== null && !(isIn ? view.canZoomIn : view.canZoomOut),
   );
   return (
-    <MapButton
+    <IconButton
       icon={isIn ? "plus" : "minus"}
       label={isIn ? "Zoom in" : "Zoom out"}
       repeatable

@@ -1,6 +1,7 @@
 import { useState } from "react";
-import { useNarrow } from "../../hooks/device/useDevice";
+
 import { useEditor } from "../../providers/EditorProvider";
+import { useViewWidth } from "../ui/Panel";
 import { SearchField } from "../ui/SearchField";
 
 type SiteSearchProps = {
@@ -11,12 +12,18 @@ type SiteSearchProps = {
 
 export function SiteSearch({ onSearch, onChange }: SiteSearchProps) {
   const editor = useEditor();
-  const isNarrow = useNarrow();
+  const width = useViewWidth();
   const [text, setText] = useState("");
   return (
     <SearchField
       label="Search"
-      placeholder={isNarrow ? "Address or lat, lon" : "Address or coordinates"}
+      placeholder={
+        width < 310
+          ? "Search"
+          : width < 350
+            ? "Address or lat, lon"
+            : "Address or coordinates"
+      }
       value={text}
       onChangeText={(typed) => {
         setText(typed);

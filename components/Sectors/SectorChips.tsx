@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useDraft } from "../../providers/EditorProvider";
 import { SECTOR_LABELS, type SectorLabel } from "../../types/project";
 import { describeAzimuth } from "../../utils/editing/describeChange";
@@ -7,13 +7,7 @@ import { SelectSectorChip } from "./SelectSectorChip";
 
 /** The sectors while the panel is folded. */
 export function SectorChips() {
-  return (
-    <View style={styles.row}>
-      {SECTOR_LABELS.map((label) => (
-        <Summary key={label} label={label} />
-      ))}
-    </View>
-  );
+  return SECTOR_LABELS.map((label) => <Summary key={label} label={label} />);
 }
 
 function Summary({ label }: { label: SectorLabel }) {
@@ -30,6 +24,5 @@ function Summary({ label }: { label: SectorLabel }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: 6, paddingTop: 4 },
   chip: { flex: 1 },
 });

@@ -1,7 +1,9 @@
+import { clamp } from "es-toolkit";
 import { useImperativeHandle, useState, type Ref } from "react";
 import {
   StyleSheet,
   TextInput,
+  useWindowDimensions,
   View,
   type TextInputInstance,
 } from "react-native";
@@ -11,15 +13,15 @@ import { useEditor } from "../../providers/EditorProvider";
 import { useSettings } from "../../providers/SettingsProvider";
 import { FONTS, RADIUS, TOUCH_SIZE, useAppTheme } from "../ui/theme";
 import type { AimCell } from "../../utils/editing/sectorAim";
+import { COLUMNS, useColumnWidth } from "./columns";
 
-const FIELD_NAMES = {
-  azimuthDeg: "azimuth",
-  beamwidthDeg: "beamwidth",
-  lineLengthM: "length",
-};
+const FONT_SIZE = { least: 10, usual: 17, mostScale: 1.2 };
+/** Of a figure in Roboto Medium, in ems. */
+const FIGURE_WIDTH = 0.58;
+const BORDERS = 6;
 
 export const cellName = ({ label, field }: AimCell) =>
-  `${label} ${FIELD_NAMES[field]}`;
+  `${label} ${COLUMNS[field].name}`;
 
 type SectorInputProps = {
   cell: AimCell;
@@ -46,9 +48,15 @@ export function SectorInput({ cell, ref, onNext }: SectorInputProps) {
       ? colors.primary
       : colors.outline;
   const unit = cell.field === "lineLengthM" ? ` ${units}` : "°";
+  const paddingRight = unit === "°" ? 12 : 20;
+  // The figures shrink to fit, since 2000 cut to 200 would be believed.
+  const room = useColumnWidth(cell.field) - paddingRight - BORDERS;
+  const scale = Math.min(useWindowDimensions().fontScale, FONT_SIZE.mostScale);
+  const ems = FIGURE_WIDTH * (value.length - (value.includes(".") ? 0.5 : 0));
+  const fontSize = clamp(room / ems, FONT_SIZE.least, FONT_SIZE.usual * scale);
 
   return (
-    <View style={styles.box}>
+    <View style={[styles.box, { flex: COLUMNS[cell.field].share }]}>
       <TextInput
         ref={input}
         aria-label={cellName(cell)}
@@ -70,20 +78,21 @@ export function SectorInput({ cell, ref, onNext }: SectorInputProps) {
         autoCorrect={false}
         disableFullscreenUI
         selectTextOnFocus
-        maxFontSizeMultiplier={1.2}
+        allowFontScaling={false}
         style={[
           styles.input,
           {
             color: colors.onSurface,
             borderColor,
-            paddingRight: unit === "°" ? 14 : 22,
+            paddingRight,
+            fontSize,
           },
           (isFocused || problem !== undefined) && styles.marked,
         ]}
       />
       <Text
         aria-hidden
-        maxFontSizeMultiplier={1.2}
+        allowFontScaling={false}
         style={[styles.unit, { color: colors.onSurfaceVariant }]}
       >
         {unit}
@@ -93,7 +102,7 @@ export function SectorInput({ cell, ref, onNext }: SectorInputProps) {
 }
 
 const styles = StyleSheet.create({
-  box: { flex: 1, justifyContent: "center" },
+  box: { justifyContent: "center" },
   input: {
     width: "100%",
     height: TOUCH_SIZE,
@@ -103,9 +112,9 @@ const styles = StyleSheet.create({
     outlineStyle: "solid",
     outlineWidth: 0,
     fontFamily: FONTS.medium,
-    fontSize: 17,
+
     textAlign: "right",
   },
   marked: { borderWidth: 2 },
-  unit: { position: "absolute", right: 7, fontSize: 15, pointerEvents: "none" },
+  unit: { position: "absolute", right: 6, fontSize: 15, pointerEvents: "none" },
 });

@@ -16,15 +16,16 @@ import {
 } from "../../utils/editing/sectorAim";
 import { Problem } from "../form/Problem";
 import { IconButton } from "../ui/IconButton";
+import { usePanelWidth } from "../ui/Panel";
+import { COLUMN_GAP as GAP, COLUMNS } from "./columns";
 import { SectorInput } from "./SectorInput";
 import { SelectSectorChip } from "./SelectSectorChip";
 import { TypingBar } from "./TypingBar";
 
-const HEADINGS = ["True azimuth", "Beamwidth", "Length"];
-
 /** S1 to S3, a row each. With `shrunkTo`, only that field's row shows, with Next and Done. */
 export function SectorTable({ shrunkTo }: { shrunkTo: AimCell | null }) {
   const { colors } = useAppTheme();
+  const isNarrow = usePanelWidth() < 372;
   const inputs = useRef(
     new Map<AimCell | undefined, TextInputInstance | null>(),
   );
@@ -39,12 +40,17 @@ export function SectorTable({ shrunkTo }: { shrunkTo: AimCell | null }) {
     <View>
       {!shrunkTo && (
         <View aria-hidden style={[styles.row, styles.headings]}>
-          {HEADINGS.map((heading) => (
+          {Object.values(COLUMNS).map(({ heading, share }) => (
             <Text
               key={heading}
               variant="bodySmall"
-              maxFontSizeMultiplier={1.2}
-              style={[styles.heading, { color: colors.onSurfaceVariant }]}
+              numberOfLines={1}
+              maxFontSizeMultiplier={isNarrow ? 1 : 1.2}
+              style={[
+                styles.heading,
+                isNarrow && styles.small,
+                { flex: share, color: colors.onSurfaceVariant },
+              ]}
             >
               {heading}
             </Text>
@@ -103,8 +109,6 @@ function SectorRow({ label, shrunkTo, children }: SectorRowProps) {
   );
 }
 
-const GAP = 4;
-
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: GAP },
   headings: {
@@ -112,7 +116,8 @@ const styles = StyleSheet.create({
     paddingLeft: TOUCH_SIZE + GAP,
     paddingRight: TOUCH_SIZE - GAP,
   },
-  heading: { flex: 1, marginHorizontal: -GAP, textAlign: "center" },
+  heading: { marginHorizontal: -GAP, textAlign: "center" },
+  small: { fontSize: 11 },
   fields: { paddingVertical: 3 },
   eye: { marginHorizontal: -GAP },
   // Still laid out, since a phone cannot move the focus to a field that is not.

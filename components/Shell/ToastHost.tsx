@@ -11,6 +11,8 @@ import {
   type AppTheme,
 } from "../ui/theme";
 import type { ToastAction } from "../../services/toasts";
+import { useToastOffset } from "../../providers/toastOffset";
+import { usePanelWidth } from "../ui/Panel";
 import { Touchable } from "../ui/Touchable";
 
 /** Below the top row of buttons, and between the map's two columns of them. */
@@ -57,15 +59,16 @@ const MESSAGES = { info: renderMessage, error: renderMessage };
 
 /** Outside Paper's provider, so that a toast shows above a dialog. */
 export function ToastHost({ theme }: { theme: AppTheme }) {
-  const { top, left } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
   const isLandscape = useLandscape();
+  const besidePanel = { right: usePanelWidth() + right + 8 };
   return (
     <ThemeProvider theme={theme}>
       <View
         style={[
           styles.area,
-          { top, left: left + CLEARANCE },
-          isLandscape && styles.besidePanel,
+          { top: top + useToastOffset(), left: left + CLEARANCE },
+          isLandscape && besidePanel,
         ]}
       >
         <Toast type="info" config={MESSAGES} topOffset={CLEARANCE} />
@@ -81,7 +84,7 @@ const styles = StyleSheet.create({
     bottom: 0,
     pointerEvents: "box-none",
   },
-  besidePanel: { right: "52%" },
+
   toast: {
     flexDirection: "row",
     alignItems: "center",

@@ -1,11 +1,9 @@
-import type { Mode } from "../../types/editor";
+import type { PanelMode } from "../../utils/editing/modeFor";
 import { DrawFootprintTool, EditFootprintTool } from "./FootprintTool";
 import { EditMarkerTool, PlaceMarkerTool } from "./MarkerTool";
 import { MeasureTool } from "./MeasureTool";
 
-export type ToolMode = Exclude<Mode, { kind: "idle" | "placeTower" }>;
-
-export function ActiveTool({ mode }: { mode: ToolMode }) {
+export function ActiveTool({ mode }: { mode: PanelMode }) {
   switch (mode.kind) {
     case "measure":
       return <MeasureTool mode={mode} />;

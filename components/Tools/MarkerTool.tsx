@@ -130,7 +130,7 @@ function TypePicker({
 }
 
 const styles = StyleSheet.create({
-  types: { flexDirection: "row", flexWrap: "wrap" },
-  type: { flexGrow: 1 },
+  types: { flexDirection: "row" },
+  type: { flexShrink: 1, minWidth: 40, paddingHorizontal: 0, flexGrow: 1 },
   field: { minHeight: 48 },
 });

@@ -1,11 +1,16 @@
-import { StyleSheet, View } from "react-native";
+import { useEffect, useState } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { RADIUS, SHADOW, useAppTheme } from "./theme";
 import { ActionButton } from "./ActionButton";
 import { Icon, type IconName } from "./Icon";
+import { useViewWidth } from "./Panel";
+import { RADIUS, SHADOW, useAppTheme } from "./theme";
 
-export type NoticeProps = {
+const READING_MS = 6000;
+
+type NoticeProps = {
   icon: IconName;
+  /** Short enough for one line on a small phone. */
   text: string;
   /** The cause, or what to do about it. */
   detail?: string | undefined;
@@ -13,19 +18,38 @@ export type NoticeProps = {
   action?: { label: string; onPress: () => void } | undefined;
 };
 
-/** A strip that stays for as long as what it says is true. */
-export function Notice({
-  icon,
-  text,
-  detail,
-  tone = "plain",
-  action,
-}: NoticeProps) {
+/** Stays for as long as what it says is true. Once read it shrinks to its first line, and a tap opens it again. */
+export const Notice = (props: NoticeProps) => (
+  <Strip key={`${props.text} ${props.detail}`} {...props} />
+);
+
+function Strip({ icon, text, detail, tone = "plain", action }: NoticeProps) {
   const { colors } = useAppTheme();
+  const hasMore = Boolean(detail ?? action);
+  const [isOpen, setOpen] = useState(hasMore);
+  useEffect(() => {
+    if (!isOpen) return undefined;
+    const timer = setTimeout(() => setOpen(false), READING_MS);
+    return () => clearTimeout(timer);
+  }, [isOpen]);
+
   const [backgroundColor, color] =
     tone === "warning"
       ? [colors.warning, colors.onWarning]
       : [colors.surface, colors.onSurface];
+  const hasRoomForIcon = useViewWidth() >= 300;
+  const line = (
+    <>
+      {hasRoomForIcon && <Icon name={icon} size={16} color={color} />}
+      <Text
+        variant="labelMedium"
+        maxFontSizeMultiplier={1.2}
+        style={[styles.text, { color }]}
+      >
+        {text}
+      </Text>
+    </>
+  );
   return (
     <View
       role="status"
@@ -33,33 +57,51 @@ export function Notice({
       style={[
         styles.notice,
         { backgroundColor },
-        !action && styles.untouchable,
+        !action && (isOpen || !hasMore) && styles.untouchable,
       ]}
     >
-      <View style={styles.message}>
-        <Icon name={icon} size={18} color={color} />
-        <Text variant="labelLarge" style={[styles.text, { color }]}>
-          {text}
-        </Text>
-      </View>
-      {detail && (
-        <Text variant="bodySmall" style={{ color }}>
-          {detail}
-        </Text>
+      {hasMore && !isOpen ? (
+        <Pressable
+          role="button"
+          aria-expanded={false}
+          hitSlop={12}
+          style={styles.line}
+          onPress={() => setOpen(true)}
+        >
+          {line}
+          <Icon name="chevron-down" size={14} color={color} />
+        </Pressable>
+      ) : (
+        <View style={styles.line}>{line}</View>
       )}
-      {action && <ActionButton emphasis="main" {...action} />}
+      {isOpen && (
+        <View style={styles.more}>
+          {detail && (
+            <Text
+              variant="bodySmall"
+              maxFontSizeMultiplier={1.2}
+              style={{ color }}
+            >
+              {detail}
+            </Text>
+          )}
+          {action && <ActionButton emphasis="main" {...action} />}
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: {
-    gap: 6,
-    padding: 8,
-    borderRadius: RADIUS.control,
-    boxShadow: SHADOW,
-  },
+  notice: { borderRadius: RADIUS.control, boxShadow: SHADOW },
   untouchable: { pointerEvents: "none" },
-  message: { flexDirection: "row", alignItems: "center", gap: 8 },
-  text: { flex: 1, fontSize: 13, lineHeight: 17 },
+  line: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 4,
+    paddingHorizontal: 5,
+    paddingVertical: 6,
+  },
+  text: { flexShrink: 1 },
+  more: { gap: 6, paddingHorizontal: 6, paddingBottom: 6 },
 });

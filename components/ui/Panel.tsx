@@ -1,5 +1,6 @@
+import { clamp } from "es-toolkit";
 import type { ReactNode } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -7,7 +8,29 @@ import { useLandscape } from "../../hooks/device/useDevice";
 import { SHADOW, useAppTheme } from "./theme";
 
 const SWIPE_DISTANCE = 12;
-const SIDE_WIDTH = 372;
+const HANDLE_HEIGHT = 28;
+/** The least is what the seven tools need. */
+const SIDE_WIDTH = { least: 316, most: 372, share: 0.52 };
+
+/** Without the phone's inset beside it. */
+export function usePanelWidth() {
+  const { width } = useWindowDimensions();
+  const { right } = useSafeAreaInsets();
+  const { least, most, share } = SIDE_WIDTH;
+  return useLandscape() ? clamp(share * width - right, least, most) : width;
+}
+
+/** What the panel leaves for the map or the camera. */
+export function useViewWidth() {
+  const { width } = useWindowDimensions();
+  const { left, right } = useSafeAreaInsets();
+  const panelWidth = usePanelWidth();
+  return useLandscape() ? width - left - right - panelWidth : width;
+}
+
+/** The height that a sheet can give its children. */
+export const useSheetRoom = () =>
+  useWindowDimensions().height / 2 - useSafeAreaInsets().bottom - HANDLE_HEIGHT;
 
 export interface Fold {
   folded: boolean;
@@ -33,6 +56,7 @@ type PanelProps = {
 export function Panel({ fold, hidden = false, children }: PanelProps) {
   const { colors } = useAppTheme();
   const { top, right, bottom } = useSafeAreaInsets();
+  const width = usePanelWidth();
   const isLandscape = useLandscape();
   return (
     <View
@@ -40,14 +64,7 @@ export function Panel({ fold, hidden = false, children }: PanelProps) {
         styles.panel,
         { backgroundColor: colors.surface, paddingBottom: bottom },
         isLandscape
-          ? [
-              styles.side,
-              {
-                width: SIDE_WIDTH + right,
-                paddingTop: top + 4,
-                paddingRight: right,
-              },
-            ]
+          ? { width: width + right, paddingTop: top + 4, paddingRight: right }
           : styles.sheet,
         hidden && styles.hidden,
       ]}
@@ -104,8 +121,12 @@ const styles = StyleSheet.create({
   panel: { boxShadow: SHADOW },
   hidden: { display: "none" },
   sheet: { maxHeight: "50%" },
-  side: { maxWidth: "52%" },
+
   content: { flexShrink: 1 },
-  handle: { height: 28, alignItems: "center", justifyContent: "center" },
+  handle: {
+    height: HANDLE_HEIGHT,
+    alignItems: "center",
+    justifyContent: "center",
+  },
   bar: { width: 44, height: 5, borderRadius: 3 },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
-import { useNarrow } from "../../hooks/device/useDevice";
+import { usePanelWidth } from "./Panel";
 import { useAppTheme } from "./theme";
 import { Icon, type IconName } from "./Icon";
 import { Touchable, type TouchableProps } from "./Touchable";
@@ -9,6 +9,7 @@ type ToolButtonProps = Omit<TouchableProps, "children"> & {
   icon: IconName;
   label: string;
   active?: boolean;
+  large?: boolean;
 };
 
 /** An icon over its caption. */
@@ -16,11 +17,12 @@ export function ToolButton({
   icon,
   label,
   active = false,
+  large = false,
   style,
   ...props
 }: ToolButtonProps) {
   const { colors } = useAppTheme();
-  const isNarrow = useNarrow();
+  const isNarrow = usePanelWidth() < 350;
   const color = active ? colors.onPrimary : colors.onSurface;
   return (
     <Touchable
@@ -35,10 +37,10 @@ export function ToolButton({
     >
       <Icon name={icon} color={color} />
       <Text
-        variant="labelSmall"
+        variant={large ? "labelLarge" : "labelSmall"}
         numberOfLines={1}
         maxFontSizeMultiplier={1.2}
-        style={[{ color }, isNarrow && styles.small]}
+        style={[{ color }, isNarrow && !large && styles.small]}
       >
         {label}
       </Text>

@@ -8,8 +8,6 @@ export const useOnline = () =>
 export const useForeground = () =>
   useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
 
-export const useNarrow = () => useWindowDimensions().width < 350;
-
 export function useLandscape() {
   const { width, height } = useWindowDimensions();
   return width > height;

@@ -8,13 +8,11 @@ import type { MessageOf } from "../../types/mapMessages";
 import { IDLE } from "../../utils/editing/modeFor";
 import { MIN_CORNERS } from "../../types/project";
 import { tappedCorner } from "../../utils/geo/outline";
+import { COMPOUND_ZOOM, ROUGH_ZOOM } from "../../utils/geo/mapLimits";
 import { newId } from "../../utils/newId";
 import { useTypingIn } from "../editor/useTypingIn";
 import { useMapEvent } from "./useMapBridge";
-import { showAtSiteScale } from "./useMapViewport";
-
-/** Further out than this a tap is off by hundreds of metres, and the lines would hide under the pin. */
-const ROUGH_ZOOM = 13;
+import { showPlace } from "./useMapViewport";
 
 /** Gives each tap on the map to the active tool, or selects what lies under it. */
 export function useMapTaps() {
@@ -26,7 +24,10 @@ export function useMapTaps() {
 
   function placeTower(point: LatLon) {
     editor.placeTower(point, () => {
-      if (zoom() < ROUGH_ZOOM) showAtSiteScale(link, point);
+      if (zoom() >= ROUGH_ZOOM) return;
+      showPlace(link, point);
+      // So that the next tap can refine it.
+      editor.switchTool({ kind: "placeTower" });
     });
   }
 
@@ -42,12 +43,14 @@ export function useMapTaps() {
       );
   }
 
-  function select({ item, sector }: MessageOf<"mapTap">) {
+  function select({ item, sector, isOnPin }: MessageOf<"mapTap">) {
+    const { centre } = editor.draft();
+    if (isOnPin && centre) return showPlace(link, centre, COMPOUND_ZOOM);
     editor.showCallout(null);
     if (item?.group === "markers")
       return editor.switchTool({ kind: "editMarker", id: item.id });
-    // A line lies over a footprint.
-    if (item?.group === "footprints" && !sector)
+
+    if (item?.group === "footprints")
       return editor.switchTool({ kind: "editFootprint", id: item.id });
     editor.switchTool(IDLE);
     if (item?.group === "towers")
@@ -57,12 +60,15 @@ export function useMapTaps() {
 
   useMapEvent("mapTap", (tap) => {
     Keyboard.dismiss();
-    const { mode, hasPopover } = editor.store.getState();
+    const { mode, hasPopover, panelFolded } = editor.store.getState();
     const { point, at, item } = tap;
     // These can bring a question, a toast, a card or the panel under the finger. After others it may drag at once.
     if (
       at &&
-      (mode.kind === "placeTower" || item?.group === "towers" || isTyping)
+      (mode.kind === "placeTower" ||
+        item?.group === "towers" ||
+        (item && panelFolded) ||
+        isTyping)
     )
       tapGuard.cover(at);
     // The tap that puts a popover or the keyboard away does nothing else.

@@ -8,11 +8,15 @@ import { useMapEvent } from "./useMapBridge";
 
 const FIRST_VIEW = { centre: { lat: 39, lon: -98 }, zoom: 3 };
 
-export const showAtSiteScale = (link: MapLink, { lat, lon }: LatLon) =>
+export const showPlace = (
+  link: MapLink,
+  { lat, lon }: LatLon,
+  zoom = SITE_ZOOM,
+) =>
   link.post({
     type: "setCenter",
     centre: { lat, lon },
-    zoom: SITE_ZOOM,
+    zoom,
     exact: false,
   });
 

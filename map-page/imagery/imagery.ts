@@ -32,6 +32,8 @@ export function createImagery(
   element: HTMLElement,
   viewport: Viewport,
   send: Send,
+  /** Whether the provider's credits show, or soon may. */
+  onCredits: (mayShow: boolean) => void,
 ): Imagery {
   const script = createScriptLoader(startProvider, forgetProvider, update);
   const maxZooms = createMaxZooms(update);
@@ -128,6 +130,9 @@ export function createImagery(
     outcome = next;
     element.classList.toggle("hidden", !next.isVisible);
     viewport.limitZoom(next.zoomLimit);
+    onCredits(
+      next.isVisible || !["noKey", "unavailable"].includes(status.state),
+    );
     if (isNews) send({ type: "imageryChanged", status });
 
     if (!connection?.online) retries.cancel();

@@ -20,13 +20,14 @@ export const creditsTop = ({ insets }: Layout) =>
 export function freeSpaceIn(
   { width, height }: Size,
   layout: Layout,
+  hasCredits: boolean,
 ): FreeSpace {
-  const { top, right, left } = layout.insets;
+  const { top, right, bottom, left } = layout.insets;
   const safe: ScreenRect = {
     x: left,
     y: top,
     width: width - left - right,
-    height: height - top - creditsTop(layout),
+    height: height - top - (hasCredits ? creditsTop(layout) : bottom),
   };
   return {
     area: grown(safe, -CLEARANCE),

@@ -56,13 +56,14 @@ export function createSiteLayer(
   let drawn: DrawnSite;
   let visible: ScreenSite;
   let layout = BARE_LAYOUT;
+  let hasCredits = true;
   let contourInterval: string | null = null;
   let cached: { width: number; height: number; space: FreeSpace } | null = null;
 
   function currentSpace(): FreeSpace {
     const { width, height } = viewport.view();
     if (cached?.width !== width || cached.height !== height) {
-      const space = freeSpaceIn({ width, height }, layout);
+      const space = freeSpaceIn({ width, height }, layout, hasCredits);
       const scale = scaleBar.settleIn(space);
       if (scale) space.taken.push(scale);
       cached = { width, height, space };
@@ -149,7 +150,11 @@ export function createSiteLayer(
     centreInView() {
       const { tip } = visible;
       const isInView =
-        tip && fits(squareAround(tip, 0), freeSpaceIn(viewport.view(), layout));
+        tip &&
+        fits(
+          squareAround(tip, 0),
+          freeSpaceIn(viewport.view(), layout, hasCredits),
+        );
       return isInView ? shownSite()?.centre : undefined;
     },
     /** Whether a control lies over the pin or a line. */
@@ -166,6 +171,12 @@ export function createSiteLayer(
     },
     setLayout(next: Layout) {
       layout = next;
+      cached = null;
+      redraw();
+    },
+    keepOffCredits(mayShow: boolean) {
+      if (mayShow === hasCredits) return;
+      hasCredits = mayShow;
       cached = null;
       redraw();
     },

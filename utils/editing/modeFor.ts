@@ -3,6 +3,12 @@ import type { Mode } from "../../types/editor";
 
 export const IDLE: Mode = { kind: "idle" };
 
+export type PanelMode = Exclude<Mode, { kind: "idle" | "placeTower" }>;
+
+/** Whether the tool takes the sectors' place in the panel. */
+export const hasPanel = (mode: Mode): mode is PanelMode =>
+  mode.kind !== "idle" && mode.kind !== "placeTower";
+
 /** The tool to open a draft with. */
 export function firstMode(draft: Draft): Mode {
   if (draft.outline.length > 0) return { kind: "drawFootprint" };

@@ -4,6 +4,8 @@ export const MAX_MAP_LATITUDE = 85;
 export const MIN_ZOOM = 2;
 /** The bare grid's deepest zoom; imagery may end sooner. */
 export const MAX_ZOOM = 21;
+/** Further out, a tap is off by hundreds of metres, and the lines hide under the pin. */
+export const ROUGH_ZOOM = 13;
 /** Close enough to tell a mast from its shelter. */
 export const SITE_ZOOM = 17;
 /** A fenced compound fills the screen. */

@@ -96,9 +96,16 @@ export function appOn(page: Page, url: string) {
     await tap("I understand");
   }
 
-  async function open(name: string) {
+  /** Unless `folded`, it also unfolds the panel and fits the site into the map that is left. */
+  async function open(name: string, { folded = false } = {}) {
     await button("New project").waitFor();
     await page.getByText(name, { exact: true }).tap();
+    await button("Unlock").waitFor();
+    if (!folded && (await button("Unfold panel").isVisible())) {
+      await tap("Unfold panel");
+      await field("S1 azimuth").waitFor();
+      await tap("Fit site");
+    }
     await pin();
   }
 

@@ -152,13 +152,10 @@ test("imagery is retried on reconnecting and on return to the foreground", async
 test("each state of the imagery has its own message", async () => {
   await startIn(sampleProject());
   const messages: [ImageryStatus, string][] = [
-    [{ state: "noKey" }, "No imagery – this build has no Yandex Maps key"],
+    [{ state: "noKey" }, "No imagery – no Yandex Maps key"],
     [{ state: "unavailable" }, "Offline – imagery unavailable"],
     [{ state: "layerRefused" }, "No Satellite; showing Street"],
-    [
-      { state: "outOfStep" },
-      "Imagery hidden – it was out of step with the map",
-    ],
+    [{ state: "outOfStep" }, "Imagery hidden"],
     [{ state: "tooDeep", deepestZoom: 18 }, "No Satellite imagery this close"],
   ];
   for (const [status, text] of messages) {

@@ -128,6 +128,8 @@ export async function start(...projects: Project[]) {
 export async function open(name: string) {
   await fireEvent.press(await screen.findByText(name));
   await mapPage.start();
+  const handle = screen.queryByLabelText("Unfold panel");
+  if (handle) await fireEvent.press(handle);
 }
 
 export async function startIn(project: Project, ...others: Project[]) {
