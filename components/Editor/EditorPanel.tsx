@@ -18,7 +18,7 @@ import { FoldedSite } from "./FoldedSite";
 import { SiteHeading } from "./SiteHeading";
 import { Toolbar } from "./Toolbar";
 
-const OPEN_HEIGHT = 244;
+const OPEN_HEIGHT = 246;
 const TOOLBAR_HEIGHT = 53;
 
 export function EditorPanel() {

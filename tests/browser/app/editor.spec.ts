@@ -30,7 +30,7 @@ test("a saved site opens locked; unlocked, a drag moves the pin in one undo step
 
   await expect(app.text(/^Moved \d+ m SE$/)).toBeVisible();
   await page.getByRole("alert").getByRole("button", { name: "Undo" }).tap();
-  await expect(app.button("Undo")).toBeDisabled();
+  await expect(app.button("Undo")).toHaveCount(0);
   expect(await app.pin()).toEqual(before);
   await app.tap("Redo");
   expect(await app.pin()).toEqual(after);

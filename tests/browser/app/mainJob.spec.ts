@@ -27,7 +27,7 @@ test("acceptance 2: three lines are drawn at the typed azimuths", async ({
 }) => {
   await app.start();
   await app.tap("New project");
-  await expect(app.text("tops lean in imagery")).toBeVisible();
+  await expect(app.text("Search, use GPS or zoom in")).toBeVisible();
   const map = await app.map();
   await expect.poll(() => shownType(map)).toBe("yandex#satellite");
   await fingers.tap({ x: 195, y: 280 });
@@ -64,7 +64,6 @@ test("acceptance 3: 400 is an error that blocks Save, and 360 saves as 0", async
   await expect(
     app.text("Not saved. S2: Azimuth must be 0 to 360°"),
   ).toBeVisible();
-  await app.tap("Unfold panel");
   await expect(app.field("S2 azimuth")).toHaveValue("400");
 
   await app.type("S2 azimuth", "360");

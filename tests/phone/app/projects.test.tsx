@@ -151,7 +151,7 @@ test("restored changes sit over the saved project until they are saved or discar
   await mapPage.start();
   await type("S1 azimuth", "45");
   await press("Undo");
-  await press("Undo");
+  expect(screen.queryByLabelText("Undo")).toBeNull();
   await wait(500);
   expect(field("S1 azimuth")).toHaveDisplayValue("44.0");
   expect(keysWith("unsaved")).not.toEqual([]);

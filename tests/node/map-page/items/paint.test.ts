@@ -5,6 +5,9 @@ test("a label that is too wide is cut between emoji", () => {
     measureText: (text: string) => ({ width: 7 * text.length }),
   };
   Object.assign(globalThis, {
+    OffscreenCanvas: class {
+      getContext = () => ({ scale() {} });
+    },
     window: { devicePixelRatio: 2 },
     document: { createElement: () => ({ getContext: () => context }) },
   });
