@@ -1,10 +1,5 @@
 import type { ExpoConfig } from "expo/config";
-import {
-  AndroidConfig,
-  CodeGenerator,
-  withAppDelegate,
-  withGradleProperties,
-} from "expo/config-plugins";
+import { AndroidConfig, withGradleProperties } from "expo/config-plugins";
 import { version } from "./package.json";
 
 const APP_ID = "app.cellsiteazimuth";
@@ -91,25 +86,7 @@ const config: ExpoConfig = {
   ],
 };
 
-/** Keeps elevation files out of iCloud backups, which expo-file-system has no call for. */
-const EXCLUDE_DOCUMENTS_FROM_BACKUP = `    var documents = URL.documentsDirectory
-    var noBackup = URLResourceValues()
-    noBackup.isExcludedFromBackup = true
-    try? documents.setResourceValues(noBackup)`;
-
-const configWithoutBackup = withAppDelegate(config, (delegate) => {
-  delegate.modResults.contents = CodeGenerator.mergeContents({
-    tag: "no-backup",
-    src: delegate.modResults.contents,
-    newSrc: EXCLUDE_DOCUMENTS_FROM_BACKUP,
-    anchor: /return super\.application\(.*didFinishLaunching/,
-    offset: 0,
-    comment: "//",
-  }).contents;
-  return delegate;
-});
-
-export default withGradleProperties(configWithoutBackup, (gradle) => ({
+export default withGradleProperties(config, (gradle) => ({
   ...gradle,
   modResults: AndroidConfig.BuildProperties.updateAndroidBuildProperty(
     gradle.modResults,

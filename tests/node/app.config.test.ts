@@ -1,6 +1,4 @@
-import type { ExportedConfig } from "expo/config-plugins";
 import { execSync } from "node:child_process";
-import config from "../../app.config";
 
 type Attributes = { $: Record<string, string> };
 
@@ -64,20 +62,4 @@ test("iOS asks only for the camera, the location and motion, in our own words, a
   expect(JSON.stringify(usages)).not.toContain("PRODUCT_NAME");
   expect(ios.infoPlist.UISupportedInterfaceOrientations).toHaveLength(4);
   expect(ios.infoPlist.UIBackgroundModes).toBeUndefined();
-});
-
-test("iOS keeps elevation files out of iCloud, from the launch of Expo's own app template", async () => {
-  const contents = execSync(
-    "tar -xzOf node_modules/expo/template.tgz package/ios/HelloWorld/AppDelegate.swift",
-    { encoding: "utf8" },
-  );
-  const { mods } = config as ExportedConfig;
-  const { modResults } = await mods!.ios!.appDelegate!({
-    ...config,
-    modResults: { contents },
-    modRequest: {},
-  } as never);
-  expect(modResults.contents).toMatch(
-    /didFinishLaunchingWithOptions[^}]*isExcludedFromBackup = true[^}]*return super/,
-  );
 });

@@ -43,7 +43,6 @@ jest.mock(
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
 jest.mock("expo/config-plugins", () => ({
-  withAppDelegate: (config: object) => config,
   withGradleProperties: (config: object) => config,
 }));
 jest.mock("expo-constants", () => ({
