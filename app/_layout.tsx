@@ -1,4 +1,5 @@
 import { Stack } from "expo-router";
+import { TransferDialog } from "../components/Projects/TransferDialog";
 import { FirstLaunchNotice } from "../components/Shell/AccuracyNotice";
 import { AppProviders } from "../components/Shell/AppProviders";
 import { STACK_OPTIONS } from "../components/Shell/stackOptions";
@@ -15,6 +16,7 @@ export default function RootLayout() {
         {/* A swipe from the edge pans the map, and must not close it. */}
         <Stack.Screen name="project/[id]" options={{ gestureEnabled: false }} />
       </Stack>
+      <TransferDialog />
       <FirstLaunchNotice />
     </AppProviders>
   );

@@ -14,6 +14,14 @@ export interface ReadableFile extends FileInfo {
   read(range: ByteRange): Promise<Uint8Array>;
 }
 
+export interface FileToSave {
+  /** The name without its extension. */
+  stem: string;
+  extension: string;
+  mimeType: string;
+  bytes: Uint8Array<ArrayBuffer>;
+}
+
 /** Takes a file's next bytes. */
 export type ByteSink = (bytes: Uint8Array<ArrayBuffer>) => Promise<void>;
 

@@ -11,6 +11,13 @@ export const SECTOR_COLOURS: Record<SectorLabel, string> = {
 /** Lies under every bright line and label, so that they read on any imagery. */
 export const CASING_COLOUR = "#111111";
 
+export const FOOTPRINT_LOOK = {
+  casingWidth: 4.5,
+  lineWidth: 2,
+  plain: { line: "#FFFFFF", fill: null },
+  highlighted: { line: "#6BFF7A", fill: "#3DDC5566" },
+} as const;
+
 /** The tower pin in SVG units. Its tip, at the foot of the box, is the position. */
 export const TOWER_PIN = {
   width: 32,

@@ -13,7 +13,7 @@ import { ActionButton } from "../ui/ActionButton";
 import { Dialog } from "../ui/Dialog";
 import { Icon } from "../ui/Icon";
 import { ListRow } from "../ui/ListRow";
-import { ImportProgress } from "./ImportProgress";
+import { ProgressRow } from "../ui/ProgressRow";
 
 const SPACING = { 1201: "3 arc-seconds", 3601: "1 arc-second" };
 
@@ -37,7 +37,7 @@ function AddOrProgress() {
   const running = useRunningImport();
   const add = useAddElevationFiles();
   return running ? (
-    <ImportProgress {...running} />
+    <ProgressRow {...running} verb="Adding" subject="elevation" />
   ) : (
     <ActionButton label="Add elevation file" emphasis="tonal" onPress={add} />
   );

@@ -13,7 +13,7 @@ import { MIN_TERRAIN_ZOOM } from "../../utils/geo/mapLimits";
 import { Notice } from "../ui/Notice";
 import { RADIUS, SHADOW, useAppTheme } from "../ui/theme";
 import { Touchable } from "../ui/Touchable";
-import { ImportProgress } from "./ImportProgress";
+import { ProgressRow } from "../ui/ProgressRow";
 
 /** Says why there is no relief in the middle of the map. */
 export function TerrainNotice() {
@@ -43,7 +43,7 @@ function FileOffer({ reason }: { reason: string }) {
   const style = [styles.offer, { backgroundColor: colors.surface }];
   return running ? (
     <View style={style}>
-      <ImportProgress {...running} />
+      <ProgressRow {...running} verb="Adding" subject="elevation" />
     </View>
   ) : (
     <Touchable

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { useProjectExport } from "../../hooks/projects/useProjectExport";
 import {
   useDeleteProject,
   useDuplicateProject,
@@ -18,18 +19,24 @@ type ProjectActionsProps = {
   onClose: () => void;
 };
 
-/** Rename, duplicate and delete. After a failure the dialog stays, with what was typed. */
+/** Rename, duplicate, export and delete. After a failure the dialog stays, with what was typed. */
 export function ProjectActions({ project, onClose }: ProjectActionsProps) {
   const [step, setStep] = useState<"choose" | "rename" | "delete">("choose");
   const rename = useRenameProject(project.id);
   const duplicate = useDuplicateProject(project.id);
   const remove = useDeleteProject(project.id);
   const undelete = useUndeleteProject();
+  const { exportProject, exportKml } = useProjectExport();
   const name = listedName(project);
   const cancel = { label: "Cancel", onPress: onClose };
 
   const finish = (action: Promise<unknown>) =>
     action.then(onClose, (error: Error) => toasts.warn(error.message));
+
+  function closeAnd(exportAs: (id: string) => void) {
+    onClose();
+    exportAs(project.id);
+  }
 
   async function renameTo(wanted: string) {
     const renamed = await rename.mutateAsync(wanted);
@@ -107,6 +114,18 @@ export function ProjectActions({ project, onClose }: ProjectActionsProps) {
               style={styles.choice}
               disabled={duplicate.isPending}
               onPress={() => void finish(makeCopy())}
+            />
+            <ActionButton
+              label="Export"
+              icon="file-export-outline"
+              style={styles.choice}
+              onPress={() => closeAnd(exportProject)}
+            />
+            <ActionButton
+              label="Export for Google Earth"
+              icon="earth"
+              style={styles.choice}
+              onPress={() => closeAnd(exportKml)}
             />
           </>
         )}

@@ -17,6 +17,7 @@ import { newId } from "../../utils/newId";
 import { ActionButton } from "../ui/ActionButton";
 import { EmptyState } from "../ui/EmptyState";
 import { ExampleButton } from "./ExampleButton";
+import { ImportButton } from "./ImportButton";
 import type { Listed } from "./listed";
 import { ProjectActions } from "./ProjectActions";
 import { ProjectCard } from "./ProjectCard";
@@ -84,6 +85,7 @@ export function ProjectList({ query, onShowAll }: ProjectListProps) {
         <View style={styles.starts}>
           <NewProjectButton />
           <ExampleButton />
+          <ImportButton />
         </View>
       </EmptyState>
     );

@@ -14,6 +14,7 @@ import { AccuracyNotice } from "../Shell/AccuracyNotice";
 import { ActionButton } from "../ui/ActionButton";
 import { CameraOptions } from "./CameraOptions";
 import { DefaultLengthField } from "./DefaultLengthField";
+import { ProjectFiles } from "./ProjectFiles";
 
 const THEME_NAMES = { system: "System", light: "Light", dark: "Dark" };
 const UNIT_NAMES = { m: "Metres", ft: "Feet" };
@@ -64,6 +65,9 @@ export function SettingsForm() {
         {/* Text typed in one unit must not be shown as the other. */}
         <DefaultLengthField key={settings.units} />
       </Section>
+      <Section title="Project files">
+        <ProjectFiles />
+      </Section>
       <Section title="Elevation files">
         <ElevationFiles />
       </Section>
@@ -72,8 +76,8 @@ export function SettingsForm() {
       </Section>
       <Section title="About">
         <Text variant="bodyMedium">
-          Projects are stored only on this device. Removing the app removes
-          them.
+          Projects are stored only on this device, and the app sends them
+          nowhere. Removing the app removes them, so export them first.
         </Text>
         <ActionButton
           label="Read the accuracy notice"

@@ -16,7 +16,7 @@ import type { Project, ProjectSummary, Site } from "../../types/project";
 import { draftFrom, newDraft } from "../../utils/editing/newDraft";
 import type { Entry } from "../../utils/storage/parts";
 
-const LIST_KEY = ["projects"];
+export const LIST_KEY = ["projects"];
 
 interface CachedList extends ProjectList {
   /** The project that was saved, renamed or copied last, until the list next changes. */

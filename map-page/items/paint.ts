@@ -1,17 +1,10 @@
 import { splitGraphemes } from "unicode-segmenter/grapheme";
 import { PIXEL_RATIO, type Context } from "../tiles/repaint";
-import { CASING_COLOUR } from "../../utils/siteLook";
+import { CASING_COLOUR, FOOTPRINT_LOOK } from "../../utils/siteLook";
 import type { ScreenPoint } from "../viewport/view";
 import { drawIcon, type IconName, type Sprite } from "./icons";
 
 // Each painter works in CSS pixels, on a context that is scaled by PIXEL_RATIO.
-
-export const FOOTPRINT_LOOK = {
-  casingWidth: 4.5,
-  lineWidth: 2,
-  plain: { line: "#FFFFFF", fill: null },
-  highlighted: { line: "#6BFF7A", fill: "#3DDC5566" },
-} as const;
 
 export const LABEL_LOOK = {
   font: "600 12px -apple-system, Roboto, Arial, sans-serif",

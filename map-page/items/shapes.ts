@@ -4,10 +4,10 @@ import { shifted } from "../geometry/lines";
 import type { Shape } from "../tiles/shapeTiles";
 import type { ScreenPoint } from "../viewport/view";
 import type { ScreenRect } from "../../types/mapMessages";
+import { FOOTPRINT_LOOK } from "../../utils/siteLook";
 import { grown, rectAt, squareAround } from "../geometry/rects";
 import type { Item, FootprintItem, PointItem } from "./items";
 import {
-  FOOTPRINT_LOOK,
   paintLabel,
   paintFootprint,
   paintIcon,

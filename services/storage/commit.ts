@@ -1,7 +1,11 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { difference, groupBy, uniq } from "es-toolkit";
+import type { Project } from "../../types/project";
+import { FileProblem } from "../../utils/files/fileProblem";
+import { inBatches, type Progress } from "../../utils/inBatches";
+import { newId } from "../../utils/newId";
 import type { Entry } from "../../utils/storage/parts";
-import { decodeRecord } from "../../utils/storage/storedFormat";
+import { decodeRecord, encodeProject } from "../../utils/storage/storedFormat";
 import {
   idOfPartKey,
   recordKey,
@@ -31,12 +35,14 @@ export async function namedParts(id: string) {
 /** Removes those of these parts that no record names. What fails to go is found by the next listing. */
 export async function removeOrphans(keys: string[]) {
   const byProject = groupBy(uniq(keys), (key) => idOfPartKey(key) ?? "");
+  const unnamed: string[] = [];
   for (const [id, parts] of Object.entries(byProject)) {
     const named = id ? await namedParts(id) : null;
-    const orphans = named ? difference(parts, [...named, ...neededOnDisk]) : [];
-    if (orphans.length > 0)
-      await AsyncStorage.multiRemove(orphans).catch(() => {});
+    if (named) unnamed.push(...difference(parts, named));
   }
+  const orphans = difference(unnamed, neededOnDisk);
+  if (orphans.length > 0)
+    await AsyncStorage.multiRemove(orphans).catch(() => {});
 }
 
 /**
@@ -59,5 +65,41 @@ export async function commit(
     throw error;
   } finally {
     await removeOrphans(touched);
+  }
+}
+
+const keysOf = (entries: Entry[]) => entries.map(([key]) => key);
+
+/**
+ * Commits many new projects as one: all their parts, then all their records in one write.
+ * One commit each would show half an import after a kill, and iOS rewrites its whole index at every write.
+ */
+export async function commitNew(projects: Project[], progress: Progress) {
+  const partKeys: string[] = [];
+  let records: Entry[] = [];
+  try {
+    records = await inBatches(projects, progress, async (batch) => {
+      const encoded = batch.map((project) => encodeProject(project, newId()));
+      const parts = encoded.flatMap((project) => project.parts);
+      partKeys.push(...keysOf(parts));
+      await AsyncStorage.multiSet(parts).then(onFlushed);
+      return encoded.map(({ record }) => record);
+    });
+    if (records.length > 0)
+      await AsyncStorage.multiSet(records).then(onFlushed);
+  } catch (cause) {
+    if (records.length > 0)
+      await AsyncStorage.multiRemove(keysOf(records)).catch(() => {
+        neededOnDisk = neededOnDisk.concat(partKeys);
+        throw new FileProblem(
+          "The phone may have stored only some of the projects. Free some space, and import again to add the rest.",
+        );
+      });
+    await removeOrphans(partKeys);
+    if (progress.signal?.aborted) throw cause;
+    throw new FileProblem(
+      "The phone could not store the projects, so none was added. Free some space and try again.",
+      { cause },
+    );
   }
 }

@@ -5,9 +5,20 @@ import { Platform } from "react-native";
 // - Creating what exists, deleting what does not and moving onto a file all throw.
 // - A file's name is the end of its URI, which for a content URI is an opaque id.
 // - A write that fills the disk keeps the part that fitted.
+// - A folder outside the app can be used only once it is picked, and on iOS only until a restart.
+// - The folder picker rejects when cancelled, with another code on each phone.
+// - In a picked folder iOS refuses a taken name. Android's document tree adds " (1)", adds the
+//   MIME type's extension if the name has another, and cannot look a file up by its name.
 
 const DOCUMENTS = "file:///app/documents";
 const CACHE = "file:///app/cache";
+const IOS_FOLDER = "file:///iCloud/Sites";
+const ANDROID_TREE = "content://drive/tree/sites";
+const EXTENSIONS: Record<string, string> = {
+  "application/json": ".json",
+  "application/vnd.google-earth.kml+xml": ".kml",
+  "text/plain": ".txt",
+};
 const ROOMY = 64e9;
 
 type Stored = { bytes: Buffer; size: number };
@@ -19,6 +30,11 @@ let capacity = ROOMY;
 let changesUntilKill = Infinity;
 let hold: Promise<void> | undefined;
 let bytesRead = 0;
+/** The URIs of the files in the user's folder, by the names that the user sees. */
+const shownNames = new Map<string, string>();
+let answerPicker: ((isPicked: boolean) => void) | undefined;
+let isFolderGranted = false;
+let documentCount = 0;
 
 const isIos = () => Platform.OS === "ios";
 const parentOf = (uri: string) => uri.slice(0, uri.lastIndexOf("/"));
@@ -44,6 +60,8 @@ export const phoneDisk = {
     files.clear();
     directories.clear();
     directories.add(DOCUMENTS).add(CACHE);
+    shownNames.clear();
+    isFolderGranted = false;
     capacity = ROOMY;
     bytesRead = 0;
     phoneDisk.restart();
@@ -52,6 +70,8 @@ export const phoneDisk = {
     handles.clear();
     changesUntilKill = Infinity;
     hold = undefined;
+    answerPicker = undefined;
+    isFolderGranted &&= !isIos();
   },
   /** Puts a file there from outside the app. */
   put: (uri: string, bytes: Uint8Array) =>
@@ -72,6 +92,19 @@ export const phoneDisk = {
   },
   openHandles: () => handles.size,
   bytesRead: () => bytesRead,
+};
+
+export const folderPicker = {
+  pick: () => answerPicker!(true),
+  cancel: () => answerPicker!(false),
+  /** What the user finds in the folder. */
+  files: () =>
+    [...shownNames].flatMap(([name, uri]) => {
+      const stored = files.get(uri);
+      return stored
+        ? { name, buffer: stored.bytes.subarray(0, stored.size) }
+        : [];
+    }),
 };
 
 export const FileMode = { ReadOnly: "r", WriteOnly: "w" } as const;
@@ -181,6 +214,11 @@ export class File extends Path {
     return new FileHandle(stored, mode);
   }
 
+  async write(bytes: Uint8Array) {
+    const handle = this.open("w");
+    await handle.writeBytes(bytes).finally(() => handle.close());
+  }
+
   moveSync(destination: File) {
     const stored = files.get(this.uri);
     if (!stored || destination.exists) throw new Error("Cannot move the file");
@@ -193,6 +231,41 @@ export class File extends Path {
 }
 
 export class Directory extends Path {
+  static async pickDirectoryAsync() {
+    if (answerPicker) throw new Error("File picking is already in progress");
+    const isPicked = await new Promise((resolve) => (answerPicker = resolve));
+    answerPicker = undefined;
+    if (!isPicked)
+      throw Object.assign(new Error("Cancelled by the user"), {
+        code: isIos() ? "ERR_FILE_PICKING_CANCELLED" : "ERR_PICKER_CANCELLED",
+      });
+    isFolderGranted = true;
+    return new Directory(isIos() ? IOS_FOLDER : ANDROID_TREE);
+  }
+
+  /** In the picked folder. */
+  createFile(wanted: string, mimeType: string | null) {
+    if (!isFolderGranted) throw new Error("Missing permission");
+    if (/[\\/]/.test(wanted) || Buffer.byteLength(wanted) > 255)
+      throw new Error("child name must be a single path segment");
+    let name = wanted;
+    let file = new File(this, name);
+    if (isIos()) {
+      if (file.exists) throw new Error("it already exists");
+    } else {
+      const extension = EXTENSIONS[mimeType ?? "text/plain"] ?? "";
+      const stem = posix.basename(wanted, extension);
+      name = stem + extension;
+      for (let copy = 1; files.has(shownNames.get(name) ?? ""); copy++)
+        name = `${stem} (${copy})${extension}`;
+      file = new File(this, "document", `doc%3D${++documentCount}`);
+    }
+    change();
+    phoneDisk.put(file.uri, new Uint8Array());
+    shownNames.set(name, file.uri);
+    return file;
+  }
+
   get exists() {
     return directories.has(this.uri);
   }

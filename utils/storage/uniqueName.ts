@@ -13,6 +13,15 @@ const comparable = (name: string) =>
 /** Four digits are more likely a year or a site number than a copy's. */
 const COPY_SUFFIX = / \(([2-9]|[1-9]\d\d?)\)$/;
 
+const LONGEST_SUFFIX = " (99999)".length;
+
+/** Equal for a name and for whatever `uniqueFor` makes of it, which may cut it to fit the suffix. */
+export const originalName = (name: string) =>
+  clipText(
+    name.trim().replace(/( \(\d+\))+$/, ""),
+    MAX_LENGTHS.name - LONGEST_SUFFIX,
+  ).trimEnd();
+
 /** Which project has which name. No call costs more because there are more projects. */
 export class TakenNames {
   private readonly nameById = new Map<string, string>();
@@ -44,7 +53,7 @@ export class TakenNames {
     return name;
   }
 
-  private isFreeFor(id: string, name: string) {
+  isFreeFor(id: string, name: string) {
     const key = comparable(name);
     return this.nameById.get(id) === key || !this.holderCounts.get(key);
   }

@@ -1,23 +1,37 @@
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import type { RunningImport } from "../../hooks/elevation/useElevationImport";
-import { ActionButton } from "../ui/ActionButton";
-import { useAppTheme } from "../ui/theme";
+import { ActionButton } from "./ActionButton";
+import { useAppTheme } from "./theme";
 
-export function ImportProgress({ percent, cancel }: RunningImport) {
+type ProgressRowProps = {
+  /** What is being done, and to what: "Adding" and "elevation". */
+  verb: string;
+  subject: string;
+  percent: number;
+  cancel: () => void;
+};
+
+export function ProgressRow({
+  verb,
+  subject,
+  percent,
+  cancel,
+}: ProgressRowProps) {
   const { colors } = useAppTheme();
   return (
     <View style={styles.row}>
       <View
         accessible
         role="progressbar"
-        aria-label="Adding elevation"
+        aria-label={`${verb} ${subject}`}
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuenow={percent}
         style={styles.progress}
       >
-        <Text variant="labelLarge">Adding… {percent}%</Text>
+        <Text variant="labelLarge">
+          {verb}… {percent}%
+        </Text>
         <View
           style={[styles.bar, { backgroundColor: colors.primaryContainer }]}
         >
