@@ -18,7 +18,7 @@ import { readValues } from "./readValues";
 let neededOnDisk: string[] = [];
 
 /** A write that succeeds takes every earlier one to the disk. */
-const onFlushed = () => (neededOnDisk = []);
+export const onFlushed = () => (neededOnDisk = []);
 
 /** The parts that a project's two records name. Null if either cannot be read, since it may name any. */
 export async function namedParts(id: string) {

@@ -1,4 +1,5 @@
 import { forgetCatalogue } from "../../services/storage/catalogue";
+import { onFlushed } from "../../services/storage/commit";
 import { phoneStore } from "../doubles/phoneStore";
 
 /** Empties the phone's store and what the app remembers of it. */
@@ -10,5 +11,6 @@ export function reinstallApp() {
 /** Keeps only what reached the disk. */
 export function restartApp() {
   phoneStore.restart();
+  onFlushed();
   forgetCatalogue();
 }

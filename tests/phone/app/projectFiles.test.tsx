@@ -88,9 +88,8 @@ test("Export all names what it cannot read, and its file restores a deleted proj
 });
 
 test("the empty list imports a file, after a cancelled picker and a refusal have changed nothing", async () => {
-  const encoding = encodeProjectFile([RIDGE, MILL]);
   await start();
-  const bytes = await encoding;
+  const [bytes] = await Promise.all([encodeProjectFile([RIDGE, MILL]), wait()]);
   const before = phoneStore.contents();
   await press("Import projects");
   await press("Import projects");
