@@ -99,7 +99,7 @@ export function ProjectActions({ project, onClose }: ProjectActionsProps) {
       onDismiss={onClose}
       actions={[cancel]}
     >
-      <View>
+      <View style={styles.choices}>
         {!("reason" in project) && (
           <>
             <ActionButton
@@ -142,7 +142,11 @@ export function ProjectActions({ project, onClose }: ProjectActionsProps) {
 }
 
 const styles = StyleSheet.create({
+  // Two columns where they fit, since one is taller than a phone on its side.
+  choices: { flexDirection: "row", flexWrap: "wrap" },
   choice: {
+    flexGrow: 1,
+    flexBasis: 230,
     justifyContent: "flex-start",
     gap: 14,
     minHeight: 56,
