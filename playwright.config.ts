@@ -6,7 +6,7 @@ export default defineConfig({
   outputDir: "build/test-results",
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  workers: "100%",
   timeout: 90_000,
   expect: { timeout: 10_000 },
   reporter: "list",

@@ -1,7 +1,14 @@
 import { router } from "expo-router";
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 import {
-  FlatList,
+  memo,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+} from "react";
+import {
+  type FlatList,
   StyleSheet,
   View,
   type StyleProp,
@@ -10,7 +17,7 @@ import {
 import { SafeAreaView } from "react-native-safe-area-context";
 import { useKeyboardOpen } from "../../hooks/device/useKeyboardOpen";
 import { useProjectList } from "../../hooks/projects/useProjects";
-import { useToday } from "../../hooks/projects/useToday";
+
 import { SHADOW } from "../ui/theme";
 import { searchByName } from "../../utils/fields/nameSearch";
 import { newId } from "../../utils/newId";
@@ -20,9 +27,13 @@ import { ExampleButton } from "./ExampleButton";
 import { ImportButton } from "./ImportButton";
 import type { Listed } from "./listed";
 import { ProjectActions } from "./ProjectActions";
-import { ProjectCard } from "./ProjectCard";
+import { ProjectCards } from "./ProjectCards";
 
-function NewProjectButton({ style }: { style?: StyleProp<ViewStyle> }) {
+const NewProjectButton = memo(function NewProjectButton({
+  style,
+}: {
+  style?: StyleProp<ViewStyle>;
+}) {
   return (
     <ActionButton
       label="New project"
@@ -32,7 +43,7 @@ function NewProjectButton({ style }: { style?: StyleProp<ViewStyle> }) {
       onPress={() => router.navigate(`/project/${newId()}`)}
     />
   );
-}
+});
 
 type ProjectListProps = { query: string; onShowAll: () => void };
 
@@ -40,13 +51,19 @@ export function ProjectList({ query, onShowAll }: ProjectListProps) {
   const { data, error, refetch } = useProjectList();
   const [chosen, setChosen] = useState<Listed | null>(null);
   const isTyping = useKeyboardOpen();
-  const today = useToday();
+
   const list = useRef<FlatList<Listed>>(null);
   const found = useMemo(
     () =>
       data &&
       searchByName<Listed>([...data.projects, ...data.unreadable], query),
     [data, query],
+  );
+
+  // Each search starts at its first result.
+  useEffect(
+    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    [query],
   );
 
   // A project that was just written is at the top, and no search left in the field may hide it.
@@ -93,19 +110,7 @@ export function ProjectList({ query, onShowAll }: ProjectListProps) {
   return (
     <SafeAreaView edges={["left", "right"]} style={styles.fill}>
       {found.length > 0 ? (
-        <FlatList
-          // Each search starts at its first result, with no row positions left from the last.
-          key={query}
-          ref={list}
-          data={found}
-          extraData={today}
-          renderItem={({ item }) => (
-            <ProjectCard project={item} today={today} onActions={setChosen} />
-          )}
-          windowSize={5}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.list}
-        />
+        <ProjectCards ref={list} projects={found} onActions={setChosen} />
       ) : (
         <EmptyState
           icon="magnify"
@@ -131,7 +136,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: 8,
   },
-  list: { padding: 14, paddingBottom: 78 },
+
   create: { minHeight: 56, paddingHorizontal: 22, boxShadow: SHADOW },
   floating: {
     alignSelf: "flex-end",

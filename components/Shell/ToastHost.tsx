@@ -18,6 +18,9 @@ import { Touchable } from "../ui/Touchable";
 /** Below the top row of buttons, and between the map's two columns of them. */
 const CLEARANCE = TOUCH_SIZE + 16;
 
+/** On Android a slide would run in JavaScript, during the edit that the toast reports. */
+const AT_ONCE = { type: "timing", duration: 0 } as const;
+
 type MessageProps = ToastConfigParams<{ action?: ToastAction } | undefined>;
 
 function Message({ type, text1, props, hide }: MessageProps) {
@@ -71,7 +74,12 @@ export function ToastHost({ theme }: { theme: AppTheme }) {
           isLandscape && besidePanel,
         ]}
       >
-        <Toast type="info" config={MESSAGES} topOffset={CLEARANCE} />
+        <Toast
+          type="info"
+          config={MESSAGES}
+          topOffset={CLEARANCE}
+          animationConfig={AT_ONCE}
+        />
       </View>
     </ThemeProvider>
   );
