@@ -1,4 +1,5 @@
-import type { SectorLabel } from "./project";
+import type { Fix, LatLon } from "./geo";
+import type { Marker, SectorLabel } from "./project";
 
 /** In device axes unless said otherwise: x to the right, y to the top, z out of the screen. */
 export interface Vector {
@@ -53,7 +54,21 @@ export type HeadingGap =
   | "tooSteep";
 
 export type Warning =
-  "interference" | "calibrate" | "unstable" | "oldDeclination";
+  "interference" | "calibrate" | "unstable" | "oldDeclination" | "unconfirmed";
+
+/** The field along the ground and upward, in µT. Turning the phone changes neither. */
+export interface LocalField {
+  levelUT: number;
+  upUT: number;
+}
+
+/** A magnetic heading as sensed: never smoothed or corrected. */
+export interface RawHeading {
+  atMs: number;
+  degrees: number;
+  /** Null where only the field's direction is known. */
+  field: LocalField | null;
+}
 
 export interface CompassReading {
   gap: HeadingGap | null;
@@ -61,23 +76,65 @@ export interface CompassReading {
   trueDeg: number | null;
   /** True minus magnetic: east is positive. */
   declinationDeg: number | null;
+  /** The true azimuth of the north that is sensed: the declination, plus any correction. */
+  sensedNorthDeg: number | null;
   accuracy: number | null;
   fieldUT: number | null;
   /** The most serious first. */
   warnings: Warning[];
-  /** In screen axes, so that y is the top of what is drawn. */
+  /** Whether the heading is unstable only because the user is turning. */
+  isTurning: boolean;
+  /** The stability window, oldest first. */
+  recent: RawHeading[];
+  /** As sensed, and in screen axes, so that y is the top of what is drawn. */
   attitude: Attitude | null;
 }
 
-export interface Target {
-  name: string;
-  /** Null for a marker. */
-  sector: SectorLabel | null;
+/** A landmark's true azimuth from where the user stands. */
+export interface LandmarkBearing {
+  landmark: Marker;
   azimuthDeg: number;
   distanceM: number;
+  fix: Fix;
+  /** Null when the azimuth is taken from the fix. */
+  antenna: { sector: SectorLabel; at: LatLon } | null;
+}
+
+export interface Correction {
+  bearing: LandmarkBearing;
+  /** Holds the declination too, so that a later one changes no true heading. */
+  sensedNorthDeg: number;
+  /** Stands in until a newly opened screen has its own. */
+  declinationDeg: number | null;
+  field: LocalField | null;
+  /** By the calendar, since the steady clock may stop while the phone sleeps. */
+  madeAtMs: number;
+}
+
+export type CorrectionEnd = "expired" | "moved" | "fieldChanged" | "edited";
+
+export interface Target {
+  name: string;
+  /** Null for a marker or the tower. */
+  sector: SectorLabel | null;
+  isBackSight: boolean;
+  azimuthDeg: number;
+  distanceM: number;
+  /** In words. Null when it has none. */
+  tilts: string | null;
   /** How far GPS error could turn the azimuth. Null when the phone does not say. */
   doubtDeg: number | null;
 }
 
+/** What to say in place of guidance while a landmark is being sighted. */
+export interface SightingPrompt {
+  title: string;
+  hints: string[];
+  refusal: string | null;
+}
+
 /** A target, or what to tell the user in its place. */
-export type Aim = { target: Target } | { target: null; reason: string };
+export type Aim =
+  | { target: Target }
+  | { target: null; reason: string }
+  | { target: null; prompt: SightingPrompt };

@@ -1,19 +1,19 @@
 import { useKeepAwake } from "expo-keep-awake";
-import { useEffect, useState, type ReactNode } from "react";
-import { createStore } from "zustand";
-import { useHeadingWatch } from "../../hooks/aiming/useHeadingWatch";
+import { useEffect, useMemo, type ReactNode } from "react";
+import type { SectorChoice } from "../../hooks/aiming/useAimedSector";
+import { useReadings } from "../../hooks/aiming/useReadings";
 import {
   useInFront,
   useLocationAccess,
   usePosition,
 } from "../../hooks/device/usePosition";
+import { useSiteMemory } from "../../providers/AimingMemoryProvider";
 import {
+  AimingContext,
   fixOf,
   PositionContext,
-  ReadingContext,
 } from "../../providers/aimingContext";
 import type { Sight } from "../../types/heading";
-import { NO_READING } from "../../utils/heading/tracker";
 
 function StayAwake() {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -23,14 +23,17 @@ function StayAwake() {
 /** Runs the sensors and the GPS for one aiming screen, and asks for location on the first visit. */
 export function AimingSensors({
   sight,
+  choice,
   children,
 }: {
   sight: Sight;
+  choice: SectorChoice | null;
   children: ReactNode;
 }) {
-  const [store] = useState(() => createStore(() => NO_READING));
+  const memory = useSiteMemory(choice?.projectId);
   const position = usePosition();
-  useHeadingWatch(sight, fixOf(position), store.setState);
+  const readings = useReadings(sight, fixOf(position), choice?.site, memory);
+  const aiming = useMemo(() => ({ readings, memory }), [readings, memory]);
 
   const { access, isPending, ask } = useLocationAccess();
   const mustAsk = access === "unasked" && !isPending;
@@ -39,9 +42,9 @@ export function AimingSensors({
   }, [mustAsk, ask]);
 
   return (
-    <ReadingContext value={store}>
+    <AimingContext value={aiming}>
       {useInFront() && <StayAwake />}
       <PositionContext value={position}>{children}</PositionContext>
-    </ReadingContext>
+    </AimingContext>
   );
 }

@@ -32,6 +32,8 @@ export function Figure({ caption, value, isWarning = false }: FigureProps) {
       </Text>
       <Text
         variant="labelMedium"
+        numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={1.2}
         style={[{ color: colors.onSurfaceVariant }, ink]}
       >

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
+import { useAimedSector } from "../../hooks/aiming/useAimedSector";
 import { useCameraAccess } from "../../hooks/aiming/useCameraAccess";
 import { useEditorState } from "../../providers/EditorProvider";
 import { AimingSensors } from "../Aim/AimingSensors";
@@ -13,6 +14,7 @@ import { LiveView } from "./LiveView";
 
 export function CameraAlignment() {
   const access = useCameraAccess();
+  const choice = useAimedSector();
   const [hasFailed, setFailed] = useState(false);
 
   if (access === "pending") return <Header />;
@@ -38,8 +40,8 @@ export function CameraAlignment() {
   }
   // Mounted only now, so that its question about location follows the camera's.
   return (
-    <AimingSensors sight="camera">
-      <LiveView onFailure={() => setFailed(true)} />
+    <AimingSensors sight="camera" choice={choice}>
+      <LiveView choice={choice} onFailure={() => setFailed(true)} />
     </AimingSensors>
   );
 }

@@ -1,10 +1,16 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { SafeAreaView } from "react-native-safe-area-context";
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import type { AimingTask } from "../../hooks/aiming/useAim";
 import { useLandscape } from "../../hooks/device/useDevice";
-import { TOUCH_SIZE } from "../ui/theme";
-import type { Aim } from "../../types/heading";
+import type { Corner, Size } from "../../utils/heading/pinLayout";
+import { CorrectButton, SightingButtons } from "../Aim/CorrectionButtons";
 import { azimuthText, Figure } from "../Aim/Figure";
 import { GuidanceBanner } from "../Aim/GuidanceBanner";
 import { VerifyLine } from "../Aim/VerifyLine";
@@ -12,78 +18,111 @@ import { MapButton } from "../Map/MapButton";
 import { StatusBarShade } from "../Map/StatusBarShade";
 import { Card } from "../ui/Card";
 
-const GAP = 8;
-const EDGES = ["top", "right", "bottom", "left"] as const;
+const GAP = 6;
+const CORNER_WIDTH = { most: 320, share: 0.47 };
 
-type CameraChromeProps = {
-  aim: Aim;
+type CameraChromeProps = AimingTask & {
   isMenuOpen: boolean;
   onMenu: () => void;
+  /** Tells how much of the view is covered from a corner. */
+  onCover: (corner: Corner, cover: Size) => void;
   /** The controls, which give way to the menu. */
   children: ReactNode;
 };
 
 /** All that floats over the picture. It keeps to the corners in landscape, clear of the centre line. */
 export function CameraChrome({
-  aim,
   isMenuOpen,
   onMenu,
+  onCover,
   children,
+  ...task
 }: CameraChromeProps) {
   const isLandscape = useLandscape();
-  const inCorners = isLandscape && !isMenuOpen;
-  const menuEdge = isMenuOpen && (isLandscape ? "right" : "bottom");
-  // "Turn right 170°" must stay on one line between the two buttons.
+  const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const fontSize = Math.min(28, Math.min(width, height) / 16);
+  const inCorners = isLandscape && !isMenuOpen;
+  // The menu takes the inset of the edge that it stands on.
+  const right = isMenuOpen && isLandscape ? 0 : insets.right;
+  const bottom = isMenuOpen && !isLandscape ? 0 : insets.bottom;
+  const cardWidth = (inset: number) =>
+    Math.min(CORNER_WIDTH.most + inset, width * CORNER_WIDTH.share);
+  const atLeft = inCorners
+    ? { left: 0, width: cardWidth(insets.left), paddingLeft: insets.left + GAP }
+    : {
+        left: 0,
+        right: 0,
+        paddingLeft: insets.left + GAP,
+        paddingRight: right + GAP,
+      };
+  const atRight = { right: 0, paddingRight: right + GAP };
+  const atTop = { top: 0, paddingTop: insets.top + GAP };
+  const atBottom = { bottom: 0, paddingBottom: bottom + GAP };
+
+  const corner = (name: Corner, place: ViewStyle[], cards: ReactNode) => (
+    <View
+      testID={`${name} cards`}
+      collapsable={false}
+      style={[styles.corner, !!cards && place]}
+      onLayout={({ nativeEvent }) => onCover(name, nativeEvent.layout)}
+    >
+      {cards}
+    </View>
+  );
+  const menu = (
+    <MapButton
+      icon="menu"
+      label="Menu"
+      aria-expanded={isMenuOpen}
+      filled={isMenuOpen}
+      onPress={onMenu}
+    />
+  );
+  const headings = (
+    <Card style={styles.headings}>
+      {!isMenuOpen && <Headings {...task} />}
+      <VerifyLine />
+    </Card>
+  );
+
   return (
     <>
       <StatusBarShade />
-      <SafeAreaView
-        edges={EDGES.filter((edge) => edge !== menuEdge)}
-        style={[StyleSheet.absoluteFill, styles.through]}
-      >
-        <View style={[styles.fill, styles.through]}>
-          <View style={[styles.top, styles.through]}>
+      {corner(
+        "topLeft",
+        [atTop, atLeft],
+        <GuidanceBanner
+          aim={task.aim}
+          // "Turn right 170°" must stay on one line between the two buttons.
+          fontSize={Math.min(28, Math.min(width, height) / 16)}
+          before={
             <MapButton
               icon="arrow-left"
               label="Back"
               onPress={() => router.back()}
             />
-            <View style={inCorners ? styles.corner : styles.fill}>
-              <GuidanceBanner aim={aim} fontSize={fontSize} />
-            </View>
-            {inCorners && <View style={[styles.fill, styles.through]} />}
-            <MapButton
-              icon="menu"
-              label="Menu"
-              aria-expanded={isMenuOpen}
-              filled={isMenuOpen}
-              onPress={onMenu}
-            />
-          </View>
-          <View
-            style={[
-              styles.bottom,
-              styles.through,
-              inCorners && styles.bottomCorners,
-            ]}
-          >
-            {!isMenuOpen && (
-              <View style={inCorners && styles.controls}>{children}</View>
-            )}
-            <Card style={[styles.headings, inCorners && styles.controls]}>
-              {!isMenuOpen && <Headings aim={aim} />}
-              <VerifyLine />
-            </Card>
-          </View>
-        </View>
-      </SafeAreaView>
+          }
+          after={!inCorners && menu}
+        />,
+      )}
+      {corner("topRight", [atTop, atRight], inCorners && menu)}
+      {corner("bottomLeft", [atBottom, atLeft], inCorners && headings)}
+      {corner(
+        "bottomRight",
+        inCorners
+          ? [atBottom, atRight, { width: cardWidth(right) }]
+          : [atBottom, atLeft],
+        <>
+          {!isMenuOpen && children}
+          {!inCorners && headings}
+        </>,
+      )}
     </>
   );
 }
 
-function Headings({ aim }: { aim: Aim }) {
+function Headings({ aim, sighting }: AimingTask) {
+  if (sighting?.prompt) return <SightingButtons {...sighting} />;
   return (
     <View style={styles.row}>
       <Figure caption="True" value={({ trueDeg }) => azimuthText(trueDeg)} />
@@ -92,36 +131,16 @@ function Headings({ aim }: { aim: Aim }) {
         value={({ magneticDeg }) => azimuthText(magneticDeg)}
       />
       <Figure
-        caption="Target"
+        caption="True target"
         value={() => azimuthText(aim.target?.azimuthDeg ?? null)}
       />
+      {sighting && <CorrectButton {...sighting} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  through: { pointerEvents: "box-none" },
-  fill: { flex: 1 },
+  corner: { position: "absolute", gap: GAP, pointerEvents: "box-none" },
   row: { flexDirection: "row" },
-  top: {
-    flexDirection: "row",
-    alignItems: "flex-start",
-    gap: GAP,
-    margin: GAP,
-  },
-  corner: { width: "34%", minWidth: 4 * TOUCH_SIZE },
-  bottom: {
-    position: "absolute",
-    left: GAP,
-    right: GAP,
-    bottom: GAP,
-    gap: GAP,
-  },
-  bottomCorners: {
-    flexDirection: "row-reverse",
-    alignItems: "flex-end",
-    justifyContent: "space-between",
-  },
-  controls: { width: 290, maxWidth: "46%" },
-  headings: { paddingTop: 2 },
+  headings: { padding: 4, paddingBottom: 0 },
 });

@@ -2,34 +2,27 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import type { CameraZoom } from "../../hooks/aiming/useCameraZoom";
-import { useAimingPosition } from "../../providers/aimingContext";
+import {
+  fixOf,
+  useAimingMemory,
+  useAimingPosition,
+} from "../../providers/aimingContext";
 import { useSettings } from "../../providers/SettingsProvider";
 import { useAppTheme } from "../ui/theme";
 import { formatAccuracy } from "../../utils/geo/units";
-import { readPinHeight, writePinHeight } from "../../utils/heading/pinHeight";
-import { formatZoom } from "../../utils/heading/zoom";
+import { writePinHeight } from "../../utils/heading/pinHeight";
 import { Card } from "../ui/Card";
 import { Icon } from "../ui/Icon";
 import { Touchable } from "../ui/Touchable";
 import { GpsPanel, PinHeightPanel, ZoomPanel } from "./ControlPanels";
 
-type CameraControlsProps = {
-  zoom: CameraZoom;
-  heightText: string;
-  onHeightText: (text: string) => void;
-};
-
 /** Three collapsible panels. One is open at most, so that they never fill the view. */
-export function CameraControls({
-  zoom,
-  heightText,
-  onHeightText,
-}: CameraControlsProps) {
+export function CameraControls({ zoom }: { zoom: CameraZoom }) {
   const { units } = useSettings().settings;
   const position = useAimingPosition();
   const [open, setOpen] = useState<string | null>(null);
-  const fix = position.state === "fixed" ? position.fix : null;
-  const { metres } = readPinHeight(heightText, units);
+  const fix = fixOf(position);
+  const { pinHeightM } = useAimingMemory();
 
   const panels = [
     {
@@ -43,12 +36,12 @@ export function CameraControls({
     },
     {
       name: "Pin height",
-      summary: `${writePinHeight(metres, units)} ${units}`,
-      content: <PinHeightPanel text={heightText} onText={onHeightText} />,
+      summary: `${writePinHeight(pinHeightM, units)} ${units}`,
+      content: <PinHeightPanel />,
     },
     {
       name: "Zoom",
-      summary: formatZoom(zoom.zoom),
+      summary: zoom.label,
       content: <ZoomPanel {...zoom} />,
     },
   ];

@@ -1,12 +1,18 @@
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import type { CameraZoom } from "../../hooks/aiming/useCameraZoom";
 import type { PositionState } from "../../services/position";
+import { useAimingMemory } from "../../providers/aimingContext";
 import { useSettings } from "../../providers/SettingsProvider";
 import { useAppTheme } from "../ui/theme";
 import { formatCoordinates } from "../../utils/geo/formatCoordinates";
 import { formatAccuracy } from "../../utils/geo/units";
-import { readPinHeight, stepPinHeight } from "../../utils/heading/pinHeight";
+import {
+  readPinHeight,
+  stepPinHeight,
+  writePinHeight,
+} from "../../utils/heading/pinHeight";
 import { TextField } from "../form/TextField";
 import { IconButton, type IconButtonProps } from "../ui/IconButton";
 
@@ -29,12 +35,15 @@ export function GpsPanel({ position }: { position: PositionState }) {
   );
 }
 
-type PinHeightPanelProps = { text: string; onText: (text: string) => void };
-
-export function PinHeightPanel({ text, onText }: PinHeightPanelProps) {
+export function PinHeightPanel() {
   const { units } = useSettings().settings;
-  const { metres, problem } = readPinHeight(text, units);
-  const step = (steps: number) => onText(stepPinHeight(metres, steps, units));
+  const { pinHeightM, remember } = useAimingMemory();
+  const [text, setText] = useState(writePinHeight(pinHeightM, units));
+  function onText(typed: string) {
+    setText(typed);
+    remember({ pinHeightM: readPinHeight(typed, units).metres });
+  }
+  const step = (steps: number) => onText(stepPinHeight(text, steps, units));
   return (
     <View style={styles.row}>
       <StepButton icon="minus" label="Lower pin" onPress={() => step(-1)} />
@@ -46,7 +55,7 @@ export function PinHeightPanel({ text, onText }: PinHeightPanelProps) {
           returnKeyType="done"
           selectTextOnFocus
           value={text}
-          problem={problem}
+          problem={readPinHeight(text, units).problem}
           onChangeText={onText}
         />
       </View>

@@ -1,16 +1,15 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
-import { useAimedSector } from "../../hooks/aiming/useAimedSector";
+import { useAim } from "../../hooks/aiming/useAim";
+import type { SectorChoice } from "../../hooks/aiming/useAimedSector";
 import { useBackButton } from "../../hooks/device/useBackButton";
 import { useCameraZoom } from "../../hooks/aiming/useCameraZoom";
 import { useLandscape } from "../../hooks/device/useDevice";
-import { useDraft } from "../../providers/EditorProvider";
-import { fixOf, useAimingPosition } from "../../providers/aimingContext";
-import { useSettings } from "../../providers/SettingsProvider";
-import { readPinHeight } from "../../utils/heading/pinHeight";
+import { useAimingMemory } from "../../providers/aimingContext";
+import { NO_COVERS, type Size } from "../../utils/heading/pinLayout";
 import { lensFor } from "../../utils/heading/projection";
-import { markerAim, sectorAim } from "../../utils/heading/targets";
+import { aimPointsOf } from "../../utils/heading/targets";
 import { CASING_COLOUR } from "../../utils/siteLook";
 import { PanelLayout } from "../ui/Panel";
 import { CameraChrome } from "./CameraChrome";
@@ -19,24 +18,19 @@ import { CameraFeed } from "./CameraFeed";
 import { CameraMenu } from "./CameraMenu";
 import { CentreLine, TargetOverlay } from "./TargetOverlay";
 
-export function LiveView({ onFailure }: { onFailure: () => void }) {
-  const { units } = useSettings().settings;
+type LiveViewProps = { choice: SectorChoice; onFailure: () => void };
+
+export function LiveView({ choice, onFailure }: LiveViewProps) {
   const isLandscape = useLandscape();
   const zoom = useCameraZoom();
-  const [size, setSize] = useState<{ width: number; height: number }>();
-  const [heightText, setHeightText] = useState("0");
+  const [size, setSize] = useState<Size>();
+  const [covers, setCovers] = useState(NO_COVERS);
   const [isMenuOpen, setMenuOpen] = useState(false);
   useBackButton(isMenuOpen, () => setMenuOpen(false));
 
-  const choice = useAimedSector();
-  const [markerId, setMarkerId] = useState<string | null>(null);
-  const marker = useDraft(({ markers }) =>
-    markers.find(({ id }) => id === markerId),
-  );
-  const fix = fixOf(useAimingPosition());
-  const aim = marker
-    ? markerAim(marker, fix)
-    : sectorAim(choice.site, choice.sector);
+  const { pointId, pinHeightM } = useAimingMemory();
+  const point = aimPointsOf(choice.site).find(({ id }) => id === pointId);
+  const { aim, sighting } = useAim("camera", choice, { point });
 
   return (
     <PanelLayout>
@@ -52,8 +46,9 @@ export function LiveView({ onFailure }: { onFailure: () => void }) {
             {size && aim.target && (
               <TargetOverlay
                 target={aim.target}
-                pinHeightM={readPinHeight(heightText, units).metres}
+                pinHeightM={pinHeightM}
                 lens={lensFor(size, isLandscape, zoom.likelyFactor)}
+                covers={covers}
                 isZoomed={zoom.zoom > 0}
               />
             )}
@@ -61,20 +56,20 @@ export function LiveView({ onFailure }: { onFailure: () => void }) {
         </GestureDetector>
         <CameraChrome
           aim={aim}
+          sighting={sighting}
+          onCover={(corner, cover) =>
+            setCovers((last) => ({ ...last, [corner]: cover }))
+          }
           isMenuOpen={isMenuOpen}
           onMenu={() => setMenuOpen(!isMenuOpen)}
         >
-          <CameraControls
-            zoom={zoom}
-            heightText={heightText}
-            onHeightText={setHeightText}
-          />
+          <CameraControls zoom={zoom} />
         </CameraChrome>
       </View>
       {isMenuOpen && (
         <CameraMenu
-          markerId={markerId}
-          onMarker={setMarkerId}
+          choice={choice}
+          point={point}
           onClose={() => setMenuOpen(false)}
         />
       )}

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -6,8 +6,13 @@ import { useReading } from "../../providers/aimingContext";
 import { useSettings } from "../../providers/SettingsProvider";
 import type { Target } from "../../types/heading";
 import {
+  isPinClear,
+  placeArrow,
+  placeLabel,
+  type Covers,
+} from "../../utils/heading/pinLayout";
+import {
   elevationDeg,
-  onEdge,
   project,
   screenAngleDeg,
   type Lens,
@@ -20,18 +25,18 @@ import { TargetPin } from "./TargetPin";
 // Everything here moves by transforms alone, so that a sample causes no layout and no new drawing.
 
 const WHITE = TOWER_PIN.outline;
-/** The box that is moved about, which holds the largest pin and its label above its middle. */
+/** The box that is moved about, which holds the largest pin above its middle. */
 const BOX = 320;
 /** Within this of the middle, a wrong guess at the zoom hardly moves the pin. */
 const CENTRED_WITHIN = 16;
 const ARROW_SIZE = 48;
-/** The arrow keeps to this share of the height, between the banner and the controls. */
-const ARROW_BAND = 0.3;
+const MAX_LABEL_WIDTH = 240;
 
 type TargetOverlayProps = {
   target: Target;
   pinHeightM: number;
   lens: Lens;
+  covers: Covers;
   isZoomed: boolean;
 };
 
@@ -39,52 +44,61 @@ export function TargetOverlay({
   target,
   pinHeightM,
   lens,
+  covers,
   isZoomed,
 }: TargetOverlayProps) {
   const { arLineThicknessPx, arPinSize } = useSettings().settings;
   const { left, right } = useSafeAreaInsets();
   const attitude = useReading((reading) => reading.attitude);
-  const declinationDeg = useReading((reading) => reading.declinationDeg);
-  if (!attitude || declinationDeg === null) return null;
+  const sensedNorthDeg = useReading((reading) => reading.sensedNorthDeg);
+  const [labelSize, setLabelSize] = useState({ width: 0, height: 0 });
+  if (!attitude || sensedNorthDeg === null) return null;
 
-  const { pin, towards, line, leanDeg } = project(
+  const projection = project(
     attitude,
-    target.azimuthDeg - declinationDeg,
+    target.azimuthDeg - sensedNorthDeg,
     elevationDeg(pinHeightM, target.distanceM),
     lens,
   );
+  const { pin, line, leanDeg } = projection;
   const colour = target.sector ? SECTOR_COLOURS[target.sector] : TOWER_PIN.fill;
   const isApproximate =
     isZoomed && pin !== null && Math.hypot(pin.x, pin.y) > CENTRED_WITHIN;
-  const arrowReach = {
-    x: lens.width / 2 - Math.max(left, right) - ARROW_SIZE * 0.7,
-    y: (lens.height * ARROW_BAND) / 2,
-  };
+  const view = { ...lens, covers, sideInset: Math.max(left, right) };
+  const placed = pin && { tip: pin, leanDeg, size: arPinSize };
 
   return (
     <>
       {line && (
         <TargetLine ends={line} thickness={arLineThicknessPx} colour={colour} />
       )}
-      {pin ? (
-        <Placed testID="target pin" at={pin} angleDeg={leanDeg}>
-          <View style={styles.aboveMiddle}>
+      {placed && isPinClear(placed, view) ? (
+        <>
+          <Placed testID="target pin" at={placed.tip} angleDeg={leanDeg}>
+            <View style={styles.aboveMiddle}>
+              <TargetPin size={arPinSize} isHollow={isApproximate} />
+            </View>
+          </Placed>
+          <Placed
+            testID="pin label"
+            at={placeLabel(placed, labelSize, view)}
+            angleDeg={0}
+          >
             <Text
               variant="labelLarge"
               numberOfLines={1}
               maxFontSizeMultiplier={1.2}
               style={styles.label}
+              onLayout={({ nativeEvent }) => setLabelSize(nativeEvent.layout)}
             >
               {isApproximate ? `Approximate: ${target.name}` : target.name}
             </Text>
-            <TargetPin size={arPinSize} isHollow={isApproximate} />
-          </View>
-        </Placed>
+          </Placed>
+        </>
       ) : (
         <Placed
           testID="edge arrow"
-          at={onEdge(towards, arrowReach)}
-          angleDeg={screenAngleDeg(towards)}
+          {...placeArrow(projection, ARROW_SIZE, view)}
         >
           <View style={[styles.arrow, { backgroundColor: colour }]}>
             <Icon name="arrow-up-bold" size={34} color={CASING_COLOUR} />
@@ -171,9 +185,9 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: BOX / 2,
     alignItems: "center",
-    gap: 2,
   },
   label: {
+    maxWidth: MAX_LABEL_WIDTH,
     paddingHorizontal: 8,
     paddingVertical: 2,
     borderRadius: 6,

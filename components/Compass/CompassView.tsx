@@ -1,56 +1,80 @@
 import { useState, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { useAim } from "../../hooks/aiming/useAim";
+import type { SectorChoice } from "../../hooks/aiming/useAimedSector";
 import { useLandscape } from "../../hooks/device/useDevice";
+import type { Target } from "../../types/heading";
 import { AimingSensors } from "../Aim/AimingSensors";
-import type { Aim } from "../../types/heading";
 import { GuidanceBanner } from "../Aim/GuidanceBanner";
+import { SectorPicker } from "../Aim/SectorPicker";
 import { VerifyLine } from "../Aim/VerifyLine";
 import { CompassFigures } from "./CompassFigures";
 import { Dial } from "./Dial";
 
-const GAP = 8;
-const MARGIN = 12;
-const DIAL_SIZE = { min: 200, max: 520 };
-/** The banner, the picker and the figures, which share a portrait screen with the dial. */
-const BESIDE_DIAL = 276;
+const GAP = 4;
+const MARGIN = 8;
+const DIAL_SIZE = { min: 130, max: 520 };
 
 type CompassViewProps = {
-  aim: Aim;
-  /** The target's picker. */
-  children: ReactNode;
+  choice: SectorChoice | null;
+  /** Without a site: what the banner says, and what stands in for the sectors. */
+  whyNone?: string;
+  children?: ReactNode;
 };
 
-export function CompassView({ aim, children }: CompassViewProps) {
-  const isLandscape = useLandscape();
-  const [room, setRoom] = useState({ width: 0, height: 0 });
-  const fitted = isLandscape
-    ? Math.min(room.width * 0.45, room.height - GAP)
-    : Math.min(room.width - 2 * MARGIN, room.height - BESIDE_DIAL);
-  const size = Math.max(DIAL_SIZE.min, Math.min(DIAL_SIZE.max, fitted));
-  const dial = <Dial size={size} target={aim.target} />;
-
+export function CompassView(props: CompassViewProps) {
   return (
-    <AimingSensors sight="screenTop">
-      <View
-        style={styles.body}
-        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
-      >
-        {isLandscape && <View style={styles.side}>{dial}</View>}
+    <AimingSensors sight="screenTop" choice={props.choice}>
+      <CompassBody {...props} />
+    </AimingSensors>
+  );
+}
+
+function CompassBody({ choice, whyNone, children }: CompassViewProps) {
+  const isLandscape = useLandscape();
+  const task = useAim("screenTop", choice, { whyNone });
+  const dial = <FittedDial target={task.aim.target} />;
+  return (
+    <>
+      <View style={styles.body}>
+        {isLandscape && (
+          <View style={styles.side}>
+            {dial}
+            <VerifyLine />
+          </View>
+        )}
         <ScrollView contentContainerStyle={styles.column}>
-          <GuidanceBanner aim={aim} />
-          {!isLandscape && <View style={styles.middle}>{dial}</View>}
-          {children}
-          <CompassFigures target={aim.target} />
+          <GuidanceBanner aim={task.aim} />
+          {!isLandscape && dial}
+          {choice ? <SectorPicker choice={choice} /> : children}
+          <CompassFigures {...task} />
         </ScrollView>
       </View>
-      <VerifyLine />
-    </AimingSensors>
+      {!isLandscape && <VerifyLine />}
+    </>
+  );
+}
+
+/** Takes the room that is left, so that a taller banner pushes nothing off the screen. */
+function FittedDial({ target }: { target: Target | null }) {
+  const [size, setSize] = useState(DIAL_SIZE.min);
+  return (
+    <View
+      style={styles.room}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setSize(Math.min(DIAL_SIZE.max, layout.width, layout.height))
+      }
+    >
+      <View style={[StyleSheet.absoluteFill, styles.centred]}>
+        <Dial size={size} target={target} />
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   body: { flex: 1, flexDirection: "row" },
-  side: { justifyContent: "center", paddingHorizontal: 2 * MARGIN },
+  side: { width: "43%", paddingTop: GAP },
   column: {
     flexGrow: 1,
     justifyContent: "center",
@@ -59,5 +83,6 @@ const styles = StyleSheet.create({
     paddingTop: GAP,
     paddingBottom: 2,
   },
-  middle: { flexGrow: 1, justifyContent: "center" },
+  room: { flexGrow: 1, minHeight: DIAL_SIZE.min },
+  centred: { justifyContent: "center" },
 });

@@ -50,7 +50,7 @@ export function Dial({
   const turn = useCardTurn();
   const isLive = useReading((reading) => reading.gap === null);
   // A true target has no place on a magnetic card.
-  const isTrue = useReading((reading) => reading.declinationDeg !== null);
+  const isTrue = useReading((reading) => reading.sensedNorthDeg !== null);
   return (
     <View style={[styles.dial, { width: size, height: size }]}>
       <Animated.View
@@ -60,6 +60,7 @@ export function Dial({
       >
         <DialFace
           sector={target?.sector ?? null}
+          isBackSight={target?.isBackSight ?? false}
           targetDeg={isTrue && target ? target.azimuthDeg : null}
         />
       </Animated.View>
@@ -92,8 +93,11 @@ function Readout({ north, fontSize }: { north: string; fontSize: number }) {
       </Text>
       <Text
         variant="titleMedium"
-        maxFontSizeMultiplier={1.2}
-        style={{ color: colors.onSurfaceVariant }}
+        allowFontScaling={false}
+        style={{
+          color: colors.onSurfaceVariant,
+          fontSize: Math.min(18, fontSize / 2),
+        }}
       >
         {north}
       </Text>

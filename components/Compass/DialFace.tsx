@@ -25,14 +25,22 @@ const ticks = (step: number, length: number) =>
 const FINE_TICKS = ticks(2, 5);
 const BOLD_TICKS = ticks(10, 9);
 
+const TAG = {
+  textAnchor: "middle",
+  fontFamily: FONTS.bold,
+  fill: CASING_COLOUR,
+} as const;
+
 type DialFaceProps = {
   sector: SectorLabel | null;
+  isBackSight: boolean;
   targetDeg: number | null;
 };
 
 /** The card of the compass, north up, with the target on its rim. */
 export const DialFace = memo(function DialFace({
   sector,
+  isBackSight,
   targetDeg,
 }: DialFaceProps) {
   const { colors } = useAppTheme();
@@ -57,20 +65,19 @@ export const DialFace = memo(function DialFace({
       {sector && targetDeg !== null && (
         <G transform={`rotate(${targetDeg})`}>
           <Path
-            d="M0 -90L11 -75V-61H-11V-75Z"
+            d={`M0 -90L11 -75V${isBackSight ? -53 : -61}H-11V-75Z`}
             fill={SECTOR_COLOURS[sector]}
             stroke={CASING_COLOUR}
             strokeLinejoin="round"
           />
-          <Text
-            y={-65}
-            textAnchor="middle"
-            fontFamily={FONTS.bold}
-            fontSize={12}
-            fill={CASING_COLOUR}
-          >
+          <Text {...TAG} y={-65} fontSize={12}>
             {sector}
           </Text>
+          {isBackSight && (
+            <Text {...TAG} y={-56} fontSize={8}>
+              back
+            </Text>
+          )}
         </G>
       )}
     </Svg>

@@ -2,8 +2,6 @@ import { router } from "expo-router";
 import { StyleSheet } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { useAimedSector } from "../../hooks/aiming/useAimedSector";
-import { sectorAim } from "../../utils/heading/targets";
-import { SectorPicker } from "../Aim/SectorPicker";
 import { ScreenHeader } from "../ui/ScreenHeader";
 import { CompassView } from "./CompassView";
 
@@ -14,9 +12,7 @@ export function ProjectCompass() {
     <>
       <ScreenHeader title="Compass" onBack={() => router.back()} />
       <SafeAreaView edges={["left", "right", "bottom"]} style={styles.fill}>
-        <CompassView aim={sectorAim(choice.site, choice.sector)}>
-          <SectorPicker {...choice} />
-        </CompassView>
+        <CompassView choice={choice} />
       </SafeAreaView>
     </>
   );

@@ -6,15 +6,13 @@ import { useProjectList } from "../../hooks/projects/useProjects";
 import { useSavedSite } from "../../hooks/projects/useSavedSite";
 import { useAppTheme } from "../ui/theme";
 import type { SectorLabel } from "../../types/project";
-import { firstSector, noAim, sectorAim } from "../../utils/heading/targets";
-import { SectorPicker } from "../Aim/SectorPicker";
+import { firstSector } from "../../utils/heading/targets";
 import { ActionButton } from "../ui/ActionButton";
-import { Dialog } from "../ui/Dialog";
 import { Icon } from "../ui/Icon";
-import { ListRow } from "../ui/ListRow";
 import { ScreenHeader } from "../ui/ScreenHeader";
 import { Touchable } from "../ui/Touchable";
 import { CompassView } from "./CompassView";
+import { ProjectPicker } from "./ProjectPicker";
 
 /** A plain compass, until a saved project is chosen to aim at. */
 export function StandaloneCompass() {
@@ -23,7 +21,12 @@ export function StandaloneCompass() {
   const projects = useProjectList().data?.projects ?? [];
   const project = projects.find(({ id }) => id === chosen?.id);
   const { data: site, error } = useSavedSite(project);
-  const sector = site ? (chosen?.sector ?? firstSector(site)) : "S1";
+  const choice = site && {
+    projectId: site.id,
+    site,
+    sector: chosen?.sector ?? firstSector(site),
+    choose: (sector: SectorLabel) => setChosen({ id: site.id, sector }),
+  };
   const whyNone =
     projects.length > 0
       ? "Choose a project to aim at its sectors."
@@ -31,6 +34,19 @@ export function StandaloneCompass() {
   const open = () => setChoosing(true);
   const close = () => setChoosing(false);
 
+  if (isChoosing) {
+    return (
+      <ProjectPicker
+        projects={projects}
+        chosenId={project?.id}
+        onCancel={close}
+        onChoose={(id) => {
+          if (id !== chosen?.id) setChosen(id ? { id } : undefined);
+          close();
+        }}
+      />
+    );
+  }
   return (
     <>
       <ScreenHeader
@@ -39,17 +55,9 @@ export function StandaloneCompass() {
       />
       <SafeAreaView edges={["left", "right"]} style={styles.fill}>
         <CompassView
-          aim={
-            site ? sectorAim(site, sector) : noAim(error?.message ?? whyNone)
-          }
+          choice={choice ?? null}
+          whyNone={error?.message ?? whyNone}
         >
-          {site && (
-            <SectorPicker
-              site={site}
-              sector={sector}
-              choose={(label) => setChosen({ id: site.id, sector: label })}
-            />
-          )}
           {!project && projects.length > 0 && (
             <ActionButton
               label="Choose a project"
@@ -61,26 +69,6 @@ export function StandaloneCompass() {
           )}
         </CompassView>
       </SafeAreaView>
-      {isChoosing && (
-        <Dialog
-          title="Aim at which project?"
-          onDismiss={close}
-          actions={[{ label: "Cancel", onPress: close }]}
-        >
-          {projects.map(({ id, name }) => (
-            <ListRow
-              key={id}
-              icon="radio-tower"
-              label={name}
-              checked={id === project?.id}
-              onPress={() => {
-                setChosen({ id });
-                close();
-              }}
-            />
-          ))}
-        </Dialog>
-      )}
     </>
   );
 }

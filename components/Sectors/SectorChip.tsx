@@ -9,6 +9,8 @@ type SectorChipProps = Omit<TouchableProps, "children"> & {
   sector: SectorLabel;
   text: string;
   selected?: boolean;
+  /** Only outlined in the colour, so that the chosen one of a row stands out. */
+  hollow?: boolean;
 };
 
 /** A button in a sector's colour. */
@@ -16,20 +18,22 @@ export function SectorChip({
   sector,
   text,
   selected = false,
+  hollow = false,
   style,
   ...props
 }: SectorChipProps) {
   const { colors } = useAppTheme();
-  const backgroundColor = SECTOR_COLOURS[sector];
+  const colour = SECTOR_COLOURS[sector];
   return (
     <Touchable
       accessibilityState={{ selected }}
       style={[
         styles.chip,
         {
-          backgroundColor,
-          borderColor: selected ? colors.onSurface : backgroundColor,
+          backgroundColor: hollow ? colors.surface : colour,
+          borderColor: selected ? colors.onSurface : colour,
         },
+        selected && styles.selected,
         style,
       ]}
       {...props}
@@ -37,7 +41,7 @@ export function SectorChip({
       <Text
         variant="titleMedium"
         maxFontSizeMultiplier={1.2}
-        style={styles.text}
+        style={[styles.text, hollow && { color: colors.onSurface }]}
       >
         {text}
       </Text>
@@ -47,5 +51,7 @@ export function SectorChip({
 
 const styles = StyleSheet.create({
   chip: { borderWidth: 3 },
+  // Parts the dark theme's white border from the light fill.
+  selected: { boxShadow: `inset 0 0 0 2px ${CASING_COLOUR}` },
   text: { color: CASING_COLOUR, textAlign: "center", lineHeight: 19 },
 });

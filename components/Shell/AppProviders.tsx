@@ -6,6 +6,7 @@ import { useFonts } from "expo-font";
 import { useState, type ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useFileCleanUp } from "../../hooks/elevation/useFileCleanUp";
+import { AimingMemoryProvider } from "../../providers/AimingMemoryProvider";
 import { createQueryClient } from "../../providers/queryClient";
 import { SettingsProvider } from "../../providers/SettingsProvider";
 import { FONTS } from "../ui/theme";
@@ -26,7 +27,9 @@ export function AppProviders({ children }: { children: ReactNode }) {
       <QueryClientProvider client={queryClient}>
         <SettingsProvider>
           {(fontsLoaded || fontError) && (
-            <ThemedWindow>{children}</ThemedWindow>
+            <ThemedWindow>
+              <AimingMemoryProvider>{children}</AimingMemoryProvider>
+            </ThemedWindow>
           )}
         </SettingsProvider>
       </QueryClientProvider>

@@ -3,6 +3,7 @@ import { Platform } from "react-native";
 import { usePinchGesture } from "react-native-gesture-handler";
 import {
   ANDROID_ZOOM,
+  formatZoom,
   IOS_ZOOM,
   pinched,
   zoomedIn,
@@ -23,6 +24,7 @@ export function useCameraZoom() {
   });
   return {
     zoom,
+    label: formatZoom(SCALE, zoom),
     likelyFactor: SCALE.likelyFactor(zoom),
     pinch,
     zoomIn: () => setZoom(zoomedIn(SCALE, zoom)),

@@ -3,7 +3,7 @@ import { createHeadingTracker } from "../../utils/heading/tracker";
 import { vectorsIn, type Pose } from "../support/poses";
 
 /** Seeded normal noise: a Lehmer generator through the Box–Muller transform. */
-function normalNoise(seed: number) {
+export function normalNoise(seed: number) {
   const uniform = () => (seed = (seed * 48_271) % 0x7fffffff) / 0x7fffffff;
   return () =>
     Math.sqrt(-2 * Math.log(uniform())) * Math.cos(2 * Math.PI * uniform());
@@ -14,6 +14,7 @@ export function noisyCompass({
   sight = "screenTop" as Sight,
   hz = 30,
   noiseUT = 0.5,
+  sidewaysUT = 0,
 } = {}) {
   const tracker = createHeadingTracker(sight, 0);
   const noise = normalNoise(120_240);
@@ -23,7 +24,7 @@ export function noisyCompass({
   function sample(pose: Pose, fieldUT?: number) {
     nowMs += 1000 / hz;
     const timeS = nowMs / 1000;
-    const { up, field } = vectorsIn(pose, fieldUT);
+    const { up, field } = vectorsIn(pose, fieldUT, sidewaysUT);
     for (const axis of ["x", "y", "z"] as const)
       field[axis] += noiseUT * noise();
     tracker.takeMotion({ kind: "up", vector: up, timeS }, nowMs);
@@ -35,9 +36,9 @@ export function noisyCompass({
     sample,
     hold: (pose: Pose, seconds: number, fieldUT?: number) =>
       Array.from({ length: seconds * hz }, () => sample(pose, fieldUT)),
-    hearPlatform: (topEdgeDeg: number) =>
+    hearPlatform: (topEdgeDeg: number, declinationDeg = 0) =>
       tracker.takeNorth(
-        { declinationDeg: 0, isLocal: true, accuracy: 3, topEdgeDeg },
+        { declinationDeg, isLocal: true, accuracy: 3, topEdgeDeg },
         nowMs,
       ),
   };

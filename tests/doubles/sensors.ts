@@ -78,9 +78,14 @@ export const sensors = {
   /** One sample from each sensor. */
   sample(
     pose: Pose,
-    { fieldUT, timestamp = performance.now() / 1000 }: SampleOptions = {},
+    {
+      fieldUT,
+      sidewaysUT,
+      noiseUT = () => 0,
+      timestamp = performance.now() / 1000,
+    }: SampleOptions = {},
   ) {
-    const { up, field } = vectorsIn(pose, fieldUT);
+    const { up, field } = vectorsIn(pose, fieldUT, sidewaysUT);
     const isIos = Platform.OS === "ios";
     const each = (value: (axis: keyof Vector) => number) => ({
       x: value("x"),
@@ -96,12 +101,14 @@ export const sensors = {
       }),
     });
     Accelerometer.emit(each((axis) => (isIos ? -up[axis] : up[axis])));
-    Magnetometer.emit(each((axis) => field[axis]));
+    Magnetometer.emit(each((axis) => field[axis] + noiseUT()));
   },
 };
 
 export interface SampleOptions {
   fieldUT?: number;
+  sidewaysUT?: number;
+  noiseUT?: () => number;
   /** In seconds. */
   timestamp?: number;
 }

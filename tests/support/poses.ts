@@ -31,18 +31,25 @@ export const quaternionOf = ({ magneticDeg, pitchDeg, rollDeg }: Pose) =>
     about("z", rollDeg ?? 0),
   ].reduce(times);
 
-/** The unit up vector and the field, which dips as it does in middle northern latitudes. */
-export function vectorsIn(pose: Pose, fieldUT = Math.hypot(20, 45)) {
+/** The unit up vector and the field, which dips as in middle northern latitudes. Steel may pull it east. */
+export function vectorsIn(
+  pose: Pose,
+  fieldUT = Math.hypot(20, 45),
+  sidewaysUT = 0,
+) {
   const turn = quaternionOf(pose);
   const back = { x: -turn.x, y: -turn.y, z: -turn.z, w: turn.w };
-  function inDevice(north: number, up: number): Vector {
-    const { x, y, z } = [back, { x: 0, y: north, z: up, w: 0 }, turn].reduce(
+  function inDevice(north: number, up: number, east = 0): Vector {
+    const { x, y, z } = [back, { x: east, y: north, z: up, w: 0 }, turn].reduce(
       times,
     );
     return { x, y, z };
   }
   const scale = fieldUT / Math.hypot(20, 45);
-  return { up: inDevice(0, 1), field: inDevice(20 * scale, -45 * scale) };
+  return {
+    up: inDevice(0, 1),
+    field: inDevice(20 * scale, -45 * scale, sidewaysUT),
+  };
 }
 
 /** The size of the angle between two headings. Infinite when the first is missing. */

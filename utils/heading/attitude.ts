@@ -1,4 +1,9 @@
-import type { Attitude, ScreenRotation, Vector } from "../../types/heading";
+import type {
+  Attitude,
+  LocalField,
+  ScreenRotation,
+  Vector,
+} from "../../types/heading";
 import { toDegrees, wrap360 } from "../geo/angles";
 import { cross, dot, lengthOf, scaled } from "./vectors";
 
@@ -17,6 +22,11 @@ export function attitudeOf(up: Vector, field: Vector): Attitude | null {
   const unitUp = scaled(up, 1 / lengthOf(up));
   return { east, north: cross(unitUp, east), up: unitUp };
 }
+
+export const localFieldOf = (up: Vector, field: Vector): LocalField => ({
+  levelUT: lengthOf(cross(field, up)) / lengthOf(up),
+  upUT: dot(field, up) / lengthOf(up),
+});
 
 /** Where `axis` points, clockwise from magnetic north, 0 to under 360. Null if it is vertical. */
 export function azimuthIn({ east, north }: Attitude, axis: Vector) {

@@ -1,6 +1,8 @@
+import { clamp } from "es-toolkit";
 import type { Units } from "../../types/settings";
 import { METRES_PER } from "../geo/units";
 import { lengthFormat } from "../fields/fieldFormats";
+import { readMetres } from "../fields/numberText";
 
 const RANGE_M = { min: 0, max: 200 } as const;
 const STEP = { m: 5, ft: 10 } as const;
@@ -17,10 +19,9 @@ export function readPinHeight(text: string, units: Units) {
 
 export const writePinHeight = format.write;
 
-export function stepPinHeight(metres: number, steps: number, units: Units) {
-  const stepped = metres + steps * STEP[units] * METRES_PER[units];
-  return format.write(
-    Math.min(RANGE_M.max, Math.max(RANGE_M.min, stepped)),
-    units,
-  );
+/** A step from a number that is out of range goes to the nearest limit. */
+export function stepPinHeight(text: string, steps: number, units: Units) {
+  const typed = readMetres(text, units) || 0;
+  const stepped = typed + steps * STEP[units] * METRES_PER[units];
+  return format.write(clamp(stepped, RANGE_M.min, RANGE_M.max), units);
 }

@@ -99,9 +99,3 @@ export function project(
 /** Clockwise from the top of the screen. */
 export const screenAngleDeg = ({ x, y }: Offset) =>
   toDegrees(Math.atan2(x, -y));
-
-/** Where a ray from the middle leaves a box that reaches this far each way. */
-export function onEdge({ x, y }: Offset, reach: Offset): Offset {
-  const share = Math.max(Math.abs(x) / reach.x, Math.abs(y) / reach.y);
-  return { x: x / share, y: y / share };
-}

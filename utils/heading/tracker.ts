@@ -2,16 +2,18 @@ import type {
   CompassReading,
   MotionEvent,
   NorthReport,
+  RawHeading,
   ScreenRotation,
   Sight,
   Warning,
 } from "../../types/heading";
 import { wrap180, wrap360 } from "../geo/angles";
-import { attitudeOf, azimuthIn, TOP_EDGE } from "./attitude";
+import { attitudeOf, azimuthIn, localFieldOf, TOP_EDGE } from "./attitude";
 import { isFlatWithin, noSighting, sightingOf } from "./sighting";
 import { isFresh, smooth, STALE_AFTER_MS, type Smoothed } from "./smoothing";
 import {
   hasInterference,
+  isOneTurn,
   isUnstable,
   needsCalibration,
   STABILITY_WINDOW_MS,
@@ -37,19 +39,23 @@ export function createHeadingTracker(sight: Sight, startedMs: number) {
   let north = UNKNOWN_NORTH;
   let disagrees = false;
   /** Unsmoothed, or the filter would hide the shaking that it is kept to find. */
-  let recent: { atMs: number; degrees: number }[] = [];
+  let recent: RawHeading[] = [];
 
   const within = (nowMs: number) =>
     recent.filter(({ atMs }) => nowMs - atMs <= STABILITY_WINDOW_MS);
-  const isShaking = (nowMs: number) =>
-    isUnstable(within(nowMs).map(({ degrees }) => degrees));
+  const headingsAt = (nowMs: number) =>
+    within(nowMs).map(({ degrees }) => degrees);
 
   function remember({ raw }: Smoothed, nowMs: number) {
     if (!isFresh(up, nowMs)) return;
     const { magneticDeg } = sightingOf(sight, up.raw, raw, rotation);
     recent = within(nowMs);
-    if (magneticDeg !== null)
-      recent.push({ atMs: nowMs, degrees: magneticDeg });
+    if (magneticDeg === null) return;
+    recent.push({
+      atMs: nowMs,
+      degrees: magneticDeg,
+      field: knowsStrength ? localFieldOf(up.raw, raw) : null,
+    });
   }
 
   function takeMotion(event: MotionEvent, nowMs: number) {
@@ -77,7 +83,7 @@ export function createHeadingTracker(sight: Sight, startedMs: number) {
     const latest = attitudeOf(up.raw, field.raw) ?? attitude;
     return (
       [attitude, latest].every((each) => isApart(azimuthIn(each, TOP_EDGE))) &&
-      !isShaking(nowMs)
+      !isUnstable(headingsAt(nowMs))
     );
   }
 
@@ -113,14 +119,26 @@ export function createHeadingTracker(sight: Sight, startedMs: number) {
         ? null
         : wrap360(magneticDeg + declinationDeg);
 
+    const headings = headingsAt(nowMs);
+    const isUnsteady = gap === null && isUnstable(headings);
     const warnings: Warning[] = [];
     if (hasInterference(fieldUT)) warnings.push("interference");
     if (needsCalibration(accuracy) || gap === "noField" || disagrees)
       warnings.push("calibrate");
-    if (gap === null && isShaking(nowMs)) warnings.push("unstable");
+    if (isUnsteady) warnings.push("unstable");
     if (trueDeg !== null && !north.isLocal) warnings.push("oldDeclination");
 
-    return { ...sighted, trueDeg, declinationDeg, accuracy, fieldUT, warnings };
+    return {
+      ...sighted,
+      trueDeg,
+      declinationDeg,
+      sensedNorthDeg: declinationDeg,
+      accuracy,
+      fieldUT,
+      warnings,
+      isTurning: isUnsteady && isOneTurn(headings),
+      recent,
+    };
   }
 
   return { takeMotion, takeNorth, read };

@@ -8,7 +8,8 @@ export interface ZoomScale {
   zoomFor(likelyFactor: number): number;
 }
 
-const LIKELY_MAX = { android: 10, ios: 16 };
+/** iPhones report 67 to 95. */
+const LIKELY_MAX = { android: 10, ios: 80 };
 
 /** Magnifies by zoom × M, and not at all below 1 / M. */
 export const ANDROID_ZOOM: ZoomScale = {
@@ -36,8 +37,9 @@ export function pinched(scale: ZoomScale, zoom: number, spread: number) {
   return factor > 1 ? Math.min(1, scale.zoomFor(factor)) : 0;
 }
 
-export function formatZoom(zoom: number) {
+/** "1×", then "+1", "+2" and so on for the buttons' stops, then "Max". */
+export function formatZoom({ stops }: ZoomScale, zoom: number) {
   if (zoom === 0) return "1×";
   if (zoom === 1) return "Max";
-  return `${Math.min(99, Math.max(1, Math.round(zoom * 100)))}%`;
+  return `+${stops.filter((stop) => stop < zoom).length}`;
 }

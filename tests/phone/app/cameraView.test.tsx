@@ -94,9 +94,14 @@ test("pin height lifts the pin, and zoom makes it approximate off centre", async
   await type("Pin height (m)", "201");
   expectText("Pin height must be 0 to 200 m");
   expect(pinOffset().y).toBeCloseTo(0);
+  await type("Pin height (m)", "250");
+  await press("Lower pin");
+  expectText("200 m");
+  await type("Pin height (m)", "0");
 
   await press("Zoom panel, 1×");
   await press("Zoom in");
+  expectText("+1");
   expect(feed()).toHaveProp("zoom", Platform.OS === "ios" ? 0.15 : 0.3);
   expect(screen.queryByText(/^Approximate/)).toBeNull();
   await hold(96, UPRIGHT);
@@ -117,6 +122,20 @@ test("a marker is aimed at from the phone's position, as surely as GPS allows", 
   expect(bannerColour()).toBe(lightTheme.colors.warning);
   await act(() => location.fix(SITE.markers[0]!));
   expectText("The marker is too close for GPS.");
+  await act(() => location.fix(SITE.centre, 2000));
+  expectText("The GPS fix is too rough.");
+  expectText("111 m at 0.0° from the tower");
+
+  await press("Tower", "radio");
+  await press("Close menu");
+  await press(/^Pin height panel/);
+  await type("Pin height (m)", "30");
+  await press("Back");
+  await press("Camera");
+  await wait();
+  await act(() => location.fix(SITE.markers[0]!));
+  expectText("Tower at 180.0° true");
+  expectText("30 m");
 });
 
 test("permission given in the system's settings starts the camera, and the background stops it", async () => {

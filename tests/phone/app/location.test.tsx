@@ -108,6 +108,6 @@ test("an expired “Only this time” is asked again, and a refusal is not", asy
   expect(location.permissionDialogs).toBe(2);
 
   await visitSettings({});
-  expectText("Allow location in settings");
+  expectText("Open settings");
   expect(location.permissionDialogs).toBe(2);
 });

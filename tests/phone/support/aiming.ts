@@ -1,6 +1,7 @@
 import { act, screen } from "expo-router/testing-library";
 import { StyleSheet } from "react-native";
 import { wrap360 } from "../../../utils/geo/angles";
+import { destination } from "../../../utils/geo/geodesy";
 import type { Pose } from "../../support/poses";
 import { sampleMarker, sampleProject } from "../../support/sampleSites";
 import { location } from "../../doubles/location";
@@ -14,6 +15,16 @@ export const SITE = sampleProject({
   sectors: { ...sample.sectors, S1: { ...sample.sectors.S1, azimuthDeg: 100 } },
   markers: [sampleMarker({ ...sample.centre, lat: sample.centre.lat + 0.001 })],
 });
+
+export const SPIRE = sampleMarker({
+  ...destination(SITE.centre, 35, 449),
+  id: "spire",
+  type: "landmark",
+  label: "Church spire",
+});
+
+/** A pull to the west, which adds 12° to every heading. */
+export const STEEL = { sidewaysUT: -20 * Math.tan((12 * Math.PI) / 180) };
 
 export const ORIENTATIONS = [
   { name: "portrait", size: PORTRAIT, rotation: 0 },

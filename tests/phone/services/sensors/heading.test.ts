@@ -1,9 +1,18 @@
+import { mean } from "es-toolkit";
 import * as fc from "fast-check";
 import { Platform } from "react-native";
 import { location } from "../../../doubles/location";
+import { normalNoise } from "../../../doubles/noisyCompass";
 import { sensors, type SampleOptions } from "../../../doubles/sensors";
 import { degreesApart, type Pose } from "../../../support/poses";
 import type { Sight } from "../../../../types/heading";
+import { sampleMarker } from "../../../support/sampleSites";
+import { wrap180 } from "../../../../utils/geo/angles";
+import {
+  applyCorrection,
+  correctionFrom,
+  endOf,
+} from "../../../../utils/heading/correction";
 import { NO_READING } from "../../../../utils/heading/tracker";
 import {
   watchHeading,
@@ -74,6 +83,67 @@ describe.each([true, false])("with a gyro: %s", (hasGyro) => {
     }
     expect(worst).toBeLessThan(0.1);
   });
+});
+
+test("beside steel, one correction by either sight leads both to within 1° of the sector", async () => {
+  const sights = [await start("screenTop"), await start("camera")];
+  const noise = normalNoise(449);
+  const way = fc.record({
+    magneticDeg: between(0, 360),
+    sight: fc.constantFrom(0, 1),
+    tiltDeg: between(-30, 30),
+    rotation: fc.constantFrom(...ROTATIONS),
+  });
+  const cases = fc.record({
+    pullUT: between(5, 15),
+    side: fc.constantFrom(-1, 1),
+    declinationDeg: between(-20, 20),
+    landmark: way,
+    sector: way,
+  });
+
+  const errors = fc.sample(cases, 100).map((each) => {
+    const { pullUT, side, declinationDeg, landmark, sector } = each;
+    const steel = { sidewaysUT: side * pullUT, noiseUT: () => 0.5 * noise() };
+    function point({ magneticDeg, sight, tiltDeg, rotation }: typeof sector) {
+      sensors.rotateScreen(rotation);
+      const pose = {
+        magneticDeg,
+        pitchDeg: 90 * sight + tiltDeg,
+        rollDeg: rotation,
+      };
+      hold(pose, 2.1, steel);
+      return () => {
+        hold(pose, 1 / 30, steel);
+        return sights[sight]!.reading;
+      };
+    }
+    location.heading({
+      magHeading: 90,
+      trueHeading: 90 + declinationDeg,
+      accuracy: 3,
+    });
+    const bearing = {
+      landmark: sampleMarker(),
+      azimuthDeg: landmark.magneticDeg + declinationDeg,
+      distanceM: 449,
+      fix: HERE,
+      antenna: null,
+    };
+    const correction = correctionFrom(point(landmark)(), bearing, 0)!;
+
+    const next = point(sector);
+    const sectorDeg = sector.magneticDeg + declinationDeg;
+    expect(degreesApart(next().trueDeg, sectorDeg)).toBeGreaterThan(12);
+    expect(endOf(correction, next(), HERE, 0)).toBeNull();
+    // What the user steers by: the heading that is shown, over a second.
+    const shown = Array.from(
+      { length: 30 },
+      () => applyCorrection(next(), correction, HERE).trueDeg!,
+    );
+    return Math.abs(mean(shown.map((degrees) => wrap180(degrees - sectorDeg))));
+  });
+  expect(Math.max(...errors)).toBeLessThan(1);
 });
 
 test("a still phone keeps its declination through the platform's silence", async () => {
