@@ -1,8 +1,10 @@
 import { debounce } from "es-toolkit";
+import type { SiteOverlay } from "../types/overlays";
 import { receive, send } from "./bridge";
 import { createViewport } from "./viewport/viewport";
 import { createMoves } from "./viewport/moves";
 import { describeView } from "./viewport/describeView";
+import { createSnapFinder } from "./snapping";
 import { createTapReader } from "./taps";
 import { createItemLayer } from "./items/itemLayer";
 import { addDiv } from "./dom";
@@ -44,9 +46,12 @@ const imagery = createImagery(
   (mayShow) => site.keepOffCredits(mayShow),
 );
 const items = createItemLayer(itemLayer, viewport);
+const snapAt = createSnapFinder(viewport, items, (): SiteOverlay | null =>
+  site.current(),
+);
 // Before the site, so that a handle being edited wins over the pin beneath it.
-const tools = createToolLayer(toolLayer, viewport, send);
-const site = createSiteLayer(siteLayer, viewport, send);
+const tools = createToolLayer(toolLayer, viewport, snapAt, send);
+const site = createSiteLayer(siteLayer, viewport, snapAt, send);
 const terrain = createTerrainLayer(terrainLayer, viewport, {
   send,
   isClear: (rect) => site.isClear(rect) && items.isClear(rect),
@@ -57,8 +62,9 @@ const moves = createMoves(viewport, {
   deepestZoomAt: (point) =>
     imagerySettled.then(() => imagery.deepestZoomAt(point)),
   freeSpace: site.freeSpace,
+  onFollowEnded: () => send({ type: "followEnded" }),
 });
-const readTap = createTapReader(viewport, { site, tools, items });
+const readTap = createTapReader(viewport, { site, tools, items, snapAt });
 
 const moveLabelsOffLines = () => items.avoidLines(site.lines());
 // Not for each key or each frame of a drag, which would then cost more on a crowded site.
@@ -94,7 +100,10 @@ receive((message) => {
         ? moves.showExactly(message)
         : moves.showPlace(message);
     case "reveal":
+      if (message.orLine && site.showsLine(message.orLine)) return;
       return moves.reveal(message.point);
+    case "followFix":
+      return moves.follow(site.fix);
     case "fitSite":
       return moves.showSite({ choose: site.fit, isCovered: site.isCovered });
     case "zoomBy":
@@ -107,7 +116,8 @@ receive((message) => {
       items.update(message);
       tools.update(message);
       terrain.placeLabelsSoon();
-      return site.update(message);
+      site.update(message);
+      return message.fix && moves.keepUp();
     case "setLayer":
       return imagery.setLayer(message.layer);
     case "setTerrain":

@@ -2,13 +2,14 @@ import type { MessageOf } from "../types/mapMessages";
 import { COMPOUND_ZOOM } from "../utils/geo/mapLimits";
 import { createTapCycle } from "./gestures/tapCycle";
 import type { ItemLayer } from "./items/itemLayer";
+import type { SnapFinder } from "./snapping";
 import type { SiteLayer } from "./site/siteLayer";
 import type { ToolLayer } from "./tools/toolLayer";
 import { fromScreen, type ScreenPoint } from "./viewport/view";
 import type { Viewport } from "./viewport/viewport";
 
 type Tap = MessageOf<"mapTap">;
-type Thing = Partial<Pick<Tap, "sector" | "item" | "isOnPin">>;
+type Thing = Partial<Pick<Tap, "sector" | "item" | "isOnPin" | "isOnFix">>;
 
 /** Gives a function that says what a tap means. */
 export function createTapReader(
@@ -17,12 +18,18 @@ export function createTapReader(
     site,
     tools,
     items,
-  }: { site: SiteLayer; tools: ToolLayer; items: ItemLayer },
+    snapAt,
+  }: {
+    site: SiteLayer;
+    tools: ToolLayer;
+    items: ItemLayer;
+    snapAt: SnapFinder;
+  },
 ) {
   const pick = createTapCycle<Thing>(({ sector, item }) =>
     item
       ? item.group === "towers" || item.id === tools.selectedId()
-      : sector !== undefined && sector === site.selected(),
+      : sector !== undefined && sector === site.current()?.selected,
   );
 
   /** From the top down. */
@@ -38,6 +45,7 @@ export function createTapReader(
         ? [{ isOnPin: true as const }]
         : []),
       ...under.filter(({ item }) => item.group !== "footprints"),
+      ...(site.isOnFix(at) ? [{ isOnFix: true as const }] : []),
       ...(sector ? [{ sector }] : []),
       ...under.filter(({ item }) => item.group === "footprints"),
     ];
@@ -45,13 +53,16 @@ export function createTapReader(
 
   return (at: ScreenPoint): Tap => {
     const view = viewport.view();
-    return {
+    const tap: Tap = {
       type: "mapTap",
       point: fromScreen(view, at),
       at,
       sector: null,
       item: null,
-      ...pick(view, at, thingsAt(at)),
     };
+    if (site.current()?.movingAntenna)
+      return { ...tap, snap: snapAt(at, "antenna") };
+    if (tools.isMeasuring()) return { ...tap, snap: snapAt(at, "measureTap") };
+    return { ...tap, ...pick(view, at, thingsAt(at)) };
   };
 }

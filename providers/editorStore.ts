@@ -1,10 +1,10 @@
 import { createStore } from "zustand";
 import { toasts, type WithdrawToast } from "../services/toasts";
 import type { Draft, FieldKey } from "../types/draft";
-import type { Mode, Callout } from "../types/editor";
+import type { Callout, MeasurePoint, Mode } from "../types/editor";
 import type { LatLon } from "../types/geo";
 import type { DragPhase } from "../types/mapMessages";
-import type { SectorLabel } from "../types/project";
+import type { MarkerType, SectorLabel } from "../types/project";
 import type { Change } from "../utils/editing/describeChange";
 import { applyEdit, type Edit } from "../utils/editing/edits";
 import {
@@ -45,6 +45,10 @@ export interface EditorState extends Omit<OpenedProject, "recovered"> {
   heldEdit: { edit: Edit; proceed: () => void } | null;
   /** The latest edit, for telling the user what it did. */
   lastChange: Change | null;
+  /** The latest Undo or Redo, for bringing its result into view. */
+  lastHistoryStep: Omit<Change, "edit"> | null;
+  /** The dot shows unless it is off. While following, the map keeps the dot in its middle. */
+  gps: "off" | "on" | "following";
   pickingLayer: boolean;
   /** While a popover is open, a tap on the map only closes it. */
   hasPopover: boolean;
@@ -74,6 +78,8 @@ export function createEditor({ projectId, saved, recovered }: OpenedProject) {
     locked: first.centre !== null,
     heldEdit: null,
     lastChange: null,
+    lastHistoryStep: null,
+    gps: "off",
     pickingLayer: false,
     hasPopover: false,
     wantedField: null,
@@ -106,6 +112,12 @@ export function createEditor({ projectId, saved, recovered }: OpenedProject) {
         mode: modeAfter(draftOf(state), present, state.mode),
       };
     });
+  }
+
+  function stepThroughHistory(step: typeof undo) {
+    const before = draft();
+    changeHistory(step);
+    store.setState({ lastHistoryStep: { before, after: draft() } });
   }
 
   let toast: { withdraw: WithdrawToast; isTrue: () => boolean } | null = null;
@@ -178,8 +190,8 @@ export function createEditor({ projectId, saved, recovered }: OpenedProject) {
     edit: (edit: Edit, step?: string) => request(edit, step),
     dropHeldEdit: () => store.setState({ heldEdit: null }),
     closeStep: endStep,
-    undo: () => changeHistory(undo),
-    redo: () => changeHistory(redo),
+    undo: () => stepThroughHistory(undo),
+    redo: () => stepThroughHistory(redo),
     keepToastWhile,
     withdrawToast,
     switchTool,
@@ -203,12 +215,20 @@ export function createEditor({ projectId, saved, recovered }: OpenedProject) {
         );
     },
 
-    setMeasurePoint(point: LatLon) {
+    /** Opens the new marker's card. */
+    addMarker(markerType: MarkerType, point: LatLon) {
+      const id = newId();
+      if (request({ type: "addMarker", id, markerType, point }))
+        switchTool({ kind: "editMarker", id });
+    },
+
+    /** Sets the point whose turn it is, unless `end` names one. */
+    setMeasurePoint(point: MeasurePoint, end?: "A" | "B") {
       const { mode } = store.getState();
       if (mode.kind === "measure")
         store.setState({
           callout: null,
-          mode: { ...mode, [mode.next]: point, next: "B" },
+          mode: { ...mode, [end ?? mode.next]: point, next: "B" },
         });
     },
 
@@ -226,6 +246,15 @@ export function createEditor({ projectId, saved, recovered }: OpenedProject) {
     // How the site is being looked at, which is not an edit.
     selectSector: setterOf("selectedSector"),
     showCallout: setterOf("callout"),
+    followGps: () =>
+      store.setState({ gps: "following", callout: { kind: "fix" } }),
+    endFollowing: () =>
+      store.setState(({ gps }) => ({ gps: gps === "off" ? gps : "on" })),
+    switchGpsOff: () =>
+      store.setState(({ callout }) => ({
+        gps: "off",
+        callout: callout?.kind === "fix" ? null : callout,
+      })),
     showLayerPicker: setterOf("pickingLayer"),
     foldPanel: setterOf("panelFolded"),
     setLocked: setterOf("locked"),

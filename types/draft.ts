@@ -12,6 +12,7 @@ export type SectorField = {
 export type FieldKey =
   | "name"
   | "notes"
+  | "lineLengthM"
   | `${SectorLabel}.${SectorField}`
   | `marker.${string}.${"label" | "note"}`;
 

@@ -1,11 +1,20 @@
-import type { LatLon } from "./geo";
-import type { MarkerType } from "./project";
+import type { Fix, LatLon } from "./geo";
+import type { MarkerType, SectorLabel } from "./project";
+
+/** The pin, or a sector's antenna. */
+export type SitePoint = "pin" | SectorLabel;
+
+/** A or B. One that is on the pin or an antenna goes where that goes. */
+export type MeasurePoint =
+  | { kind: "site"; on: SitePoint }
+  | { kind: "marker"; id: string; point: LatLon }
+  | { kind: "place" | "tower"; point: LatLon }
+  | { kind: "fix"; point: Fix };
 
 export interface MeasureMode {
   kind: "measure";
-  /** Null follows the tower centre. */
-  A: LatLon | null;
-  B: LatLon | null;
+  A: MeasurePoint;
+  B: MeasurePoint | null;
   next: "A" | "B";
 }
 
@@ -13,6 +22,7 @@ export interface MeasureMode {
 export type Mode =
   | { kind: "idle" }
   | { kind: "placeTower" }
+  | { kind: "moveAntenna"; label: SectorLabel }
   | MeasureMode
   | { kind: "placeMarker"; markerType: MarkerType }
   | { kind: "editMarker"; id: string }

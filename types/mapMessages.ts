@@ -9,6 +9,7 @@ import {
   longitude,
   overlayEntries,
   sectorLabel,
+  snap,
 } from "./overlays";
 import { MAP_LAYERS } from "./project";
 import { UNITS } from "./settings";
@@ -34,8 +35,10 @@ const toPage = v.variant("type", [
   /** `exact` restores a view; otherwise the zoom stops at the deepest imagery there. */
   message("setCenter", { centre: latLon, zoom: finite, exact: v.boolean() }),
   message("fitSite", {}),
-  /** Pans only if the point is off the screen or under a control. */
-  message("reveal", { point: latLon }),
+  /** Pans only if the point is off the screen or under a control, and none of `orLine` shows. */
+  message("reveal", { point: latLon, orLine: v.exactOptional(sectorLabel) }),
+  /** Centres on the fix and keeps it there, until the page says `followEnded`. */
+  message("followFix", {}),
   message("zoomBy", { levels: finite }),
   message("setLayer", { layer: v.picklist(MAP_LAYERS) }),
   /** The elevation files to draw: none on any layer but Terrain. */
@@ -95,6 +98,9 @@ const corner = {
   index: wholeFrom(0),
 };
 
+/** Where a finger put a tool's point. */
+const placed = { point: latLon, snap: v.optional(snap) };
+
 const mapView = v.object({
   centre: latLon,
   zoom: finite,
@@ -114,12 +120,13 @@ const fromPage = v.variant("type", [
   message("viewChanged", { view: mapView }),
   /** `sector`, `item` or the pin is what the finger meant, if anything. */
   message("mapTap", {
-    point: latLon,
+    ...placed,
     /** Where the finger was, in CSS pixels from the top left corner. */
     at: v.optional(v.object({ x: finite, y: finite })),
     sector: v.nullable(sectorLabel),
     item: v.nullable(itemRef),
     isOnPin: v.exactOptional(v.literal(true)),
+    isOnFix: v.exactOptional(v.literal(true)),
   }),
   message("pinDrag", { phase: dragPhase, point: latLon }),
   message("azimuthDrag", {
@@ -130,8 +137,11 @@ const fromPage = v.variant("type", [
   message("lockedDrag", {}),
   /** The page draws these drags by itself, and reports only where they end. */
   message("markerDrag", { id: v.string(), point: latLon }),
+  message("antennaDrag", { label: sectorLabel, ...placed }),
+  message("measureDrag", { end: v.picklist(["A", "B"]), ...placed }),
   message("cornerDrag", { ...corner, point: latLon }),
   message("cornerLongPress", corner),
+  message("followEnded", {}),
   message("needSamples", {
     key: v.string(),
     name: v.string(),

@@ -20,9 +20,19 @@ const sector = v.object({
   lengthM: within(1, 100_000),
 });
 
+/** From the pin, so that the page moves antennas with a dragged pin. Null is at the pin. */
+const antennaOffset = v.nullable(
+  v.object({ azimuthDeg: azimuth, distanceM: finite }),
+);
+
 const site = v.object({
   centre: latLon,
   sectors: v.array(sector),
+  antennas: v.exactOptional(
+    v.object(v.entriesFromList(SECTOR_LABELS, antennaOffset)),
+  ),
+  /** The sector whose antenna a tap or a drag now moves. */
+  movingAntenna: v.exactOptional(v.nullable(sectorLabel)),
   selected: v.nullable(sectorLabel),
   locked: v.boolean(),
 });
@@ -51,6 +61,12 @@ const tower = v.object({
 export const itemRef = v.object({
   group: v.picklist(["markers", "footprints", "towers"]),
   id: v.string(),
+});
+
+/** What a finger was near enough to mean. A sector's label stands for its antenna. */
+export const snap = v.object({
+  point: latLon,
+  target: v.union([v.picklist(["pin", "corner", ...SECTOR_LABELS]), itemRef]),
 });
 
 /** Many-item groups travel as changes, so that an edit costs the same on a crowded site. */
@@ -85,6 +101,7 @@ export type MarkerOverlay = v.InferOutput<typeof marker>;
 export type FootprintOverlay = v.InferOutput<typeof footprint>;
 export type TowerOverlay = v.InferOutput<typeof tower>;
 export type ItemRef = v.InferOutput<typeof itemRef>;
+export type Snap = v.InferOutput<typeof snap>;
 export type Overlays = v.InferOutput<
   v.ObjectSchema<typeof overlayEntries, undefined>
 >;

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { TextInput } from "react-native-paper";
+import { Text, TextInput } from "react-native-paper";
 import { useDraftField } from "../../hooks/editor/useDraftField";
 import { useAppTheme } from "../ui/theme";
 import type { SectorLabel } from "../../types/project";
@@ -73,6 +73,7 @@ export function AntennaFields({ sector }: { sector: SectorLabel }) {
           />
         </View>
       </View>
+      <Text variant="bodyMedium">For both tilts, down is positive.</Text>
     </Section>
   );
 }

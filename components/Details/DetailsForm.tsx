@@ -1,5 +1,7 @@
 import { StyleSheet } from "react-native";
+import { Text, TextInput } from "react-native-paper";
 import { useDraftField } from "../../hooks/editor/useDraftField";
+import { useSettings } from "../../providers/SettingsProvider";
 import { SECTOR_LABELS } from "../../types/project";
 import { ScrollingField, ScrollingForm } from "../form/ScrollingForm";
 import { Section } from "../form/Section";
@@ -19,6 +21,8 @@ export function DetailsForm() {
 function SiteFields() {
   const name = useDraftField("name");
   const notes = useDraftField("notes");
+  const lineLength = useDraftField("lineLengthM");
+  const { units } = useSettings().settings;
   return (
     <Section title="Site">
       <ScrollingField
@@ -33,6 +37,17 @@ function SiteFields() {
         multiline
         contentStyle={styles.notes}
       />
+      <ScrollingField
+        {...lineLength}
+        label="Project line length"
+        inputMode="decimal"
+        enterKeyHint="done"
+        selectTextOnFocus
+        right={<TextInput.Affix text={units} />}
+      />
+      <Text variant="bodyMedium">
+        For each sector with no length of its own.
+      </Text>
     </Section>
   );
 }

@@ -36,6 +36,7 @@ export function EditorPanel() {
   // One height for every tool, so that the map never shifts between two taps.
   const minHeight = Math.min(OPEN_HEIGHT, useSheetRoom() - TOOLBAR_HEIGHT);
   const isShrunk = typingIn !== null && typingIn !== "search";
+  const isSheetOpen = !isShrunk && !folded && !isLandscape;
   const fold = { folded, onChange: editor.foldPanel };
   return (
     // The keyboard and the sheet together would leave no map to search on.
@@ -46,10 +47,8 @@ export function EditorPanel() {
       {!isShrunk && <Toolbar />}
       <PanelContent key={tool?.kind ?? String(folded)}>
         <CuedScrollView
-          contentContainerStyle={[
-            styles.content,
-            !isShrunk && !folded && !isLandscape && { minHeight },
-          ]}
+          style={isSheetOpen && tool && { maxHeight: minHeight }}
+          contentContainerStyle={[styles.content, isSheetOpen && { minHeight }]}
         >
           {tool ? (
             <ActiveTool mode={tool} />

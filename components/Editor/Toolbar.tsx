@@ -8,7 +8,7 @@ import {
 } from "../../providers/EditorProvider";
 import { useAppTheme } from "../ui/theme";
 import type { Mode } from "../../types/editor";
-import { IDLE } from "../../utils/editing/modeFor";
+import { IDLE, startMeasuring } from "../../utils/editing/modeFor";
 import type { IconName } from "../ui/Icon";
 import { ToolButton } from "../ui/ToolButton";
 
@@ -20,16 +20,7 @@ interface Tool {
 
 const TOOLS: Tool[] = [
   { label: "Tower", icon: "map-marker", start: () => ({ kind: "placeTower" }) },
-  {
-    label: "Measure",
-    icon: "ruler",
-    start: (isPlaced) => ({
-      kind: "measure",
-      A: null,
-      B: null,
-      next: isPlaced ? "B" : "A",
-    }),
-  },
+  { label: "Measure", icon: "ruler", start: startMeasuring },
   {
     label: "Marker",
     icon: "map-marker-plus-outline",

@@ -14,9 +14,8 @@ import { SiteSearch } from "../Search/SiteSearch";
 import { LayerPicker } from "./LayerPicker";
 import { MapButton } from "./MapButton";
 import { MapSides } from "./MapSides";
-import { COLUMN_WIDTH, CONTROL_GAP, Cover } from "./MapLayout";
+import { CONTROL_GAP, Cover } from "./MapLayout";
 import { MapCallout } from "./MapCallout";
-import { TOWER_CREDIT_HEIGHT } from "./TowerCredit";
 
 /** Every control that floats over the map. Most give way to the keyboard, so that the map stays in view. */
 export function MapChrome() {
@@ -58,9 +57,7 @@ export function MapChrome() {
       </Cover>
       <View style={[styles.fill, typingIn !== null && styles.hidden]}>
         <MapSides />
-        <Cover style={styles.callout}>
-          <MapCallout />
-        </Cover>
+        <MapCallout />
         {pickingLayer ? (
           <LayerPicker />
         ) : (
@@ -77,10 +74,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: CONTROL_GAP },
   fill: { flex: 1, pointerEvents: "box-none" },
   hidden: { display: "none" },
-  callout: {
-    position: "absolute",
-    left: 0,
-    right: COLUMN_WIDTH,
-    bottom: TOWER_CREDIT_HEIGHT + 2,
-  },
 });

@@ -2,19 +2,23 @@ import { useMemo } from "react";
 import { useImagery } from "../../hooks/map/useImagery";
 import { useMapItems, useMapOverlay } from "../../hooks/map/useMapBridge";
 import { useMapTaps } from "../../hooks/map/useMapTaps";
+import { useRevealUndone } from "../../hooks/map/useRevealUndone";
 import { useSiteDrags } from "../../hooks/map/useSiteDrags";
 import { useDraft, useEditorState } from "../../providers/EditorProvider";
 import {
   footprintOverlay,
   markerOverlay,
 } from "../../utils/editing/itemOverlays";
-import { drawnSectors } from "../../utils/editing/sectorAim";
+import { drawnAntennas, drawnSectors } from "../../utils/editing/sectorAim";
 
 /** Keeps the page drawing the draft, and the draft following the finger. It renders nothing itself. */
 export function MapContent() {
   const draft = useDraft((whole) => whole);
   const selected = useEditorState((state) => state.selectedSector);
   const locked = useEditorState((state) => state.locked);
+  const movingAntenna = useEditorState(({ mode }) =>
+    mode.kind === "moveAntenna" ? mode.label : null,
+  );
 
   useImagery(draft.mapLayer);
   useMapOverlay(
@@ -22,6 +26,8 @@ export function MapContent() {
     draft.centre && {
       centre: draft.centre,
       sectors: drawnSectors(draft),
+      antennas: drawnAntennas(draft, movingAntenna),
+      movingAntenna,
       selected,
       locked,
     },
@@ -38,6 +44,7 @@ export function MapContent() {
   );
   useMapTaps();
   useSiteDrags();
+  useRevealUndone();
   return null;
 }
 

@@ -1,4 +1,5 @@
 import { useLocationAccess } from "../../hooks/device/usePosition";
+import { useLocate } from "../../hooks/map/useLocate";
 import {
   useDraft,
   useEditor,
@@ -61,17 +62,14 @@ export function FitSiteButton() {
   );
 }
 
-/** With location refused it looks disabled, and a press shows why. */
+/** Centres on the fix, or switches GPS off once it is centred. With location refused it looks disabled, and a press shows why. */
 export function LocateButton() {
   const editor = useEditor();
   const { colors } = useAppTheme();
-  const { access, ask } = useLocationAccess();
-  const isLocating = useEditorState((state) => state.callout?.kind === "fix");
-
-  function locate() {
-    editor.showCallout({ kind: "fix" });
-    if (access !== "granted") void ask();
-  }
+  const { access, isAllowed } = useLocationAccess();
+  const locate = useLocate();
+  const gps = useEditorState((state) => state.gps);
+  const switchesOff = gps === "following" && isAllowed;
 
   return access === "refused" ? (
     <MapButton
@@ -82,10 +80,10 @@ export function LocateButton() {
     />
   ) : (
     <MapButton
-      icon="crosshairs-gps"
-      label="GPS centre"
-      filled={isLocating}
-      onPress={locate}
+      icon={gps === "on" ? "crosshairs" : "crosshairs-gps"}
+      label={switchesOff ? "Switch GPS off" : "GPS centre"}
+      filled={gps !== "off"}
+      onPress={switchesOff ? editor.switchGpsOff : locate}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { Keyboard, StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
+import { useBeamwidthOffer } from "../../hooks/editor/useBeamwidthOffer";
 import { useDraft } from "../../providers/EditorProvider";
 import {
   AIM_CELLS,
@@ -8,6 +9,7 @@ import {
 } from "../../utils/editing/sectorAim";
 import { Problem } from "../form/Problem";
 import { ActionButton } from "../ui/ActionButton";
+import { SectorChip } from "./SectorChip";
 import { cellName } from "./SectorInput";
 
 /** Stands in for the return key, which a number pad lacks. */
@@ -19,11 +21,14 @@ export function TypingBar({
   onNext: () => void;
 }) {
   const problem = useDraft((draft) => aimProblem(draft, cell.label));
+  const offer = useBeamwidthOffer(cell.label);
   return (
     <View style={styles.bar}>
       <View style={styles.message}>
         {problem ? (
           <Problem text={problem} />
+        ) : offer && cell.field === "beamwidthDeg" ? (
+          <SectorChip {...offer} sector={cell.label} />
         ) : (
           <Text variant="labelLarge">{cellName(cell)}</Text>
         )}

@@ -1,10 +1,13 @@
 import type { PanelMode } from "../../utils/editing/modeFor";
+import { AntennaTool } from "./AntennaTool";
 import { DrawFootprintTool, EditFootprintTool } from "./FootprintTool";
 import { EditMarkerTool, PlaceMarkerTool } from "./MarkerTool";
 import { MeasureTool } from "./MeasureTool";
 
 export function ActiveTool({ mode }: { mode: PanelMode }) {
   switch (mode.kind) {
+    case "moveAntenna":
+      return <AntennaTool label={mode.label} />;
     case "measure":
       return <MeasureTool mode={mode} />;
     case "placeMarker":

@@ -1,10 +1,14 @@
 import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
 import { useDraftField } from "../../hooks/editor/useDraftField";
 import { useMapEvent, useMapOverlay } from "../../hooks/map/useMapBridge";
 import { useTypingIn } from "../../hooks/editor/useTypingIn";
 import { useDraft, useEditor } from "../../providers/EditorProvider";
+import { useSettings } from "../../providers/SettingsProvider";
 import type { Draft, FieldKey } from "../../types/draft";
 import { MARKER_TYPES, type MarkerType } from "../../types/project";
+import { describeMarkerBearing } from "../../utils/bearings/markerBearing";
+import { withUnbrokenUnits } from "../../utils/geo/units";
 import { MARKER_LOOK } from "../../utils/markerLook";
 import { markerOverlay } from "../../utils/editing/itemOverlays";
 import { TextField } from "../form/TextField";
@@ -24,6 +28,9 @@ export function PlaceMarkerTool({ markerType }: { markerType: MarkerType }) {
           editor.switchTool({ kind: "placeMarker", markerType: chosen })
         }
       />
+      <Text variant="bodyMedium" style={styles.help}>
+        Search or GPS can place it too. Once it is placed, drag it to move it.
+      </Text>
     </ToolPanel>
   );
 }
@@ -49,6 +56,11 @@ export function EditMarkerTool({ id }: { id: string }) {
   const editor = useEditor();
   const isTyping = useTypingIn() === "toolField";
   const type = useDraft((draft) => findMarker(draft, id)?.type);
+  const { units } = useSettings().settings;
+  const bearing = useDraft((draft) => {
+    const marker = findMarker(draft, id);
+    return marker && describeMarkerBearing(draft, marker, units);
+  });
   if (!type) return null;
 
   const remove = () => editor.edit({ type: "deleteMarker", id });
@@ -56,7 +68,7 @@ export function EditMarkerTool({ id }: { id: string }) {
     <>
       <SelectedMarker id={id} />
       <ToolPanel
-        hint="Drag the marker to move it"
+        hint={withUnbrokenUnits(bearing ?? "Drag the marker to move it")}
         action={
           <IconButton
             icon="delete-outline"
@@ -132,5 +144,6 @@ function TypePicker({
 const styles = StyleSheet.create({
   types: { flexDirection: "row" },
   type: { flexShrink: 1, minWidth: 40, paddingHorizontal: 0, flexGrow: 1 },
+  help: { paddingHorizontal: 2 },
   field: { minHeight: 48 },
 });

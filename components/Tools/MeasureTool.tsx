@@ -1,29 +1,35 @@
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { useMapOverlay } from "../../hooks/map/useMapBridge";
+import { useMapEvent, useMapOverlay } from "../../hooks/map/useMapBridge";
 import { useDraft, useEditor } from "../../providers/EditorProvider";
 import { useSettings } from "../../providers/SettingsProvider";
 import type { MeasureMode } from "../../types/editor";
-import type { LatLon } from "../../types/geo";
 import { SECTOR_LABELS } from "../../types/project";
-import { formatAzimuth } from "../../utils/geo/angles";
-import { bearingDeg, distanceM } from "../../utils/geo/geodesy";
 import {
-  describeNearestSector,
-  describeShortBaseline,
-} from "../../utils/geo/measurement";
-import { formatDistance } from "../../utils/geo/units";
-import { drawnSectors } from "../../utils/editing/sectorAim";
+  describeEnd,
+  measure,
+  measurePointAt,
+  type Measurement,
+  positionOf,
+} from "../../utils/bearings/measurement";
 import { MeasuredGround } from "../Elevation/MeasuredGround";
 import { SectorChip } from "../Sectors/SectorChip";
 import { ActionButton } from "../ui/ActionButton";
+import { useAppTheme } from "../ui/theme";
 import { ToolPanel } from "./ToolPanel";
 
 export function MeasureTool({ mode }: { mode: MeasureMode }) {
   const editor = useEditor();
-  const centre = useDraft((draft) => draft.centre);
-  const from = mode.A ?? centre;
-  useMapOverlay("measure", { from, to: mode.B });
+  const { units } = useSettings().settings;
+  const draft = useDraft((whole) => whole);
+  useMapOverlay("measure", {
+    from: positionOf(draft, mode.A),
+    to: mode.B && positionOf(draft, mode.B),
+  });
+  useMapEvent("measureDrag", ({ end, point, snap }) =>
+    editor.setMeasurePoint(measurePointAt(point, snap), end),
+  );
+  const measurement = measure(draft, mode, units);
 
   const chips = (["A", "B"] as const).map((point) => (
     <ActionButton
@@ -37,70 +43,72 @@ export function MeasureTool({ mode }: { mode: MeasureMode }) {
   ));
   return (
     <ToolPanel hint={`Tap the map to set ${mode.next}`} action={chips}>
-      {from && mode.B ? (
-        <Measurement from={from} to={mode.B} />
+      {measurement ? (
+        <>
+          <Figures {...measurement} />
+          <Uses {...measurement} />
+        </>
       ) : (
         <Text variant="bodyMedium" style={styles.words}>
-          Measures the true azimuth and the distance from A to B. A starts at
-          the tower centre.
+          Measures the true azimuth and the distance from A
+          {describeEnd(draft, mode.A, units)} to B. Both can be dragged, or set
+          by search or GPS.
         </Text>
       )}
     </ToolPanel>
   );
 }
 
-function Measurement({ from, to }: { from: LatLon; to: LatLon }) {
-  const editor = useEditor();
-  const { units } = useSettings().settings;
-  const nearest = useDraft(
-    (draft) =>
-      draft.centre &&
-      describeNearestSector(draft.centre, drawnSectors(draft), to),
-  );
-  const azimuthDeg = bearingDeg(from, to);
-  const metres = distanceM(from, to);
-  if (azimuthDeg === null) {
-    return (
-      <Text variant="bodyMedium" style={styles.words}>
-        A and B are the same point, so there is no azimuth.
-      </Text>
-    );
-  }
+function Figures({ from, to, ends, figures, sector, warning }: Measurement) {
+  const color = useAppTheme().colors.onSurfaceVariant;
   return (
-    <>
-      <View aria-live="polite" style={styles.words}>
-        <Text variant="headlineSmall">
-          {formatAzimuth(azimuthDeg)} true · {formatDistance(metres, units)}
-        </Text>
-        <MeasuredGround from={from} to={to} />
-        {[nearest, describeShortBaseline(metres, units)].map(
-          (line) =>
-            line && (
-              <Text key={line} variant="bodyMedium">
-                {line}
-              </Text>
-            ),
-        )}
-      </View>
-      <View style={styles.apply}>
-        {SECTOR_LABELS.map((label) => (
-          <SectorChip
-            key={label}
-            sector={label}
-            text={`Apply to ${label}`}
-            style={styles.chip}
-            onPress={() =>
-              editor.edit({ type: "aimSector", label, azimuthDeg })
-            }
-          />
-        ))}
-      </View>
-    </>
+    <View aria-live="polite" style={styles.words}>
+      <Text variant="bodySmall" style={{ color }}>
+        {ends}
+      </Text>
+      <Text variant="titleLarge">{figures}</Text>
+      {[sector, warning].map(
+        (line) =>
+          line && (
+            <Text key={line} variant="bodyMedium">
+              {line}
+            </Text>
+          ),
+      )}
+      <MeasuredGround from={from} to={to} />
+    </View>
+  );
+}
+
+function Uses({ to, azimuthDeg, canBeKept }: Measurement) {
+  const editor = useEditor();
+  if (azimuthDeg === null) return null;
+  return (
+    <View style={styles.uses}>
+      {SECTOR_LABELS.map((label) => (
+        <SectorChip
+          key={label}
+          sector={label}
+          text={`Apply to\u00a0${label}`}
+          aria-label={`Apply to ${label}`}
+          style={styles.chip}
+          onPress={() => editor.edit({ type: "aimSector", label, azimuthDeg })}
+        />
+      ))}
+      <ActionButton
+        label="Keep as landmark"
+        emphasis="tonal"
+        disabled={!canBeKept}
+        style={styles.keep}
+        onPress={() => editor.addMarker("landmark", to)}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  words: { minHeight: 92, paddingHorizontal: 2 },
-  apply: { flexDirection: "row", gap: 6 },
+  words: { minHeight: 84, paddingHorizontal: 2 },
+  uses: { flexDirection: "row", gap: 6 },
   chip: { flex: 1 },
+  keep: { flex: 1.5, paddingHorizontal: 2 },
 });

@@ -10,10 +10,12 @@ export function useChangeToasts() {
   const { units } = useSettings().settings;
   useEffect(
     () =>
-      editor.store.subscribe(({ lastChange: change, saved }, earlier) => {
+      editor.store.subscribe(({ lastChange: change, saved, mode }, earlier) => {
         if (!change || change === earlier.lastChange) return;
         // Until the first save the pin is still being placed.
         if (change.edit.type === "moveTower" && !saved.centre) return;
+        // Its tool says it in the panel: a toast would cover the antenna.
+        if (mode.kind === "moveAntenna") return;
         const text = describeChange(change, units);
         const undo =
           change.after === change.before

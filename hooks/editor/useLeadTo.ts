@@ -21,7 +21,7 @@ export function useLeadTo() {
   function field(key: FieldKey) {
     const id = markerIdIn(key);
     if (id) map({ kind: "editMarker", id });
-    else if (AIM_FIELDS.some((name) => key.endsWith(name))) map(IDLE);
+    else if (AIM_FIELDS.some((name) => key.endsWith(`.${name}`))) map(IDLE);
     else router.navigate(`${mapPath}/details`);
     editor.focusField(key);
   }

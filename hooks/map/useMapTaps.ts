@@ -5,11 +5,12 @@ import { tapGuard } from "../../services/tapGuard";
 import { toasts } from "../../services/toasts";
 import type { LatLon } from "../../types/geo";
 import type { MessageOf } from "../../types/mapMessages";
+import { measurePointAt } from "../../utils/bearings/measurement";
+import { antennaMove } from "../../utils/editing/antennaMove";
 import { IDLE } from "../../utils/editing/modeFor";
 import { MIN_CORNERS } from "../../types/project";
 import { tappedCorner } from "../../utils/geo/outline";
 import { COMPOUND_ZOOM, ROUGH_ZOOM } from "../../utils/geo/mapLimits";
-import { newId } from "../../utils/newId";
 import { useTypingIn } from "../editor/useTypingIn";
 import { useMapEvent } from "./useMapBridge";
 import { showPlace } from "./useMapViewport";
@@ -43,9 +44,10 @@ export function useMapTaps() {
       );
   }
 
-  function select({ item, sector, isOnPin }: MessageOf<"mapTap">) {
+  function select({ item, sector, isOnPin, isOnFix }: MessageOf<"mapTap">) {
     const { centre } = editor.draft();
     if (isOnPin && centre) return showPlace(link, centre, COMPOUND_ZOOM);
+    if (isOnFix) return editor.showCallout({ kind: "fix" });
     editor.showCallout(null);
     if (item?.group === "markers")
       return editor.switchTool({ kind: "editMarker", id: item.id });
@@ -66,6 +68,8 @@ export function useMapTaps() {
     if (
       at &&
       (mode.kind === "placeTower" ||
+        mode.kind === "moveAntenna" ||
+        tap.isOnFix ||
         item?.group === "towers" ||
         (item && panelFolded) ||
         isTyping)
@@ -77,19 +81,13 @@ export function useMapTaps() {
       case "placeTower":
         return placeTower(point);
       case "measure":
-        return editor.setMeasurePoint(point);
+        return editor.setMeasurePoint(measurePointAt(point, tap.snap));
       case "drawFootprint":
         return addCorner(point);
-      case "placeMarker": {
-        const id = newId();
-        const isAdded = editor.edit({
-          type: "addMarker",
-          id,
-          markerType: mode.markerType,
-          point,
-        });
-        return isAdded && editor.switchTool({ kind: "editMarker", id });
-      }
+      case "placeMarker":
+        return editor.addMarker(mode.markerType, point);
+      case "moveAntenna":
+        return editor.edit(antennaMove(mode.label, tap));
       default:
         return select(tap);
     }

@@ -1,8 +1,9 @@
 import { useEditor } from "../../providers/EditorProvider";
 import { toasts } from "../../services/toasts";
+import { antennaMove } from "../../utils/editing/antennaMove";
 import { useMapEvent } from "./useMapBridge";
 
-/** Turns drags of the pin and of a sector's handle into edits. */
+/** Turns drags of the pin, of an antenna and of a sector's handle into edits. */
 export function useSiteDrags() {
   const editor = useEditor();
   useMapEvent("pinDrag", ({ phase, point }) =>
@@ -10,6 +11,9 @@ export function useSiteDrags() {
   );
   useMapEvent("azimuthDrag", ({ phase, label, azimuthDeg }) =>
     editor.drag(phase, { type: "aimSector", label, azimuthDeg }),
+  );
+  useMapEvent("antennaDrag", (drag) =>
+    editor.edit(antennaMove(drag.label, drag)),
   );
   useMapEvent("lockedDrag", () =>
     editor.keepToastWhile(

@@ -1,3 +1,4 @@
+import type { Snap } from "../../types/overlays";
 import { distanceToLine } from "../geometry/distance";
 import { worldSize } from "../viewport/projection";
 import { type ScreenPoint, type View } from "../viewport/view";
@@ -59,3 +60,26 @@ export const touchedItems = (items: Iterable<Item>, touch: Touch) =>
     .filter((each) => each.rank < Infinity)
     .sort((a, b) => a.rank - b.rank)
     .map(({ item }) => item);
+
+/** The icons and corners under a touch. It runs in each frame of a drag, so it allocates only for those. */
+export function touchedPoints(items: Iterable<Item>, touch: Touch): Snap[] {
+  const found: Snap[] = [];
+  const isNear = ({ x, y }: ScreenPoint) =>
+    Math.abs(y - touch.y) <= touch.reach &&
+    Math.abs(x - touch.x - WORLD * Math.round((x - touch.x) / WORLD)) <=
+      touch.reach;
+  for (const item of items) {
+    if (item.group !== "footprints") {
+      if (!isNear(item.at)) continue;
+      const { group, id, place } = item;
+      const point = { lat: place.lat, lon: place.lon };
+      found.push({ point, target: { group, id } });
+    } else if (overlapWrapped(item.bounds, touch.box, WORLD)) {
+      item.corners.forEach((corner, index) => {
+        if (isNear(corner))
+          found.push({ point: item.places[index]!, target: "corner" });
+      });
+    }
+  }
+  return found;
+}

@@ -1,5 +1,5 @@
 import type { ScreenRect } from "../../types/mapMessages";
-import type { Changes, ItemRef, Overlays } from "../../types/overlays";
+import type { Changes, ItemRef, Overlays, Snap } from "../../types/overlays";
 import { addDiv } from "../dom";
 import type { Line } from "../geometry/lines";
 import { worldSize } from "../viewport/projection";
@@ -7,13 +7,15 @@ import { createLevelSwitch } from "../tiles/levelSwitch";
 import type { Viewport } from "../viewport/viewport";
 import type { ScreenPoint, View } from "../viewport/view";
 import { footprintItem, markerItem, towerItem, type Item } from "./items";
-import { touchAt, touchedItems } from "./hitTest";
+import { touchAt, touchedItems, touchedPoints } from "./hitTest";
 import { createZoomLevel } from "./zoomLevel";
 
 export interface ItemLayer {
   update(overlays: Overlays): void;
   /** What a finger there may mean: markers, then towers, then footprints. */
   itemsAt(at: ScreenPoint): ItemRef[];
+  /** The icons or corners of a group that are under a finger there. */
+  pointsAt(at: ScreenPoint, group: ItemRef["group"]): Snap[];
   /** Moves labels off these lines on the screen. */
   avoidLines(lines: Line[]): void;
   /** Whether a part of the screen, at rest, has no marker or label on it. */
@@ -84,6 +86,8 @@ export function createItemLayer(
         .flatMap((group) => touchedItems(group.values(), touch))
         .map(({ group, id }) => ({ group, id }));
     },
+    pointsAt: (at, group) =>
+      touchedPoints(groups[group].values(), touchAt(viewport.view(), at)),
     avoidLines(lines) {
       const view = viewport.view();
       const world = worldSize(view.zoom);

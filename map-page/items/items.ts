@@ -18,6 +18,7 @@ export interface PointItem {
   group: "markers" | "towers";
   id: string;
   at: ScreenPoint;
+  place: LatLon;
   icon: IconName;
   /** Empty when there is none to draw. */
   label: string;
@@ -27,6 +28,7 @@ export interface FootprintItem {
   group: "footprints";
   id: string;
   corners: ScreenPoint[];
+  places: LatLon[];
   bounds: ScreenRect;
   highlighted: boolean;
 }
@@ -43,6 +45,7 @@ export const markerItem = (marker: MarkerOverlay): PointItem => ({
   group: "markers",
   id: marker.id,
   at: project(marker),
+  place: marker,
   icon: marker.type,
   label: marker.label.trim(),
 });
@@ -52,6 +55,7 @@ export const towerItem = (tower: TowerOverlay): PointItem => ({
   group: "towers",
   id: tower.id,
   at: project(tower),
+  place: tower,
   icon: tower.kind,
   label: tower.kind === "saved" ? tower.label.trim() : "",
 });
@@ -68,6 +72,7 @@ export function footprintItem(footprint: FootprintOverlay): FootprintItem {
     group: "footprints",
     id,
     corners,
+    places: footprint.corners,
     bounds: boundingRect(corners),
     highlighted,
   };

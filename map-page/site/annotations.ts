@@ -1,6 +1,8 @@
 import type { ScreenRect } from "../../types/mapMessages";
 import type { SiteOverlay } from "../../types/overlays";
 import { SECTOR_LABELS } from "../../types/project";
+import type { Units } from "../../types/settings";
+import { describeAntenna } from "../../utils/geo/antenna";
 import { formatAzimuth } from "../../utils/geo/angles";
 import { formatCoordinates } from "../../utils/geo/formatCoordinates";
 import { destination } from "../../utils/geo/geodesy";
@@ -12,8 +14,10 @@ import {
   grown,
   nearestFit,
   rectAround,
+  squareAround,
   type FreeSpace,
 } from "../geometry/rects";
+import { ANTENNA_RADIUS, ANTENNA_RING_RADIUS } from "./antennas";
 import type { Drawn } from "./drawing";
 import { createHandle, HANDLE_KNOB, handlePosition } from "./handle";
 import type { SiteDrag } from "./draggedSite";
@@ -25,9 +29,10 @@ import {
 import { pinBox } from "./pin";
 import { createLabel } from "./label";
 import type { SitePanes } from "./panes";
+import { startOf } from "./shapes";
 
 const CLEARANCE = 3;
-const READOUT_SIZE = { width: 232, height: 28 };
+const READOUT_SIZE = { width: 240, height: 28 };
 const READOUT_ABOVE_TIP = 96;
 
 export interface AnnotationInput {
@@ -35,7 +40,9 @@ export interface AnnotationInput {
   drag: SiteDrag | null;
   view: View;
   space: FreeSpace;
-
+  units: Units;
+  /** Other things on the screen that no label may cover. */
+  marks: ScreenRect[];
   /** How far the pane has slid since `drawn` was traced. */
   slide: ScreenPoint;
   drawn: Drawn;
@@ -63,6 +70,10 @@ function onScreen({ drawn, slide, view }: AnnotationInput): Drawn {
       line: visible(line),
       extension: visible(extension),
     })),
+    antennas: drawn.antennas.map(({ label, at }) => ({
+      label,
+      at: shifted(at, slide),
+    })),
   };
 }
 
@@ -74,14 +85,30 @@ function findHandle(
   if (drag?.part === "handle")
     return toScreen(
       view,
-      destination(site.centre, drag.azimuthDeg + drag.asideDeg, drag.reachM),
+      destination(
+        startOf(site, drag.label),
+        drag.azimuthDeg + drag.asideDeg,
+        drag.reachM,
+      ),
     );
   const sector = sectors.find(({ label }) => label === site.selected);
-  if (!sector || site.locked || drag) return null;
-  return handlePosition(sector, toScreen(view, site.centre), space);
+  if (!sector || site.locked || site.movingAntenna || drag) return null;
+  const start = toScreen(view, startOf(site, sector.label));
+  return handlePosition(sector, start, space);
 }
 
-/** Places what must stay in the clear: the handle, a dragged pin's coordinates and the labels. */
+/** Where a dragged pin or antenna now is, in words. */
+function findReadout({ site, drag, view, units }: AnnotationInput) {
+  if (!site || !drag || drag.part === "handle") return null;
+  return drag.part === "pin"
+    ? { at: toScreen(view, drag.centre), text: formatCoordinates(drag.centre) }
+    : {
+        at: toScreen(view, startOf(site, drag.label)),
+        text: describeAntenna(drag.label, drag.offset, units),
+      };
+}
+
+/** Places what must stay in the clear: the handle, a drag's readout and the labels. */
 export function createAnnotations(panes: SitePanes) {
   const drawHandle = createHandle(panes);
   const drawReadout = createLabel(panes, READOUT_SIZE, "#fff", {
@@ -96,7 +123,8 @@ export function createAnnotations(panes: SitePanes) {
 
   return (input: AnnotationInput): ScreenSite => {
     const { site, drag, slide } = input;
-    const { tip, sectors } = onScreen(input);
+    const drawn = onScreen(input);
+    const { tip, sectors, antennas } = drawn;
     const onPane = (at: ScreenPoint | null) => at && shifted(at, slide, -1);
 
     // Each thing that is placed leaves less space for the next.
@@ -104,27 +132,29 @@ export function createAnnotations(panes: SitePanes) {
     const take = (rect: ScreenRect | null) =>
       rect && space.taken.push(grown(rect, CLEARANCE));
     take(tip && pinBox(tip));
+    for (const { label, at } of antennas) {
+      const isMoving = label === site?.movingAntenna;
+      take(squareAround(at, isMoving ? ANTENNA_RING_RADIUS : ANTENNA_RADIUS));
+    }
 
-    const handle = findHandle(input, { tip, sectors });
+    const handle = findHandle(input, drawn);
     take(handle && rectAround(handle, HANDLE_KNOB));
     drawHandle(site && site.selected, onPane(handle), drag?.part === "handle");
 
-    const dragged = drag?.part === "pin" && tip ? { ...drag, tip } : null;
+    const dragged = findReadout(input);
     const readout =
       dragged &&
       nearestFit(
         rectAround(
-          { x: dragged.tip.x, y: dragged.tip.y - READOUT_ABOVE_TIP },
+          { x: dragged.at.x, y: dragged.at.y - READOUT_ABOVE_TIP },
           READOUT_SIZE,
         ),
         space,
       );
     take(readout);
-    drawReadout(
-      onPane(readout),
-      dragged ? formatCoordinates(dragged.centre) : "",
-    );
+    drawReadout(onPane(readout), dragged?.text ?? "");
 
+    input.marks.forEach(take);
     const labels = placeLabels(sectors, space);
     sectors.forEach(({ label }, index) => {
       const place = labels[label] ?? null;
@@ -137,6 +167,6 @@ export function createAnnotations(panes: SitePanes) {
       );
     });
 
-    return { tip, sectors, handle, labels, freeSpace: space };
+    return { ...drawn, handle, labels, freeSpace: space };
   };
 }

@@ -1,10 +1,13 @@
+import { isEqual } from "es-toolkit";
 import type { LatLon } from "../../types/geo";
 import type { SiteOverlay } from "../../types/overlays";
 import type { SectorLabel } from "../../types/project";
+import type { AntennaOffset } from "../../utils/geo/antenna";
 
-/** What a finger has made of the site. It holds the handle `reachM` from the tower, and `asideDeg` off the line. */
+/** What a finger has made of the site. It holds the handle `reachM` from the line's start, and `asideDeg` off the line. */
 export type SiteDrag =
   | { part: "pin"; centre: LatLon }
+  | { part: "antenna"; label: SectorLabel; offset: AntennaOffset }
   | {
       part: "handle";
       label: SectorLabel;
@@ -16,8 +19,15 @@ export type SiteDrag =
 /** The app echoes each step of a drag, and the last few echoes arrive after the finger has left. */
 const ECHO_MS = 1000;
 
+const AT_PIN = { S1: null, S2: null, S3: null };
+
 function withDrag(site: SiteOverlay, drag: SiteDrag): SiteOverlay {
   if (drag.part === "pin") return { ...site, centre: drag.centre };
+  if (drag.part === "antenna")
+    return {
+      ...site,
+      antennas: { ...AT_PIN, ...site.antennas, [drag.label]: drag.offset },
+    };
   const { label, azimuthDeg } = drag;
   return {
     ...site,
@@ -28,7 +38,7 @@ function withDrag(site: SiteOverlay, drag: SiteDrag): SiteOverlay {
 }
 
 const agrees = (site: SiteOverlay, drag: SiteDrag) =>
-  JSON.stringify(withDrag(site, drag)) === JSON.stringify(site);
+  isEqual(withDrag(site, drag), site);
 
 export type DraggedSite = ReturnType<typeof createDraggedSite>;
 

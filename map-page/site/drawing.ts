@@ -2,6 +2,7 @@ import type { SiteOverlay } from "../../types/overlays";
 import { SECTOR_LABELS } from "../../types/project";
 import type { Line } from "../geometry/lines";
 import type { ScreenPoint } from "../viewport/view";
+import { createAntennas, type ScreenAntenna } from "./antennas";
 import { createPin } from "./pin";
 import { createSector, type ScreenSector } from "./sector";
 import { transformAt, markPoint } from "./shapes";
@@ -11,15 +12,17 @@ import type { SitePanes } from "./panes";
 export interface Drawn {
   tip: ScreenPoint | null;
   sectors: ScreenSector[];
+  antennas: ScreenAntenna[];
 }
 
 export interface DrawnSite extends Drawn {
   wedgeOutlines: Line[];
 }
 
-/** Draws what is fixed to the ground: the pin, and each sector's wedge, line and dashes. */
+/** Draws what is fixed to the ground: the pin, and each sector's antenna, wedge, line and dashes. */
 export function createDrawing(panes: SitePanes) {
   const drawPin = createPin(panes);
+  const drawAntennas = createAntennas(panes);
   const sectors = SECTOR_LABELS.map((label) => createSector(panes, label));
 
   return (
@@ -35,6 +38,7 @@ export function createDrawing(panes: SitePanes) {
     return {
       tip,
       sectors: visible,
+      antennas: drawAntennas(site, drawArea),
       wedgeOutlines: visible.map(({ outline }) => outline),
     };
   };

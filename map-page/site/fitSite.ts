@@ -12,7 +12,7 @@ import {
 } from "../geometry/rects";
 import { shiftIntoFreeSpace } from "../geometry/shiftIntoFreeSpace";
 import { pinBox } from "./pin";
-import { isOnMap, sectorShape } from "./shapes";
+import { isOnMap, sectorShape, startOf } from "./shapes";
 
 /** The widest that fits is kept, which draws the site away from the controls. */
 const MARGINS_PX = [64, 40, 24, 14, 6];
@@ -26,16 +26,17 @@ function pinFigure() {
 
 /** The deepest view that has the pin, lines and wedges in the clear. */
 export function fitSite(
-  { centre, sectors }: SiteOverlay,
+  site: SiteOverlay,
   { width, height }: Size,
   space: FreeSpace,
   deepestZoom: number,
 ): ViewTarget {
+  const { centre, sectors } = site;
   const closeUp = { centre, zoom: Math.min(SITE_ZOOM, deepestZoom) };
   if (!isOnMap(centre)) return closeUp;
 
   const curves = sectors
-    .map((sector) => sectorShape(centre, sector))
+    .map((sector) => sectorShape(centre, startOf(site, sector.label), sector))
     .flatMap(({ line, wedge }) => [line, wedge]);
   const linesAt = (zoom: number) =>
     curves.map((curve) =>

@@ -9,7 +9,7 @@ import { clipLine, clipOutline } from "../geometry/clip";
 import type { CurveTransform } from "../geometry/curve";
 import { pixelDistance, type Line } from "../geometry/lines";
 import { type Size } from "../geometry/rects";
-import { sectorShape } from "./shapes";
+import { sectorShape, startOf } from "./shapes";
 import type { SitePanes } from "./panes";
 
 const FULL_TINT = 0.22;
@@ -29,6 +29,7 @@ interface DrawnSector extends ScreenSector {
 
 interface SectorState {
   centre: LatLon;
+  start: LatLon;
   given: SectorOverlay;
   isSelected: boolean;
   transform: CurveTransform;
@@ -107,8 +108,8 @@ export function createSector(panes: SitePanes, label: SectorLabel) {
       for (const trace of [traceWedge, traceLine, traceExtension]) trace([]);
       return erased;
     }
-    const { centre, given, isSelected, transform, screenPx } = sector;
-    const shape = shapeOf(centre, given);
+    const { centre, start, given, isSelected, transform, screenPx } = sector;
+    const shape = shapeOf(centre, start, given);
     const whole = shape.line(transform);
     const end = whole[whole.length - 1]!;
     const visible = {
@@ -122,7 +123,7 @@ export function createSector(panes: SitePanes, label: SectorLabel) {
     traceWedge(corners);
     setTint(
       tintOf(
-        pixelDistance(transform.origin, end) / screenPx,
+        pixelDistance(whole[0]!, end) / screenPx,
         Math.log2(transform.scale),
       ),
     );
@@ -143,6 +144,7 @@ export function createSector(panes: SitePanes, label: SectorLabel) {
     if (!site || !given || !transform) return draw(null);
     return draw({
       centre: site.centre,
+      start: startOf(site, label),
       given,
       isSelected: site.selected === label,
       transform,

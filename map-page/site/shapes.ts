@@ -1,6 +1,8 @@
 import type { LatLon } from "../../types/geo";
-import type { SectorOverlay } from "../../types/overlays";
+import type { SectorOverlay, SiteOverlay } from "../../types/overlays";
+import type { SectorLabel } from "../../types/project";
 import { wrap180 } from "../../utils/geo/angles";
+import { lineStart } from "../../utils/geo/antenna";
 import { MAX_MAP_LATITUDE } from "../../utils/geo/mapLimits";
 import {
   centreLine,
@@ -50,22 +52,27 @@ export const markPoint = (transform: CurveTransform | null) =>
     ? transform.origin
     : null;
 
+export const startOf = (site: SiteOverlay, label: SectorLabel) =>
+  lineStart(site.centre, site.antennas?.[label]);
+
 export interface SectorShape {
   line: Curve;
   extension: Curve;
   wedge: Curve;
 }
 
+/** Projected from the centre, as the pin is, wherever the line starts. */
 export function sectorShape(
   centre: LatLon,
+  start: LatLon,
   sector: SectorOverlay,
 ): SectorShape {
-  const outline = wedgeOutline(centre, sector).map((track) =>
+  const outline = wedgeOutline(start, sector).map((track) =>
     projected(centre, track),
   );
   return {
-    line: projected(centre, centreLine(centre, sector)),
-    extension: projected(centre, extensionLine(centre, sector)),
+    line: projected(centre, centreLine(start, sector)),
+    extension: projected(centre, extensionLine(start, sector)),
     wedge: (transform) => outline.flatMap((part) => part(transform)),
   };
 }

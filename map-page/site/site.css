@@ -63,6 +63,23 @@
   stroke-width: 1.5;
 }
 
+.antenna circle {
+  fill: currentColor;
+  stroke: var(--casing);
+  stroke-width: 2;
+}
+
+.antenna text {
+  fill: var(--casing);
+  font-size: 12px;
+  font-weight: 700;
+  text-anchor: middle;
+}
+
+.tie {
+  stroke-dasharray: 0 6;
+}
+
 .accuracy {
   fill: #1a73e8;
   fill-opacity: 0.16;

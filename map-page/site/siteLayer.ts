@@ -4,7 +4,8 @@ import type { SectorLabel } from "../../types/project";
 import type { Send } from "../bridge";
 import type { ViewportControls } from "../viewport/viewport";
 
-import type { ScreenPoint, View } from "../viewport/view";
+import type { SnapFinder } from "../snapping";
+import { toScreen, type ScreenPoint, type View } from "../viewport/view";
 import type { DragTarget } from "../gestures/presses";
 import { crosses, distanceToLine } from "../geometry/distance";
 import { pixelDistance } from "../geometry/lines";
@@ -26,7 +27,7 @@ import { HANDLE_TARGET } from "./handle";
 import { createDraggedSite } from "./draggedSite";
 import { pinBox, pinTarget } from "./pin";
 import { createPlaces } from "./places";
-import { isOnMap } from "./shapes";
+import { isOnMap, startOf } from "./shapes";
 import { createSlidingPane, type DrawArea } from "./slidingPane";
 import "./site.css";
 import { createPanes } from "./panes";
@@ -34,6 +35,7 @@ import { createAnnotations, type ScreenSite } from "./annotations";
 
 const LINE_REACH_PX = 22;
 const LABEL_REACH_PX = 9;
+const MARK_REACH_PX = 26;
 const LINE_WIDTH_PX = 6;
 
 export type SiteLayer = ReturnType<typeof createSiteLayer>;
@@ -42,6 +44,7 @@ export type SiteLayer = ReturnType<typeof createSiteLayer>;
 export function createSiteLayer(
   element: HTMLElement,
   viewport: ViewportControls,
+  snapAt: SnapFinder,
   send: Send,
 ) {
   const panes = createPanes(element);
@@ -51,7 +54,7 @@ export function createSiteLayer(
   const annotate = createAnnotations(panes);
   const pane = createSlidingPane(panes.root, trace);
   const site = createDraggedSite(redraw);
-  const dragTargets = createDragTargets(viewport, site, send);
+  const dragTargets = createDragTargets(viewport, site, snapAt, send);
 
   let drawn: DrawnSite;
   let visible: ScreenSite;
@@ -87,7 +90,8 @@ export function createSiteLayer(
       site: shownSite(),
       drag: site.drag(),
       space: currentSpace(),
-
+      units: layout.units,
+      marks: places.marksOn(view),
       view,
       slide,
       drawn,
@@ -99,15 +103,28 @@ export function createSiteLayer(
     arrange(view, pane.retrace(view));
   }
 
+  const antennasAt = (at: ScreenPoint) =>
+    visible.antennas
+      .map((antenna) => ({ ...antenna, gap: pixelDistance(antenna.at, at) }))
+      .filter(({ gap }) => gap <= MARK_REACH_PX)
+      .sort((a, b) => a.gap - b.gap);
+
   function dragTargetAt(at: ScreenPoint): DragTarget | null {
     const current = site.current();
     if (!current) return null;
-    const { centre, sectors, selected, locked } = current;
+    const { centre, sectors, selected, locked, movingAntenna } = current;
+    const antenna = antennasAt(at).find(
+      ({ label }) => !locked && label === (movingAntenna ?? selected),
+    );
+    const antennaTarget = antenna
+      ? dragTargets.antenna(current, antenna)
+      : null;
+    if (movingAntenna) return antennaTarget;
     const { tip, handle } = visible;
     const sector = sectors.find(({ label }) => label === selected);
     if (sector && handle && contains(rectAround(handle, HANDLE_TARGET), at))
-      return dragTargets.handle(centre, sector, handle);
-    if (!tip || !contains(pinTarget(tip), at)) return null;
+      return dragTargets.handle(startOf(current, sector.label), sector, handle);
+    if (!tip || !contains(pinTarget(tip), at)) return antennaTarget;
     return locked ? dragTargets.lockedPin() : dragTargets.pin(centre, tip);
   }
 
@@ -120,6 +137,8 @@ export function createSiteLayer(
     if (labelled) return labelled.label;
     // Every line meets at the tower, so a tap there means none of them.
     if (tip && pixelDistance(tip, at) < LINE_REACH_PX) return null;
+    const [antenna] = antennasAt(at);
+    if (antenna) return antenna.label;
     const [nearest] = sectors
       .map(({ label, line, extension }) => ({
         label,
@@ -142,7 +161,21 @@ export function createSiteLayer(
     sectorAt,
     lines,
     freeSpace: currentSpace,
-    selected: () => site.current()?.selected,
+    current: shownSite,
+    fix: places.fix,
+    isOnFix(at: ScreenPoint) {
+      const fix = places.fix();
+      return (
+        fix !== null &&
+        pixelDistance(toScreen(viewport.view(), fix), at) <= MARK_REACH_PX
+      );
+    },
+    showsLine: (label: SectorLabel) =>
+      visible.sectors.some(
+        (sector) =>
+          sector.label === label &&
+          sector.line.length + sector.extension.length > 0,
+      ),
     isOnPin: (at: ScreenPoint) =>
       visible.tip !== null &&
       contains(grown(pinBox(visible.tip), LABEL_REACH_PX), at),

@@ -1,53 +1,37 @@
-import type { LatLon } from "../../types/geo";
-import type {
-  FootprintOverlay,
-  ItemRef,
-  MarkerOverlay,
-} from "../../types/overlays";
+import type { FootprintOverlay, MarkerOverlay } from "../../types/overlays";
 import type { Send } from "../bridge";
-import { type ScreenPoint, type View } from "../viewport/view";
+import { toScreen } from "../viewport/view";
 import { paintFootprint, paintIcon } from "../items/paint";
 import { clipOutline } from "../geometry/clip";
 import { contains } from "../geometry/rects";
 import { paintName, paintRings, windowOf } from "./paint";
+import type { ToolShape } from "./toolShape";
 
 const MARKER_RING_RADIUS = 21;
-
-/** The marker or footprint being edited, as points that a finger can move. */
-export interface SelectedItem {
-  ref: ItemRef;
-  points: LatLon[];
-  paint(
-    context: CanvasRenderingContext2D,
-    view: View,
-    points: ScreenPoint[],
-  ): void;
-  onDrop(index: number, point: LatLon): void;
-  onLongPress?(index: number): void;
-}
 
 export const selectedMarker = (
   { id, type, label, lat, lon }: MarkerOverlay,
   send: Send,
-): SelectedItem => ({
+): ToolShape => ({
   ref: { group: "markers", id },
   points: [{ lat, lon }],
-  paint(context, _view, [at]) {
-    if (!at) return;
+  paint(context, view, [place]) {
+    const at = toScreen(view, place!);
     paintRings(context, [at], MARKER_RING_RADIUS);
     paintIcon(context, type, at.x, at.y);
     paintName(context, label.trim(), at, MARKER_RING_RADIUS + 5);
   },
-  onDrop: (_index, point) => send({ type: "markerDrag", id, point }),
+  onDrop: ({ point }) => send({ type: "markerDrag", id, point }),
 });
 
 export const selectedFootprint = (
   { id, corners, highlighted }: FootprintOverlay,
   send: Send,
-): SelectedItem => ({
+): ToolShape => ({
   ref: { group: "footprints", id },
   points: corners,
-  paint(context, view, points) {
+  paint(context, view, places) {
+    const points = places.map((place) => toScreen(view, place));
     const window = windowOf(view);
     paintFootprint(context, clipOutline(points, window), highlighted);
     paintRings(
@@ -55,6 +39,6 @@ export const selectedFootprint = (
       points.filter((at) => contains(window, at)),
     );
   },
-  onDrop: (index, point) => send({ type: "cornerDrag", id, index, point }),
+  onDrop: ({ index, point }) => send({ type: "cornerDrag", id, index, point }),
   onLongPress: (index) => send({ type: "cornerLongPress", id, index }),
 });

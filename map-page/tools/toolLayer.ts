@@ -3,22 +3,16 @@ import type { Overlays } from "../../types/overlays";
 import { MIN_CORNERS } from "../../types/project";
 import type { Send } from "../bridge";
 import type { ViewportControls } from "../viewport/viewport";
-import {
-  fromScreen,
-  toScreen,
-  type ScreenPoint,
-  type View,
-} from "../viewport/view";
+import { fromScreen, toScreen, type ScreenPoint } from "../viewport/view";
 import { PIXEL_RATIO } from "../tiles/repaint";
 import { presence } from "../dom";
 import type { DragTarget } from "../gestures/presses";
 import { pixelDistance, shifted } from "../geometry/lines";
-import {
-  selectedFootprint,
-  selectedMarker,
-  type SelectedItem,
-} from "./selectedItem";
-import { measureGuide, outlineGuide, type Guide } from "./guides";
+import { selectedFootprint, selectedMarker } from "./selectedItem";
+import type { SnapFinder } from "../snapping";
+import { outlineGuide, type Guide } from "./guides";
+import { measureLine } from "./measureLine";
+import type { DraggedPoint, ToolShape } from "./toolShape";
 import { paintDeleteMark } from "./paint";
 
 const REACH_PX = 26;
@@ -29,30 +23,31 @@ export type ToolLayer = ReturnType<typeof createToolLayer>;
 export function createToolLayer(
   element: HTMLElement,
   viewport: ViewportControls,
+  snapAt: SnapFinder,
   send: Send,
 ) {
   const canvas = document.createElement("canvas");
   const context = canvas.getContext("2d")!;
   const show = presence(element, canvas);
-  const guides: Partial<Record<"measure" | "outline", Guide | null>> = {};
-  const items: Partial<Record<"marker" | "footprint", SelectedItem | null>> =
-    {};
+  let guide: Guide | null = null;
+  const items: Partial<
+    Record<"marker" | "footprint" | "measure", ToolShape | null>
+  > = {};
   /** Kept apart from the item, so that an update from the app never moves what is under the finger. */
-  let dragged: { index: number; point: LatLon } | null = null;
+  let dragged: DraggedPoint | null = null;
 
   /** The corner that lifting the finger would delete. */
   let heldCorner: LatLon | undefined;
 
-  const selected = () => items.marker ?? items.footprint;
+  const selected = () => items.marker ?? items.footprint ?? items.measure;
 
-  const screenPoints = (view: View, { points }: SelectedItem) =>
+  const placesOf = ({ points }: ToolShape) =>
     points.map((point, index) =>
-      toScreen(view, index === dragged?.index ? dragged.point : point),
+      index === dragged?.index ? dragged.point : point,
     );
 
   function draw(view = viewport.view()) {
     const item = selected();
-    const guide = guides.measure ?? guides.outline;
     show(Boolean(item ?? guide));
     if (!item && !guide) return;
 
@@ -66,14 +61,16 @@ export function createToolLayer(
     context.setTransform(PIXEL_RATIO, 0, 0, PIXEL_RATIO, 0, 0);
     context.clearRect(0, 0, view.width, view.height);
     guide?.(context, view);
-    item?.paint(context, view, screenPoints(view, item));
+    item?.paint(context, view, placesOf(item), dragged);
     if (heldCorner) paintDeleteMark(context, toScreen(view, heldCorner));
   }
 
   function handleAt(at: ScreenPoint) {
     const item = selected();
     if (!item) return null;
-    const [nearest] = screenPoints(viewport.view(), item)
+    const view = viewport.view();
+    const [nearest] = placesOf(item)
+      .map((place) => toScreen(view, place))
       .map((from, index) => ({
         item,
         index,
@@ -94,15 +91,20 @@ export function createToolLayer(
     const handle = handleAt(at);
     if (!handle) return null;
     const { item, index, from } = handle;
-    const after = (travel: ScreenPoint) =>
-      fromScreen(viewport.view(), shifted(from, travel));
+    function after(travel: ScreenPoint): DraggedPoint {
+      const to = shifted(from, travel);
+      const snap = item.snaps && snapAt(to, "measureDrag");
+      const point = snap?.point ?? fromScreen(viewport.view(), to);
+      return { index, point, snap };
+    }
     return {
-      onMove: (travel) => dragTo({ index, point: after(travel) }),
+      onMove: (travel) => dragTo(after(travel)),
       onCancel: () => dragTo(null),
       onDrop(travel) {
         // It stays where it was dropped while the app takes the edit up.
-        item.points[index] = after(travel);
-        item.onDrop(index, after(travel));
+        const dropped = after(travel);
+        item.points[index] = dropped.point;
+        item.onDrop(dropped);
         dragTo(null);
       },
       ...(item.onLongPress && {
@@ -122,7 +124,8 @@ export function createToolLayer(
   viewport.addDragTargets(dragTargetAt);
 
   return {
-    selectedId: () => selected()?.ref.id,
+    selectedId: () => selected()?.ref?.id,
+    isMeasuring: () => Boolean(items.measure),
     itemAt: (at: ScreenPoint) => handleAt(at)?.item.ref ?? null,
     update({
       measure,
@@ -131,9 +134,8 @@ export function createToolLayer(
       selectedFootprint: footprint,
     }: Overlays) {
       if (measure !== undefined)
-        guides.measure = measure && measureGuide(measure);
-      if (outline !== undefined)
-        guides.outline = outline && outlineGuide(outline);
+        items.measure = measure && measureLine(measure, send);
+      if (outline !== undefined) guide = outline && outlineGuide(outline);
       if (marker !== undefined)
         items.marker = marker && selectedMarker(marker, send);
       if (footprint !== undefined)

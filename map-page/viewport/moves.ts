@@ -1,6 +1,6 @@
 import { clamp } from "es-toolkit";
 import type { LatLon } from "../../types/geo";
-import { MAX_ZOOM, MIN_ZOOM } from "../../utils/geo/mapLimits";
+import { MAX_ZOOM, MIN_ZOOM, SITE_ZOOM } from "../../utils/geo/mapLimits";
 import { pixelDistance } from "../geometry/lines";
 import {
   clearMiddle,
@@ -29,24 +29,35 @@ interface Request {
   isCovered(): boolean;
   /** A resize ends a fit, since a keyboard must not change the zoom. */
   isFit?: true;
+  /** The place that it keeps in the middle as that moves. */
+  followed?(): LatLon | null;
 }
 
 interface MoveContext {
   deepestZoomAt(point: LatLon): Promise<number>;
   freeSpace(): FreeSpace;
+  onFollowEnded(): void;
 }
 
 /** A place this near a control is as good as covered. */
 const PLACE_REACH_PX = 16;
+/** A fix wanders, and the map need not. */
+const FOLLOW_SLACK_PX = 24;
 
 /** The moves that the app asks for. Each happens at once, and the newest always wins. */
 export function createMoves(
   viewport: ViewportControls,
-  { deepestZoomAt, freeSpace }: MoveContext,
+  { deepestZoomAt, freeSpace, onFollowEnded }: MoveContext,
 ) {
   let request: Request | null = null;
   let deepestZoom = MAX_ZOOM;
   let size = viewport.view();
+
+  function setRequest(next: Request | null) {
+    const hasEnded = request?.followed && !next?.followed;
+    request = next;
+    if (hasEnded) onFollowEnded();
+  }
 
   const hasSize = ({ width, height } = viewport.view()) =>
     width > 0 && height > 0;
@@ -68,6 +79,8 @@ export function createMoves(
 
   /** Steps back out if the imagery there turns out to end sooner. */
   async function showWithinImagery(next: Request) {
+    setRequest(next);
+    // Measuring must not carry it out.
     request = null;
     viewport.measure();
     request = next;
@@ -81,14 +94,14 @@ export function createMoves(
   }
 
   function showExactly({ centre, zoom }: ViewTarget) {
-    request = null;
+    setRequest(null);
     viewport.moveTo(centre, zoom);
   }
 
   /** Keeps a place where it is on the screen while that is clear, and otherwise centres it. */
   function keepInView(place: LatLon) {
     const first = toScreen(viewport.view(), place);
-    request = {
+    setRequest({
       isCovered: () => isCovered(place),
       choose() {
         const view = viewport.view();
@@ -97,10 +110,45 @@ export function createMoves(
           ? null
           : putting(place, at, view.zoom);
       },
-    };
+    });
   }
 
-  viewport.onTouch(() => (request = null));
+  let awaitsFirstFix = false;
+
+  /** Call with each fix. The first zooms in, and later ones only pan. */
+  function keepUp() {
+    const place = request?.followed?.();
+    if (!request || !place) return;
+    if (awaitsFirstFix) void showWithinImagery(request);
+    else if (
+      pixelDistance(toScreen(viewport.view(), place), middle()) >
+      FOLLOW_SLACK_PX
+    )
+      carryOut();
+    awaitsFirstFix = false;
+  }
+
+  function follow(followed: () => LatLon | null) {
+    awaitsFirstFix = true;
+    setRequest({
+      followed,
+      choose(deepest) {
+        const place = followed();
+        const least = awaitsFirstFix ? SITE_ZOOM : MIN_ZOOM;
+        const zoom = Math.max(viewport.view().zoom, least);
+        return (
+          place && putting(withinMap(place), middle(), Math.min(zoom, deepest))
+        );
+      },
+      isCovered() {
+        const place = followed();
+        return place !== null && isCovered(place);
+      },
+    });
+    keepUp();
+  }
+
+  viewport.onTouch(() => setRequest(null));
   viewport.onFrame((view) => {
     const before = size;
     size = view;
@@ -118,6 +166,8 @@ export function createMoves(
   return {
     showExactly,
     keepInView,
+    follow,
+    keepUp,
     showPlace: ({ centre, zoom }: ViewTarget) =>
       showWithinImagery({
         choose: (deepest) =>
@@ -130,15 +180,18 @@ export function createMoves(
       keepInView(withinMap(place));
       carryOut();
     },
-    /** About a place, which keeps its spot on the screen, or else about the middle. */
+    /** About the followed fix or this place, which keeps its spot on the screen, or else about the middle. */
     zoomBy(levels: number, about: LatLon | undefined) {
       const view = viewport.view();
       const zoom = clamp(Math.round(view.zoom) + levels, MIN_ZOOM, MAX_ZOOM);
-      showExactly(
-        about
-          ? putting(about, toScreen(view, about), zoom)
-          : { centre: centreOf(view), zoom },
-      );
+      const followed = request?.followed?.();
+      const anchor = followed ?? about;
+      const target = anchor
+        ? putting(anchor, toScreen(view, anchor), zoom)
+        : { centre: centreOf(view), zoom };
+      if (!followed) return showExactly(target);
+      deepestZoom = MAX_ZOOM;
+      viewport.moveTo(target.centre, zoom);
     },
     /** Call when the app's controls have changed. */
     uncover() {

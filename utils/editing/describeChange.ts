@@ -2,9 +2,8 @@ import type { Draft } from "../../types/draft";
 import type { LatLon } from "../../types/geo";
 import type { SectorLabel } from "../../types/project";
 import type { Units } from "../../types/settings";
-import { compassPoint, formatAzimuth } from "../geo/angles";
-import { bearingDeg, distanceM } from "../geo/geodesy";
-import { formatDistance } from "../geo/units";
+import { formatAzimuth } from "../geo/angles";
+import { describeAntenna, formatOffset, offsetTo } from "../geo/antenna";
 import type { Edit } from "./edits";
 
 export interface Change {
@@ -30,10 +29,8 @@ const describeTurns = (before: Draft, after: Draft, labels: SectorLabel[]) =>
 
 /** "10 m SE", or null if it is the same place. */
 function describeMove(from: LatLon, to: LatLon, units: Units) {
-  const bearing = bearingDeg(from, to);
-  return bearing === null
-    ? null
-    : `${formatDistance(distanceM(from, to), units)} ${compassPoint(bearing)}`;
+  const offset = offsetTo(from, to);
+  return offset && formatOffset(offset, units);
 }
 
 /** What an edit did, or null for one that needs no words. */
@@ -46,6 +43,11 @@ export function describeChange(
       const move =
         before.centre && describeMove(before.centre, edit.centre, units);
       return move && `Moved ${move}`;
+    }
+    case "moveAntenna": {
+      const { antennaOffset } = after.sectors[edit.label];
+      const place = describeAntenna(edit.label, antennaOffset, units);
+      return edit.isOnCorner ? `${place}, on a corner` : place;
     }
     case "aimSector":
       return describeTurns(before, after, [edit.label]);

@@ -48,7 +48,7 @@ function fieldAt(key: FieldKey): FieldAccess {
       set: (draft, value) => withMarker(draft, id, { [part]: value }),
     };
   }
-  if (key === "name" || key === "notes") {
+  if (key === "name" || key === "notes" || key === "lineLengthM") {
     return {
       format: siteFormats[key],
       get: (draft) => draft[key],

@@ -4,6 +4,7 @@ import type { LatLon } from "../../types/geo";
 import type { MapLayer, SectorLabel } from "../../types/project";
 import type { Units } from "../../types/settings";
 import { roundAzimuth } from "../geo/angles";
+import { offsetTo } from "../geo/antenna";
 import { enterText, setField, withSector } from "./draftFields";
 import { applyFootprintEdit, type FootprintEdit } from "./footprintEdits";
 import { applyMarkerEdit, type MarkerEdit } from "./markerEdits";
@@ -13,6 +14,12 @@ export type Edit =
   | { type: "moveTower"; centre: LatLon }
   | { type: "enterText"; field: FieldKey; text: string; units: Units }
   | { type: "aimSector"; label: SectorLabel; azimuthDeg: number }
+  | {
+      type: "moveAntenna";
+      label: SectorLabel;
+      to: LatLon | "pin";
+      isOnCorner?: boolean;
+    }
   | { type: "toggleSector"; label: SectorLabel }
   | { type: "spaceEvenly" }
   | { type: "chooseLayer"; layer: MapLayer }
@@ -22,6 +29,14 @@ export type Edit =
 
 const aim = (draft: Draft, label: SectorLabel, azimuthDeg: number) =>
   setField(draft, `${label}.azimuthDeg`, roundAzimuth(azimuthDeg));
+
+function moveAntenna(draft: Draft, label: SectorLabel, to: LatLon | "pin") {
+  const antennaOffset =
+    to === "pin" || !draft.centre ? null : offsetTo(draft.centre, to);
+  return isEqual(antennaOffset, draft.sectors[label].antennaOffset)
+    ? draft
+    : withSector(draft, label, { antennaOffset });
+}
 
 function spaceEvenly(draft: Draft): Draft {
   const first = aimOf(draft, "S1");
@@ -51,6 +66,8 @@ export function applyEdit(
       return enterText(draft, edit.field, edit.text, edit.units, earlier);
     case "aimSector":
       return aim(draft, edit.label, edit.azimuthDeg);
+    case "moveAntenna":
+      return moveAntenna(draft, edit.label, edit.to);
     case "toggleSector":
       return withSector(draft, edit.label, {
         visible: !draft.sectors[edit.label].visible,

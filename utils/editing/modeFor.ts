@@ -3,6 +3,13 @@ import type { Mode } from "../../types/editor";
 
 export const IDLE: Mode = { kind: "idle" };
 
+export const startMeasuring = (isPlaced: boolean): Mode => ({
+  kind: "measure",
+  A: { kind: "site", on: "pin" },
+  B: null,
+  next: isPlaced ? "B" : "A",
+});
+
 export type PanelMode = Exclude<Mode, { kind: "idle" | "placeTower" }>;
 
 /** Whether the tool takes the sectors' place in the panel. */

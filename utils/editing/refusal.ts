@@ -4,6 +4,7 @@ import {
   MAX_CORNERS,
   MAX_MARKERS,
   MIN_CORNERS,
+  RANGES,
 } from "../../types/project";
 import { enclosesArea } from "../geo/outline";
 import { applyEdit, type Edit } from "./edits";
@@ -23,6 +24,12 @@ function flattens(draft: Draft, edit: Edit & { id: string }) {
 /** Why an edit would leave a project that cannot be saved or seen, or null if it is allowed. */
 export function refusalOf(draft: Draft, edit: Edit): string | null {
   switch (edit.type) {
+    case "moveAntenna": {
+      const { antennaOffset } = applyEdit(draft, edit).sectors[edit.label];
+      return (antennaOffset?.distanceM ?? 0) > RANGES.antennaDistanceM.max
+        ? LIMIT_MESSAGES.antenna
+        : null;
+    }
     case "addMarker":
       return draft.markers.length >= MAX_MARKERS
         ? LIMIT_MESSAGES.markers

@@ -1,3 +1,4 @@
+import { mapValues } from "es-toolkit";
 import type { Draft } from "../../types/draft";
 import type { SectorOverlay } from "../../types/overlays";
 import { SECTOR_LABELS, type SectorLabel } from "../../types/project";
@@ -23,11 +24,14 @@ export const AIM_CELLS: AimCell[] = SECTOR_LABELS.flatMap((label) =>
 type Sectors = Pick<Draft, "sectors" | "lineLengthM"> &
   Partial<Pick<Draft, "invalid">>;
 
-/** The first rule that a sector's azimuth, beamwidth or length breaks. */
+/** The first rule that a sector's azimuth, beamwidth or length breaks, be that the project's length. */
 export const aimProblem = (site: Sectors, label: SectorLabel) =>
   AIM_FIELDS.map((field) => site.invalid?.[`${label}.${field}`]?.problem).find(
     Boolean,
-  );
+  ) ??
+  (site.sectors[label].lineLengthM === null
+    ? site.invalid?.lineLengthM?.problem
+    : undefined);
 
 /** Where a sector points. None while a field is invalid: typing 400 passes through 40. */
 export function aimOf(site: Sectors, label: SectorLabel): SectorOverlay | null {
@@ -45,3 +49,16 @@ export const drawnSectors = (site: Sectors): SectorOverlay[] =>
   SECTOR_LABELS.flatMap(
     (label) => (site.sectors[label].visible && aimOf(site, label)) || [],
   );
+
+/** A hidden sector's antenna shows only while it is being moved. */
+export const drawnAntennas = (site: Sectors, moving: SectorLabel | null) =>
+  mapValues(site.sectors, ({ visible, antennaOffset }, label) =>
+    visible || label === moving ? antennaOffset : null,
+  );
+
+/** The beamwidth that a sector with none is offered, which is S1's. */
+export const offeredBeamwidth = (site: Sectors, label: SectorLabel) =>
+  site.sectors[label].beamwidthDeg === null &&
+  !site.invalid?.["S1.beamwidthDeg"]
+    ? site.sectors.S1.beamwidthDeg
+    : null;

@@ -95,6 +95,7 @@ export const siteFormats = {
     write: String,
   },
   notes: textFormat("Notes", MAX_LENGTHS.notes),
+  lineLengthM: lengthFormat("Project line length", RANGES.lineLengthM),
 };
 
 export const markerFormats = {

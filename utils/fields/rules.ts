@@ -5,12 +5,17 @@ import {
   MAX_LENGTHS,
   MAX_MARKERS,
   MIN_CORNERS,
+  RANGES,
   type Range,
 } from "../../types/project";
+import { inUnits } from "../geo/units";
 
 // Rules for new input. Stored data never meets them, so they may be stricter than its schema.
 
+const ANTENNA_M = RANGES.antennaDistanceM.max;
+
 export const LIMIT_MESSAGES = {
+  antenna: `An antenna can be at most ${ANTENNA_M.toLocaleString("en-US")} m (${Math.floor(inUnits(ANTENNA_M, "ft")).toLocaleString("en-US")} ft) from the pin`,
   markers: `A project can have at most ${MAX_MARKERS} markers`,
   corners: `A project can have at most ${MAX_CORNERS.toLocaleString("en-US")} footprint corners`,
   footprint: `A footprint needs at least ${MIN_CORNERS} corners`,

@@ -18,3 +18,7 @@ export function formatDistance(metres: number, units: Units): string {
 
 export const formatAccuracy = (metres: number | null, units: Units) =>
   metres === null ? "accuracy unknown" : `±${formatDistance(metres, units)}`;
+
+/** So that a line never breaks between a number and its unit or hemisphere. */
+export const withUnbrokenUnits = (text: string) =>
+  text.replace(/([\d°]) (?=(?:k?m|ft|mi|[NSEW])\b)/g, "$1\u00a0");

@@ -9,7 +9,7 @@ import {
   timeSchema,
 } from "../../types/project";
 import { clipText } from "../clipText";
-import { sectorFormats } from "../fields/fieldFormats";
+import { sectorFormats, siteFormats } from "../fields/fieldFormats";
 import { FORMAT, knownFormat } from "./migrate";
 import { decodeParts, encodePart, type PartIndex } from "./parts";
 import { workPartKey } from "./storedKeys";
@@ -20,7 +20,7 @@ import { workPartKey } from "./storedKeys";
 const MAX_INVALID_TEXT = 20_000;
 
 const FIELD_KEY = new RegExp(
-  `^(name|notes|(${SECTOR_LABELS.join("|")})\\.(${Object.keys(sectorFormats).join("|")})|marker\\.[\\w-]+\\.(label|note))$`,
+  `^(${Object.keys(siteFormats).join("|")}|(${SECTOR_LABELS.join("|")})\\.(${Object.keys(sectorFormats).join("|")})|marker\\.[\\w-]+\\.(label|note))$`,
 );
 
 const draftFields = {

@@ -60,7 +60,7 @@ test("acceptance 4: from 0,0 to 0,1 is 90.0° and 111 km, and applies to S1", as
     .toBeCloseTo(90, 1);
 });
 
-test("the chips choose which point a tap sets, and the nearest sector is told from the tower", async ({
+test("the chips choose which point a tap sets, and the nearest sector is told from A", async ({
   app,
   fingers,
 }) => {
@@ -75,7 +75,9 @@ test("the chips choose which point a tap sets, and the nearest sector is told fr
   await app.tap("Set point A");
   await fingers.tap(from(tip, -40, -100));
   await expect(app.text(/^90\.0° true · 7\d m/)).toBeVisible();
-  await expect(app.text(/^S1 is 11\.\d° right of B/)).toBeVisible();
+  await expect(
+    app.text(/^Aimed from A, S2 is 30\.0° right of B/),
+  ).toBeVisible();
   await expect(app.text("5 m of position error")).toBeVisible();
 });
 
