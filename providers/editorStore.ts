@@ -65,6 +65,15 @@ export const hasUnsavedChanges = (state: EditorState) =>
 
 const DRAG_STEP = "drag";
 
+/** The draft as it was before the drag or the typing that is going on. */
+const draftBefore = (
+  { history: { openStep, present } }: EditorState,
+  step: string | undefined,
+) => (openStep && openStep.name === step ? openStep.before.present : present);
+
+export const draftBeforeDrag = (state: EditorState) =>
+  draftBefore(state, DRAG_STEP);
+
 export function createEditor({ projectId, saved, recovered }: OpenedProject) {
   const first = recovered ? { ...saved, ...recovered } : saved;
   const store = createStore<EditorState>(() => ({
@@ -91,14 +100,6 @@ export function createEditor({ projectId, saved, recovered }: OpenedProject) {
     <Key extends keyof EditorState>(key: Key) =>
     (value: EditorState[Key]) =>
       store.setState({ [key]: value });
-
-  /** The draft as it was before the drag or the typing that is going on. */
-  function draftBefore(step: string | undefined) {
-    const { openStep, present } = store.getState().history;
-    return openStep && openStep.name === step
-      ? openStep.before.present
-      : present;
-  }
 
   function changeHistory(change: (history: History<Draft>) => History<Draft>) {
     store.setState((state) => {
@@ -140,7 +141,7 @@ export function createEditor({ projectId, saved, recovered }: OpenedProject) {
   }
 
   function apply(edit: Edit, step?: string): Change {
-    const before = draftBefore(step);
+    const before = draftBefore(store.getState(), step);
     const after = applyEdit(draft(), edit, [before, store.getState().saved]);
     changeHistory((history) => record(history, after, step));
     return { edit, before, after: draft() };

@@ -20,6 +20,7 @@ export interface MapState {
   viewAtStart: MapView | null;
   imagery: ImageryStatus;
   blocked: MessageOf<"hostBlocked"> | null;
+  towerWarning: string | null;
 }
 
 export interface MapFrameHandle {
@@ -36,6 +37,7 @@ export function createMapLink() {
     viewAtStart: null,
     imagery: { state: "loading" },
     blocked: null,
+    towerWarning: null,
   }));
   const listeners = new Set<(message: FromPage) => void>();
   let frame: MapFrameHandle | null = null;

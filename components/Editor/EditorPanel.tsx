@@ -45,8 +45,10 @@ export function EditorPanel() {
       hidden={typingIn === "search" && !isLandscape}
     >
       {!isShrunk && <Toolbar />}
-      <PanelContent key={tool?.kind ?? String(folded)}>
+      <PanelContent key={String(folded)}>
         <CuedScrollView
+          // Each tool starts at its top.
+          key={tool?.kind === "editMarker" ? "placeMarker" : tool?.kind}
           style={isSheetOpen && tool && { maxHeight: minHeight }}
           contentContainerStyle={[styles.content, isSheetOpen && { minHeight }]}
         >

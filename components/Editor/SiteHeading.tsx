@@ -1,10 +1,12 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { useDraft } from "../../providers/EditorProvider";
+import { useDraft, useEditor } from "../../providers/EditorProvider";
 import { useAppTheme } from "../ui/theme";
 import { copyText } from "../../services/clipboard";
 import { toasts } from "../../services/toasts";
 
+import type { LatLon } from "../../types/geo";
 import { formatCoordinates } from "../../utils/geo/formatCoordinates";
 import { SiteGround } from "../Elevation/SiteGround";
 import { SpaceEvenlyButton } from "../Sectors/SpaceEvenlyButton";
@@ -13,7 +15,7 @@ import { Touchable } from "../ui/Touchable";
 import { LockButton } from "./LockButton";
 import { SiteName } from "./SiteName";
 
-export function SiteHeading() {
+export const SiteHeading = memo(function SiteHeading() {
   return (
     <View style={styles.heading}>
       <NameAndPlace />
@@ -21,33 +23,39 @@ export function SiteHeading() {
       <LockButton />
     </View>
   );
-}
+});
 
-async function copy(coordinates: string) {
-  if (await copyText(coordinates)) toasts.tell("Coordinates copied");
+async function copy(centre: LatLon | null) {
+  if (centre && (await copyText(formatCoordinates(centre))))
+    toasts.tell("Coordinates copied");
   else toasts.warn("The coordinates could not be copied");
 }
 
 function NameAndPlace() {
-  const muted = { color: useAppTheme().colors.onSurfaceVariant };
-
-  const coordinates = useDraft(
-    ({ centre }) => centre && formatCoordinates(centre),
-  );
-
+  const editor = useEditor();
+  const isPlaced = useDraft((draft) => draft.centre !== null);
   return (
     <Touchable
-      disabled={!coordinates}
+      disabled={!isPlaced}
       accessibilityHint="Copies the coordinates"
-      onPress={() => coordinates && void copy(coordinates)}
+      onPress={() => void copy(editor.draft().centre)}
       style={styles.place}
     >
       <SiteName />
-      <Text variant="bodySmall" style={[styles.coordinates, muted]}>
-        {coordinates ?? "No tower centre yet"}
-      </Text>
+      <Coordinates />
       <SiteGround />
     </Touchable>
+  );
+}
+
+/** All that a drag of the pin redraws. */
+function Coordinates() {
+  const color = useAppTheme().colors.onSurfaceVariant;
+  const text = useDraft(({ centre }) => centre && formatCoordinates(centre));
+  return (
+    <Text variant="bodySmall" style={[styles.coordinates, { color }]}>
+      {text ?? "No tower centre yet"}
+    </Text>
   );
 }
 

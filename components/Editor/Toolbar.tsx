@@ -39,17 +39,26 @@ const SCREENS = [
   { label: "Details", icon: "text-box-outline", path: "details" },
 ] as const;
 
-export const Toolbar = memo(function Toolbar() {
+/** It follows its own state, so that a change of tool redraws two buttons and not seven. */
+function ToolToggle({ label, icon, start }: Tool) {
   const editor = useEditor();
+  const isPlaced = useDraft((draft) => draft.centre !== null);
+  const mode = start(isPlaced);
+  const isActive = useEditorState((state) => state.mode.kind === mode.kind);
+  return (
+    <ToolButton
+      icon={icon}
+      label={label}
+      active={isActive}
+      style={styles.button}
+      onPress={() => editor.switchTool(isActive && isPlaced ? IDLE : mode)}
+    />
+  );
+}
+
+export const Toolbar = memo(function Toolbar() {
   const { colors } = useAppTheme();
   const projectId = useEditorState((state) => state.projectId);
-  const activeKind = useEditorState((state) => state.mode.kind);
-  const isPlaced = useDraft((draft) => draft.centre !== null);
-
-  function toggle(tool: Tool) {
-    const mode = tool.start(isPlaced);
-    editor.switchTool(mode.kind === activeKind && isPlaced ? IDLE : mode);
-  }
 
   return (
     <View
@@ -57,14 +66,7 @@ export const Toolbar = memo(function Toolbar() {
       style={[styles.toolbar, { borderColor: colors.outlineVariant }]}
     >
       {TOOLS.map((tool) => (
-        <ToolButton
-          key={tool.label}
-          icon={tool.icon}
-          label={tool.label}
-          active={tool.start(isPlaced).kind === activeKind}
-          style={styles.button}
-          onPress={() => toggle(tool)}
-        />
+        <ToolToggle key={tool.label} {...tool} />
       ))}
       {SCREENS.map(({ label, icon, path }) => (
         <ToolButton

@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
 import { useElevationFiles } from "../../hooks/elevation/useElevationFiles";
@@ -11,8 +10,8 @@ import { useAppTheme } from "../ui/theme";
 
 const BLANK_LINE = "\u00a0";
 
-/** The ground's height at the tower centre. Its parent is redrawn in every frame of a drag. */
-export const SiteGround = memo(function SiteGround() {
+/** The ground's height at the tower centre.  */
+export function SiteGround() {
   const color = useAppTheme().colors.onSurfaceVariant;
   const { units } = useSettings().settings;
   const isDragged = usePinDragged();
@@ -32,7 +31,7 @@ export const SiteGround = memo(function SiteGround() {
         : BLANK_LINE}
     </Text>
   );
-});
+}
 
 const styles = StyleSheet.create({
   line: { fontSize: 12, lineHeight: 14 },

@@ -21,8 +21,7 @@ import { MapCallout } from "./MapCallout";
 export function MapChrome() {
   const editor = useEditor();
   const link = useMapLink();
-  const save = useSave();
-  const isUnsaved = useEditorState(hasUnsavedChanges);
+
   const typingIn = useTypingIn();
   const hasNoRoom =
     useLandscape() && typingIn !== null && typingIn !== "search";
@@ -48,12 +47,7 @@ export function MapChrome() {
         <View style={styles.fill}>
           <SiteSearch onSearch={(text) => void search(text)} onChange={clear} />
         </View>
-        <MapButton
-          icon={isUnsaved ? "content-save" : "content-save-outline"}
-          label="Save"
-          filled={isUnsaved}
-          onPress={save}
-        />
+        <SaveButton />
       </Cover>
       <View style={[styles.fill, typingIn !== null && styles.hidden]}>
         <MapSides />
@@ -67,6 +61,19 @@ export function MapChrome() {
         )}
       </View>
     </>
+  );
+}
+
+function SaveButton() {
+  const save = useSave();
+  const isUnsaved = useEditorState(hasUnsavedChanges);
+  return (
+    <MapButton
+      icon={isUnsaved ? "content-save" : "content-save-outline"}
+      label="Save"
+      filled={isUnsaved}
+      onPress={save}
+    />
   );
 }
 

@@ -2,9 +2,11 @@ import { useMemo } from "react";
 import { useImagery } from "../../hooks/map/useImagery";
 import { useMapItems, useMapOverlay } from "../../hooks/map/useMapBridge";
 import { useMapTaps } from "../../hooks/map/useMapTaps";
+import { useMapViewport } from "../../hooks/map/useMapViewport";
 import { useRevealUndone } from "../../hooks/map/useRevealUndone";
 import { useSiteDrags } from "../../hooks/map/useSiteDrags";
-import { useDraft, useEditorState } from "../../providers/EditorProvider";
+import { useEditorState } from "../../providers/EditorProvider";
+import { draftBeforeDrag } from "../../providers/editorStore";
 import {
   footprintOverlay,
   markerOverlay,
@@ -13,7 +15,8 @@ import { drawnAntennas, drawnSectors } from "../../utils/editing/sectorAim";
 
 /** Keeps the page drawing the draft, and the draft following the finger. It renders nothing itself. */
 export function MapContent() {
-  const draft = useDraft((whole) => whole);
+  // The page draws a drag by itself, and needs only its result.
+  const draft = useEditorState(draftBeforeDrag);
   const selected = useEditorState((state) => state.selectedSector);
   const locked = useEditorState((state) => state.locked);
   const movingAntenna = useEditorState(({ mode }) =>
@@ -45,6 +48,8 @@ export function MapContent() {
   useMapTaps();
   useSiteDrags();
   useRevealUndone();
+  // Last, so that the page has the site by the time it is asked to fit it.
+  useMapViewport();
   return null;
 }
 

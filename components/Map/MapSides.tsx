@@ -1,14 +1,15 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { useNearbyTowers } from "../../hooks/map/useNearbyTowers";
+
 import { useEditorState } from "../../providers/EditorProvider";
-import { Notice } from "../ui/Notice";
+
 import { TOUCH_SIZE } from "../ui/theme";
 import { HistoryButtons } from "./HistoryButtons";
 import { COLUMN_WIDTH, CONTROL_GAP, Cover } from "./MapLayout";
 import { MapNotices } from "./MapNotices";
+import { NearbyTowers, TowerNotice } from "./NearbyTowers";
 import { NoticeStack } from "./NoticeStack";
-import { TowerCredit } from "./TowerCredit";
+
 import {
   FitSiteButton,
   LayersButton,
@@ -22,8 +23,7 @@ const VIEW_BUTTONS = [LayersButton, LocateButton, FitSiteButton].map(
 );
 
 /** Notices and edits on the left, and the view on the right. */
-export function MapSides() {
-  const { showsPublicTowers, towerWarning } = useNearbyTowers();
+export const MapSides = memo(function MapSides() {
   const [onRight, setOnRight] = useState(VIEW_BUTTONS.length);
   const onLeft = VIEW_BUTTONS.slice(onRight);
 
@@ -45,9 +45,7 @@ export function MapSides() {
       <View style={[styles.left, givesWay && styles.hidden]}>
         <NoticeStack>
           <MapNotices />
-          {towerWarning && (
-            <Notice icon="clock-alert-outline" text={towerWarning} />
-          )}
+          <TowerNotice />
         </NoticeStack>
         <View style={styles.wrapping}>
           {onLeft.map((button) => (
@@ -60,10 +58,10 @@ export function MapSides() {
         {VIEW_BUTTONS.slice(0, onRight)}
         <ZoomButtons />
       </Cover>
-      {showsPublicTowers && <TowerCredit />}
+      <NearbyTowers />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   sides: {

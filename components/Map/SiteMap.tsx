@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { useMapViewport } from "../../hooks/map/useMapViewport";
+
 import { useAppTheme } from "../ui/theme";
 import { MapChrome } from "./MapChrome";
 import { MapContent } from "./MapContent";
@@ -10,17 +10,17 @@ import { Terrain } from "./Terrain";
 
 export function SiteMap() {
   const { colors } = useAppTheme();
-  // Its effect runs after the children's, so the page has the site by the time it is asked to fit it.
-  useMapViewport();
+
   return (
     <View style={[styles.map, { backgroundColor: colors.surfaceVariant }]}>
       <MapFrame />
-      <MapContent />
       <Terrain />
       <StatusBarShade />
       <MapLayout>
         <MapChrome />
       </MapLayout>
+      {/* After the layout, which the page needs in order to fit the site. */}
+      <MapContent />
     </View>
   );
 }

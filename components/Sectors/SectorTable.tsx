@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from "react";
+import { memo, useRef, type ReactNode } from "react";
 import {
   Keyboard,
   StyleSheet,
@@ -23,7 +23,11 @@ import { SelectSectorChip } from "./SelectSectorChip";
 import { TypingBar } from "./TypingBar";
 
 /** S1 to S3, a row each. With `shrunkTo`, only that field's row shows, with Next and Done. */
-export function SectorTable({ shrunkTo }: { shrunkTo: AimCell | null }) {
+export const SectorTable = memo(function SectorTable({
+  shrunkTo,
+}: {
+  shrunkTo: AimCell | null;
+}) {
   const { colors } = useAppTheme();
   const isNarrow = usePanelWidth() < 372;
   const inputs = useRef(
@@ -74,7 +78,7 @@ export function SectorTable({ shrunkTo }: { shrunkTo: AimCell | null }) {
       )}
     </View>
   );
-}
+});
 
 type SectorRowProps = {
   label: SectorLabel;

@@ -1,7 +1,7 @@
 import type { PanelMode } from "../../utils/editing/modeFor";
 import { AntennaTool } from "./AntennaTool";
 import { DrawFootprintTool, EditFootprintTool } from "./FootprintTool";
-import { EditMarkerTool, PlaceMarkerTool } from "./MarkerTool";
+import { MarkerTool } from "./MarkerTool";
 import { MeasureTool } from "./MeasureTool";
 
 export function ActiveTool({ mode }: { mode: PanelMode }) {
@@ -11,9 +11,9 @@ export function ActiveTool({ mode }: { mode: PanelMode }) {
     case "measure":
       return <MeasureTool mode={mode} />;
     case "placeMarker":
-      return <PlaceMarkerTool markerType={mode.markerType} />;
+
     case "editMarker":
-      return <EditMarkerTool key={mode.id} id={mode.id} />;
+      return <MarkerTool mode={mode} />;
     case "drawFootprint":
       return <DrawFootprintTool />;
     case "editFootprint":

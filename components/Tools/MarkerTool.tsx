@@ -1,3 +1,4 @@
+import { Fragment, memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { useDraftField } from "../../hooks/editor/useDraftField";
@@ -6,6 +7,7 @@ import { useTypingIn } from "../../hooks/editor/useTypingIn";
 import { useDraft, useEditor } from "../../providers/EditorProvider";
 import { useSettings } from "../../providers/SettingsProvider";
 import type { Draft, FieldKey } from "../../types/draft";
+import type { Mode } from "../../types/editor";
 import { MARKER_TYPES, type MarkerType } from "../../types/project";
 import { describeMarkerBearing } from "../../utils/bearings/markerBearing";
 import { withUnbrokenUnits } from "../../utils/geo/units";
@@ -16,26 +18,9 @@ import { IconButton } from "../ui/IconButton";
 import { ToolButton } from "../ui/ToolButton";
 import { ToolPanel } from "./ToolPanel";
 
-export function PlaceMarkerTool({ markerType }: { markerType: MarkerType }) {
-  const editor = useEditor();
-  return (
-    <ToolPanel
-      hint={`Tap the map to place a marker: ${MARKER_LOOK[markerType].name}`}
-    >
-      <TypePicker
-        chosen={markerType}
-        onChoose={(chosen) =>
-          editor.switchTool({ kind: "placeMarker", markerType: chosen })
-        }
-      />
-      <Text variant="bodyMedium" style={styles.help}>
-        Search or GPS can place it too. Once it is placed, drag it to move it.
-      </Text>
-    </ToolPanel>
-  );
-}
+type MarkerMode = Extract<Mode, { kind: "placeMarker" | "editMarker" }>;
 
-const findMarker = (draft: Draft, id: string) =>
+const findMarker = (draft: Draft, id: string | null) =>
   draft.markers.find((marker) => marker.id === id);
 
 /** Apart from the panel, which need not redraw for each letter of the label. */
@@ -52,41 +37,52 @@ function SelectedMarker({ id }: { id: string }) {
   return null;
 }
 
-export function EditMarkerTool({ id }: { id: string }) {
+/** One tool places a marker and then edits it, so that adding one builds only its two fields. */
+export function MarkerTool({ mode }: { mode: MarkerMode }) {
   const editor = useEditor();
-  const isTyping = useTypingIn() === "toolField";
-  const type = useDraft((draft) => findMarker(draft, id)?.type);
   const { units } = useSettings().settings;
+  const isTyping = useTypingIn() === "toolField";
+  const id = mode.kind === "editMarker" ? mode.id : null;
+  const type = useDraft((draft) =>
+    mode.kind === "placeMarker" ? mode.markerType : findMarker(draft, id)?.type,
+  );
   const bearing = useDraft((draft) => {
     const marker = findMarker(draft, id);
     return marker && describeMarkerBearing(draft, marker, units);
   });
   if (!type) return null;
 
-  const remove = () => editor.edit({ type: "deleteMarker", id });
   return (
     <>
-      <SelectedMarker id={id} />
+      {id && <SelectedMarker key={id} id={id} />}
       <ToolPanel
-        hint={withUnbrokenUnits(bearing ?? "Drag the marker to move it")}
+        hint={
+          id
+            ? withUnbrokenUnits(bearing ?? "Drag the marker to move it")
+            : `Tap the map to place a marker: ${MARKER_LOOK[type].name}`
+        }
         action={
-          <IconButton
-            icon="delete-outline"
-            label="Delete marker"
-            onPress={remove}
-          />
+          id && (
+            <IconButton
+              icon="delete-outline"
+              label="Delete marker"
+              onPress={() => editor.edit({ type: "deleteMarker", id })}
+            />
+          )
         }
       >
-        {!isTyping && (
-          <TypePicker
-            chosen={type}
-            onChoose={(markerType) =>
-              editor.edit({ type: "retypeMarker", id, markerType })
-            }
-          />
+        {!isTyping && <TypePicker chosen={type} />}
+        {id ? (
+          <Fragment key={id}>
+            <MarkerField field={`marker.${id}.label`} label="Label" />
+            <MarkerField field={`marker.${id}.note`} label="Note" multiline />
+          </Fragment>
+        ) : (
+          <Text variant="bodyMedium" style={styles.help}>
+            Search or GPS can place it too. Once it is placed, drag it to move
+            it.
+          </Text>
         )}
-        <MarkerField field={`marker.${id}.label`} label="Label" />
-        <MarkerField field={`marker.${id}.note`} label="Note" multiline />
       </ToolPanel>
     </>
   );
@@ -103,26 +99,41 @@ function MarkerField({
 }) {
   const editor = useEditor();
   return (
-    <TextField
-      {...useDraftField(field)}
-      label={label}
-      dense
-      multiline={multiline}
-      enterKeyHint="done"
-      submitBehavior="blurAndSubmit"
-      onFocus={() => editor.noteFocus("toolField")}
-      style={styles.field}
-    />
+    <View style={styles.labelled}>
+      <Text aria-hidden variant="labelLarge" style={styles.label}>
+        {label}
+      </Text>
+      <View style={styles.fill}>
+        <TextField
+          {...useDraftField(field)}
+          label={label}
+          showsLabel={false}
+          dense
+          multiline={multiline}
+          enterKeyHint="done"
+          submitBehavior="blurAndSubmit"
+          onFocus={() => editor.noteFocus("toolField")}
+          style={styles.field}
+        />
+      </View>
+    </View>
   );
 }
 
-function TypePicker({
+const TypePicker = memo(function TypePicker({
   chosen,
-  onChoose,
 }: {
   chosen: MarkerType;
-  onChoose: (type: MarkerType) => void;
 }) {
+  const editor = useEditor();
+
+  function choose(markerType: MarkerType) {
+    const { mode } = editor.store.getState();
+    if (mode.kind === "editMarker")
+      editor.edit({ type: "retypeMarker", id: mode.id, markerType });
+    else editor.switchTool({ kind: "placeMarker", markerType });
+  }
+
   return (
     <View role="radiogroup" aria-label="Marker type" style={styles.types}>
       {MARKER_TYPES.map((type) => (
@@ -134,16 +145,19 @@ function TypePicker({
           label={MARKER_LOOK[type].name}
           active={type === chosen}
           style={styles.type}
-          onPress={() => type !== chosen && onChoose(type)}
+          onPress={() => type !== chosen && choose(type)}
         />
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   types: { flexDirection: "row" },
   type: { flexShrink: 1, minWidth: 40, paddingHorizontal: 0, flexGrow: 1 },
   help: { paddingHorizontal: 2 },
+  labelled: { flexDirection: "row", gap: 6 },
+  label: { minWidth: 42, marginTop: 14, paddingLeft: 2 },
+  fill: { flex: 1 },
   field: { minHeight: 48 },
 });

@@ -5,6 +5,8 @@ import { Problem } from "./Problem";
 
 export type TextFieldProps = TextInputProps & {
   label: string;
+  /** False leaves out the floating label, which is most of the cost of showing a field. */
+  showsLabel?: boolean;
   problem?: string | undefined;
 };
 
@@ -12,14 +14,21 @@ export type TextFieldProps = TextInputProps & {
 const STILL = { animation: { scale: 0 } };
 
 /** A Paper field with its error beside it. */
-export function TextField({ problem, style, ...input }: TextFieldProps) {
+export function TextField({
+  label,
+  showsLabel = true,
+  problem,
+  style,
+  ...input
+}: TextFieldProps) {
   const { colors } = useAppTheme();
   return (
     <View style={styles.field}>
       <TextInput
         mode="outlined"
         theme={STILL}
-        aria-label={input.label}
+        aria-label={label}
+        {...(showsLabel && { label })}
         disableFullscreenUI
         error={problem !== undefined}
         outlineStyle={styles.outline}

@@ -1,3 +1,4 @@
+import { throttle } from "es-toolkit";
 import type { LatLon } from "../../types/geo";
 import type { DragPhase } from "../../types/mapMessages";
 import type { SectorOverlay, SiteOverlay, Snap } from "../../types/overlays";
@@ -21,6 +22,8 @@ import type { DraggedSite, SiteDrag } from "./draggedSite";
 
 /** This close to the line's start, a finger points nowhere in particular. */
 const DEAD_ZONE_PX = 12;
+/** The page draws every frame. The app's figures need only be as quick as they can be read. */
+const REPORT_INTERVAL_MS = 150;
 
 export function createDragTargets(
   viewport: Viewport,
@@ -33,7 +36,12 @@ export function createDragTargets(
     after: (travel: ScreenPoint) => Drag,
     report: (phase: DragPhase, drag: Drag) => void,
   ): DragTarget {
+    const reportMove = throttle(
+      (drag: Drag) => report("move", drag),
+      REPORT_INTERVAL_MS,
+    );
     function finish(phase: DragPhase, drag: Drag) {
+      reportMove.cancel();
       site.drop(drag);
       report(phase, drag);
     }
@@ -42,7 +50,7 @@ export function createDragTargets(
       onMove(travel) {
         const drag = after(travel);
         site.dragTo(drag);
-        report("move", drag);
+        reportMove(drag);
       },
       onDrop: (travel) => finish("end", after(travel)),
       onCancel: () => finish("cancel", start),

@@ -44,11 +44,13 @@ test.describe("the handle", () => {
       await fingers.slide([moved(target, 20, -20)], 3);
       await nextFrame(page);
       await map.send(site(AZIMUTHS, { selected: "S2" }));
-      expect(await map.latest("azimuthDrag")).toMatchObject({
-        phase: "move",
-        label: "S2",
-        azimuthDeg,
-      });
+      await expect
+        .poll(() => map.latest("azimuthDrag"))
+        .toMatchObject({
+          phase: "move",
+          label: "S2",
+          azimuthDeg,
+        });
       await expect(page.locator("[data-sector-label=S2]")).toHaveText(
         `S2 ${formatAzimuth(azimuthDeg)}`,
       );
