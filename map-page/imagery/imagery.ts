@@ -30,7 +30,7 @@ export interface Imagery {
 
 export function createImagery(
   element: HTMLElement,
-  viewport: Viewport,
+  viewport: Pick<Viewport, "view" | "onFrame" | "onRest" | "limitZoom">,
   send: Send,
   /** Whether the provider's credits show, or soon may. */
   onCredits: (mayShow: boolean) => void,

@@ -8,6 +8,7 @@ import {
 } from "../../utils/geo/mapLimits";
 import { watchGestures, type DragTargetFinder } from "../gestures/gestures";
 import { watchPinch } from "../gestures/pinch";
+import { leafletView } from "./leafletView";
 import { PROJECTION } from "./projection";
 import {
   centreOf,
@@ -69,14 +70,7 @@ export function createViewport(element: HTMLElement): ViewportControls {
   let isMoving = false;
   let isPlaced = false;
 
-  function view(): View {
-    const { x: left, y: top } = map
-      .containerPointToLayerPoint([0, 0])
-      .add(map.getPixelOrigin());
-    const { x: width, y: height } = map.getSize();
-    return { zoom: map.getZoom(), left, top, width, height };
-  }
-
+  const view = () => leafletView(map);
   const on = (event: string) => (listener: (view: View) => void) =>
     void map.on(event, () => listener(view()));
 
