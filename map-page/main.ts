@@ -15,6 +15,7 @@ import { createGrid } from "./background/grid";
 import { createWorldOutlines } from "./background/worldOutlines";
 import { BARE_LAYOUT, creditsTop, type Layout } from "./layout/layout";
 import { createTerrainLayer } from "./terrain/terrainLayer";
+import { startShapeWorker } from "./tiles/shapeWorker";
 import { createToolLayer } from "./tools/toolLayer";
 
 // From the bottom up.
@@ -27,8 +28,10 @@ const siteLayer = addDiv(overlayLayers, "layer");
 const toolLayer = addDiv(overlayLayers, "layer");
 const viewport = createViewport(addDiv(document.body, "layer"));
 
+const shapeWorker = startShapeWorker(() => send({ type: "failed" }));
+
 createGrid(gridLayer, viewport);
-createWorldOutlines(gridLayer, viewport);
+createWorldOutlines(gridLayer, viewport, shapeWorker);
 let onImagerySettled: () => void;
 const imagerySettled = new Promise<void>(
   (resolve) => (onImagerySettled = resolve),
@@ -45,12 +48,18 @@ const imagery = createImagery(
   },
   (mayShow) => site.keepOffCredits(mayShow),
 );
-const items = createItemLayer(itemLayer, viewport);
+const items = createItemLayer(itemLayer, viewport, shapeWorker);
 const snapAt = createSnapFinder(viewport, items, (): SiteOverlay | null =>
   site.current(),
 );
 // Before the site, so that a handle being edited wins over the pin beneath it.
-const tools = createToolLayer(toolLayer, viewport, snapAt, send);
+const tools = createToolLayer(
+  toolLayer,
+  viewport,
+  snapAt,
+  send,
+  items.whenPainted,
+);
 const site = createSiteLayer(siteLayer, viewport, snapAt, send);
 const terrain = createTerrainLayer(terrainLayer, viewport, {
   send,
@@ -66,7 +75,10 @@ const moves = createMoves(viewport, {
 });
 const readTap = createTapReader(viewport, { site, tools, items, snapAt });
 
-const moveLabelsOffLines = () => items.avoidLines(site.lines());
+function moveLabelsOffLines() {
+  items.avoidLines(site.lines());
+  items.whenPainted(terrain.placeLabelsSoon);
+}
 // Not for each key or each frame of a drag, which would then cost more on a crowded site.
 const moveLabelsAfterPause = debounce(moveLabelsOffLines, 250);
 viewport.onRest(moveLabelsOffLines);
@@ -115,7 +127,7 @@ receive((message) => {
       }
       items.update(message);
       tools.update(message);
-      terrain.placeLabelsSoon();
+      items.whenPainted(terrain.placeLabelsSoon);
       site.update(message);
       return message.fix && moves.keepUp();
     case "setLayer":

@@ -1,4 +1,4 @@
-import { buildSync } from "esbuild";
+import { buildSync, type BuildOptions } from "esbuild";
 import { createHash } from "node:crypto";
 import { mkdirSync, writeFileSync } from "node:fs";
 import { contentPolicy } from "../map-page/imagery/contentPolicy";
@@ -11,23 +11,35 @@ writeFileSync(
   JSON.stringify(worldOutlines()),
 );
 
-const bundle = (entry: string, define: Record<string, string> = {}) =>
+const bundle = (entry: string, options: BuildOptions = {}) =>
   buildSync({
     entryPoints: [entry],
     outdir: "page",
     bundle: true,
     minify: true,
     write: false,
-    define,
     // The oldest WebViews that the Expo SDK supports.
     target: ["safari16.4", "chrome90"],
     // Leaflet's stylesheet names icons for controls that the page does not use.
     loader: { ".png": "empty" },
+    ...options,
   }).outputFiles;
 
-const [worker] = bundle("map-page/terrain/worker/main.ts");
+const workerScript = (entry: string, options?: BuildOptions) =>
+  JSON.stringify(bundle(entry, options)[0]!.text);
+
 const outputFiles = bundle("map-page/main.ts", {
-  TERRAIN_WORKER_SCRIPT: JSON.stringify(worker!.text),
+  define: {
+    TERRAIN_WORKER_SCRIPT: workerScript("map-page/terrain/worker/main.ts"),
+    SHAPE_WORKER_SCRIPT: workerScript("map-page/tiles/worker/main.ts", {
+      // An alias covers the paths below it too, unless they have their own.
+      alias: {
+        leaflet: "./map-page/tiles/worker/leaflet.ts",
+        "leaflet/src": "./node_modules/leaflet/src",
+      },
+      define: { window: "self" },
+    }),
+  },
 });
 
 const bundled = (extension: string) =>

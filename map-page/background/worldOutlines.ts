@@ -1,98 +1,31 @@
-import { clamp, once } from "es-toolkit";
-import outlines from "../../assets/generated/worldOutlines.json";
+import { clamp } from "es-toolkit";
 import { addDiv, onChange } from "../dom";
-import { boundingRect, grown, rectAt } from "../geometry/rects";
-import { createLevelSwitch } from "../tiles/levelSwitch";
-import { createShapeTiles, type Shape } from "../tiles/shapeTiles";
-import { toWorld, worldSize } from "../viewport/projection";
-import type { ScreenPoint, View } from "../viewport/view";
+import { createShapeLayer } from "../tiles/shapeLayer";
+import type { ShapeWorker } from "../tiles/shapeWorker";
 import type { Viewport } from "../viewport/viewport";
 
 /** The outlines can be 10 km out, which is four pixels at zoom 6. */
 const FADE_ZOOM = { from: 5, to: 8 };
-const SOUTH_EDGE = -86;
-
-/** From the bottom up. */
-const LOOKS = {
-  land: { fill: "#f4f2eacc", stroke: "#66747f", width: 1 },
-  lakes: { fill: "#cfd3d7", stroke: "#66747f", width: 0.6 },
-  states: { fill: null, stroke: "#a5a9ab", width: 0.75 },
-  countries: { fill: null, stroke: "#6d6a70", width: 1.25 },
-};
-type Kind = keyof typeof LOOKS;
-
-/** In world pixels at zoom 0. */
-function unpack(steps: number[]): ScreenPoint[] {
-  const corners = [];
-  let [lon, lat] = [0, 0];
-  for (let at = 0; at < steps.length; at += 2) {
-    lon += steps[at]! / outlines.stepsPerDegree;
-    lat += steps[at + 1]! / outlines.stepsPerDegree;
-    corners.push(toWorld({ lat: Math.max(lat, SOUTH_EDGE), lon }, 0));
-  }
-  return corners;
-}
-
-const paths = once(() => {
-  const lines: Record<Kind, number[][]> = JSON.parse(outlines.lines);
-  return (Object.keys(LOOKS) as Kind[]).flatMap((kind, layer) =>
-    lines[kind].map(unpack).map((corners) => {
-      const [first, last] = [corners[0]!, corners[corners.length - 1]!];
-      // Antarctica's coast goes right round the world, so it is closed below the map's foot.
-      const foot = worldSize(0) + 16;
-      if (Math.abs(first.x - last.x) > worldSize(0) / 2)
-        corners.push({ x: last.x, y: foot }, { x: first.x, y: foot });
-      const path = new Path2D();
-      for (const { x, y } of corners) path.lineTo(x, y);
-      return { path, layer, look: LOOKS[kind], bounds: boundingRect(corners) };
-    }),
-  );
-});
-
-const shapesAt = (scale: number) =>
-  paths().map(
-    ({ path, layer, look, bounds: { x, y, width, height } }): Shape => ({
-      layer,
-      box: grown(
-        rectAt(x * scale, y * scale, width * scale, height * scale),
-        look.width,
-      ),
-      paint(context, frame) {
-        context.save();
-        context.transform(scale, 0, 0, scale, -frame.x, -frame.y);
-        if (look.fill) {
-          context.fillStyle = look.fill;
-          context.fill(path);
-        }
-        context.strokeStyle = look.stroke;
-        context.lineWidth = look.width / scale;
-        context.lineJoin = "bevel";
-        context.stroke(path);
-        context.restore();
-      },
-    }),
-  );
 
 /** Coasts and borders on the grid, at country scale, so that the map means something with no imagery. */
-export function createWorldOutlines(element: HTMLElement, viewport: Viewport) {
+export function createWorldOutlines(
+  element: HTMLElement,
+  viewport: Viewport,
+  worker: ShapeWorker,
+) {
+  const { from, to } = FADE_ZOOM;
   const pane = addDiv(element, "tile-pane world");
   const setOpacity = onChange(
     (opacity: string) => (pane.style.opacity = opacity),
   );
-  const switchLevel = createLevelSwitch((level) => {
-    if (level >= FADE_ZOOM.to) return { follow() {}, release() {} };
-    const tiles = createShapeTiles(pane, level);
-    shapesAt(2 ** level).forEach(tiles.add);
-    return tiles;
-  });
-
-  function follow(view: View) {
-    if (!viewport.isPlaced()) return;
-    const { from, to } = FADE_ZOOM;
-    setOpacity(clamp((to - view.zoom) / (to - from), 0, 1).toFixed(2));
-    switchLevel(view);
-  }
-
-  viewport.onFrame(follow);
-  viewport.onRest(follow);
+  viewport.onFrame(({ zoom }) =>
+    setOpacity(clamp((to - zoom) / (to - from), 0, 1).toFixed(2)),
+  );
+  createShapeLayer(
+    pane,
+    viewport,
+    worker,
+    "outlines",
+    (zoom) => viewport.isPlaced() && Math.round(zoom) < to,
+  );
 }

@@ -46,7 +46,7 @@ const badgeOf = (icon: IconName): Badge =>
       };
 
 export interface Sprite {
-  canvas: HTMLCanvasElement;
+  canvas: OffscreenCanvas;
   /** Half its side, in CSS pixels. The position is its middle. */
   radius: number;
 }
@@ -54,8 +54,8 @@ export interface Sprite {
 /** A new canvas that holds one icon, at the screen's resolution. */
 export function drawIcon(icon: IconName, pixelRatio: number): Sprite {
   const { radius, rimWidth, fill, symbol } = badgeOf(icon);
-  const canvas = document.createElement("canvas");
-  canvas.width = canvas.height = 2 * radius * pixelRatio;
+  const side = 2 * radius * pixelRatio;
+  const canvas = new OffscreenCanvas(side, side);
   const context = canvas.getContext("2d")!;
   context.scale(pixelRatio, pixelRatio);
   context.translate(radius, radius);

@@ -3,12 +3,12 @@ import type { Changes, ItemRef, Overlays, Snap } from "../../types/overlays";
 import { addDiv } from "../dom";
 import type { Line } from "../geometry/lines";
 import { worldSize } from "../viewport/projection";
-import { createLevelSwitch } from "../tiles/levelSwitch";
+import { createShapeLayer } from "../tiles/shapeLayer";
+import type { ShapeWorker } from "../tiles/shapeWorker";
 import type { Viewport } from "../viewport/viewport";
-import type { ScreenPoint, View } from "../viewport/view";
+import type { ScreenPoint } from "../viewport/view";
 import { footprintItem, markerItem, towerItem, type Item } from "./items";
 import { touchAt, touchedItems, touchedPoints } from "./hitTest";
-import { createZoomLevel } from "./zoomLevel";
 
 export interface ItemLayer {
   update(overlays: Overlays): void;
@@ -20,15 +20,16 @@ export interface ItemLayer {
   avoidLines(lines: Line[]): void;
   /** Whether a part of the screen, at rest, has no marker or label on it. */
   isClear(rect: ScreenRect): boolean;
+  /** Once the screen shows every change so far, which may be at once. */
+  whenPainted(listener: () => void): void;
 }
 
 /** Draws the groups that can hold hundreds of items: markers, towers and footprints. */
 export function createItemLayer(
   element: HTMLElement,
   viewport: Viewport,
+  worker: ShapeWorker,
 ): ItemLayer {
-  const pane = addDiv(element, "tile-pane items");
-
   // In the order that a touch prefers them.
   const groups: Record<ItemRef["group"], Map<string, Item>> = {
     markers: new Map(),
@@ -36,49 +37,41 @@ export function createItemLayer(
     footprints: new Map(),
   };
 
-  /** In world pixels at zoom 0. */
-  let avoided: Line[] = [];
+  const hasItems = () => Object.values(groups).some(({ size }) => size > 0);
+  const layer = createShapeLayer(
+    addDiv(element, "tile-pane items"),
+    viewport,
+    worker,
+    "items",
+    hasItems,
+  );
 
-  const switchLevel = createLevelSwitch((level) => {
-    const fresh = createZoomLevel(pane, level);
-    fresh.avoidLines(avoided);
-    for (const group of Object.values(groups)) group.forEach(fresh.add);
-    fresh.refresh();
-    return fresh;
-  });
-  let zoomLevel = switchLevel(viewport.view());
-  const follow = (view: View) => (zoomLevel = switchLevel(view));
-  viewport.onFrame(follow);
-  viewport.onRest(follow);
-
-  function apply<Overlay extends { id: string }>(
-    group: Map<string, Item>,
+  function apply<Overlay>(
+    group: ItemRef["group"],
     changes: Changes<Overlay> | undefined,
     toItem: (overlay: Overlay) => Item,
   ) {
-    function remove(id: string) {
-      const item = group.get(id);
-      if (item) zoomLevel.delete(item);
-      group.delete(id);
-    }
-    changes?.remove.forEach(remove);
-    for (const item of changes?.put.map(toItem) ?? []) {
-      remove(item.id);
-      group.set(item.id, item);
-      zoomLevel.add(item);
-    }
+    if (!changes) return;
+    const put = changes.put.map(toItem);
+    // An edited item goes to the end, and so to the top.
+    for (const id of [...changes.remove, ...put.map((item) => item.id)])
+      groups[group].delete(id);
+    for (const item of put) groups[group].set(item.id, item);
+    worker.change({
+      type: "changeItems",
+      put,
+      remove: changes.remove.map((id) => ({ group, id })),
+    });
   }
 
   return {
+    isClear: layer.isClear,
+    whenPainted: layer.whenPainted,
     update({ markers, towers, footprints }) {
-      apply(groups.markers, markers, markerItem);
-      apply(groups.towers, towers, towerItem);
-      apply(groups.footprints, footprints, footprintItem);
-      zoomLevel.refresh();
-    },
-    isClear(rect) {
-      const { left, top } = viewport.view();
-      return zoomLevel.isClear({ ...rect, x: rect.x + left, y: rect.y + top });
+      apply("markers", markers, markerItem);
+      apply("towers", towers, towerItem);
+      apply("footprints", footprints, footprintItem);
+      if (markers ?? towers ?? footprints) layer.repaint();
     },
     itemsAt(at) {
       const touch = touchAt(viewport.view(), at);
@@ -94,14 +87,14 @@ export function createItemLayer(
       const left =
         view.left - world * Math.floor((view.left + view.width / 2) / world);
       const scale = 2 ** view.zoom;
-      avoided = lines.map((line) =>
+      const inWorld = lines.map((line) =>
         line.map(({ x, y }) => ({
           x: (left + x) / scale,
           y: (view.top + y) / scale,
         })),
       );
-      zoomLevel.avoidLines(avoided);
-      zoomLevel.refresh();
+      worker.change({ type: "avoidLines", lines: inWorld });
+      layer.repaint();
     },
   };
 }

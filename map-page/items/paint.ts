@@ -1,5 +1,5 @@
 import { splitGraphemes } from "unicode-segmenter/grapheme";
-import { PIXEL_RATIO, type Context } from "../tiles/repaint";
+import { PIXEL_RATIO, type Context } from "../tiles/pixelRatio";
 import { CASING_COLOUR, FOOTPRINT_LOOK } from "../../utils/siteLook";
 import type { ScreenPoint } from "../viewport/view";
 import { drawIcon, type IconName, type Sprite } from "./icons";
@@ -67,7 +67,7 @@ export interface LabelText {
   width: number;
 }
 
-const measuring = document.createElement("canvas").getContext("2d")!;
+const measuring = new OffscreenCanvas(1, 1).getContext("2d")!;
 measuring.font = LABEL_LOOK.font;
 
 const measureLabel = (text: string): LabelText => ({

@@ -1,3 +1,5 @@
+import type { Mount } from "./tileGrid";
+
 /** In CSS pixels. */
 export const TILE_SIZE = 256;
 
@@ -25,4 +27,28 @@ export function showBitmap(canvas: HTMLCanvasElement, bitmap: ImageBitmap) {
   if (canvas.width !== bitmap.width || canvas.height !== bitmap.height)
     canvas.width = canvas.height = bitmap.width;
   canvas.getContext("bitmaprenderer")!.transferFromImageBitmap(bitmap);
+}
+
+/** What one tile shows. It holds a canvas only while it has a bitmap. */
+export function createTileImage(mount: Mount) {
+  let canvas: HTMLCanvasElement | null = null;
+  let isReleased = false;
+
+  function clear() {
+    if (canvas) returnCanvas(canvas);
+    canvas = null;
+  }
+
+  return {
+    show(bitmap: ImageBitmap | null) {
+      if (isReleased) return bitmap?.close();
+      if (!bitmap) return clear();
+      if (!canvas) mount((canvas = takeCanvas()));
+      showBitmap(canvas, bitmap);
+    },
+    release() {
+      isReleased = true;
+      clear();
+    },
+  };
 }

@@ -4,7 +4,7 @@ import { MIN_CORNERS } from "../../types/project";
 import type { Send } from "../bridge";
 import type { ViewportControls } from "../viewport/viewport";
 import { fromScreen, toScreen, type ScreenPoint } from "../viewport/view";
-import { PIXEL_RATIO } from "../tiles/repaint";
+import { PIXEL_RATIO } from "../tiles/pixelRatio";
 import { presence } from "../dom";
 import type { DragTarget } from "../gestures/presses";
 import { pixelDistance, shifted } from "../geometry/lines";
@@ -25,6 +25,7 @@ export function createToolLayer(
   viewport: ViewportControls,
   snapAt: SnapFinder,
   send: Send,
+  whenItemsPainted: (listener: () => void) => void,
 ) {
   const canvas = document.createElement("canvas");
   const context = canvas.getContext("2d")!;
@@ -35,6 +36,9 @@ export function createToolLayer(
   > = {};
   /** Kept apart from the item, so that an update from the app never moves what is under the finger. */
   let dragged: DraggedPoint | null = null;
+
+  /** An item that is no longer selected stays here until the tiles show it, or it would blink. */
+  let deselected: ToolShape | null = null;
 
   /** The corner that lifting the finger would delete. */
   let heldCorner: LatLon | undefined;
@@ -48,8 +52,9 @@ export function createToolLayer(
 
   function draw(view = viewport.view()) {
     const item = selected();
-    show(Boolean(item ?? guide));
-    if (!item && !guide) return;
+    const isDrawn = Boolean(item ?? guide ?? deselected);
+    show(isDrawn);
+    if (!isDrawn) return;
 
     const [width, height] = [
       view.width * PIXEL_RATIO,
@@ -60,9 +65,18 @@ export function createToolLayer(
     }
     context.setTransform(PIXEL_RATIO, 0, 0, PIXEL_RATIO, 0, 0);
     context.clearRect(0, 0, view.width, view.height);
+    deselected?.paint(context, view, deselected.points, null);
     guide?.(context, view);
     item?.paint(context, view, placesOf(item), dragged);
     if (heldCorner) paintDeleteMark(context, toScreen(view, heldCorner));
+  }
+
+  function keepUntilPainted(item: ToolShape) {
+    deselected = item;
+    whenItemsPainted(() => {
+      deselected = null;
+      draw();
+    });
   }
 
   function handleAt(at: ScreenPoint) {
@@ -133,6 +147,7 @@ export function createToolLayer(
       selectedMarker: marker,
       selectedFootprint: footprint,
     }: Overlays) {
+      const before = selected();
       if (measure !== undefined)
         items.measure = measure && measureLine(measure, send);
       if (outline !== undefined) guide = outline && outlineGuide(outline);
@@ -140,6 +155,8 @@ export function createToolLayer(
         items.marker = marker && selectedMarker(marker, send);
       if (footprint !== undefined)
         items.footprint = footprint && selectedFootprint(footprint, send);
+      if (before?.ref && before.ref.id !== selected()?.ref?.id)
+        keepUntilPainted(before);
       draw();
     },
   };

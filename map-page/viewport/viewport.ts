@@ -1,4 +1,4 @@
-import { map as leafletMap } from "leaflet";
+import { map as leafletMap, point } from "leaflet";
 import "leaflet/dist/leaflet.css";
 import type { LatLon } from "../../types/geo";
 import {
@@ -65,6 +65,9 @@ export function createViewport(element: HTMLElement): ViewportControls {
     tapHold: false,
     boxZoom: false,
   });
+  // The map fills the page. Leaflet's own would measure it, for each finger in each frame.
+  map.mouseEventToContainerPoint = ({ clientX, clientY }) =>
+    point(clientX, clientY);
   let deepestZoom = MAX_ZOOM;
   let restZoom = MIN_ZOOM;
   let isMoving = false;

@@ -4,6 +4,7 @@ import type { MarkerOverlay } from "../../../types/overlays";
 import { wrap180 } from "../../../utils/geo/angles";
 import { PHONE, PORTRAIT } from "./browser";
 import type { Point } from "./fingers";
+import { tilesPainted } from "./mapPage";
 import { worldPixels } from "./mercator";
 
 export const MIDDLE = { x: PORTRAIT.width / 2, y: PORTRAIT.height / 2 };
@@ -48,11 +49,12 @@ export const square = ({ x, y }: Point, reach: number) => [
   { x: x - reach, y: y + reach },
 ];
 
-export function shotAround(page: Page, { x, y }: Point, reach: number) {
+export async function shotAround(page: Page, { x, y }: Point, reach: number) {
   const [left, top] = [x - reach, y - reach].map(Math.round) as [
     number,
     number,
   ];
+  await tilesPainted(page);
   return page.screenshot({
     clip: { x: left, y: top, width: 2 * reach, height: 2 * reach },
   });

@@ -8,6 +8,10 @@ const PAGE_URL = "http://127.0.0.1/map";
 
 export type MapPage = Awaited<ReturnType<typeof openMapPage>>;
 
+/** Items and outlines are painted by a worker, a little after the change. */
+export const tilesPainted = (page: Page) =>
+  page.waitForFunction("!document.querySelector('.tile-pane[aria-busy=true]')");
+
 /** Opens the map page alone, hosted the way a phone's WebView hosts it. */
 export async function openMapPage(
   page: Page,
@@ -36,6 +40,7 @@ export async function openMapPage(
         platform === "android",
       ] as const,
     );
+    await tilesPainted(page);
   }
 
   async function received<Type extends FromPage["type"]>(

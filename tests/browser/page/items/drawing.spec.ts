@@ -1,4 +1,4 @@
-import { expect, type Page } from "@playwright/test";
+import { expect, type Page, type Worker } from "@playwright/test";
 import {
   CROWD_ZOOM,
   crowdOverlays,
@@ -21,18 +21,33 @@ const draw = (overlays: Overlays) =>
   ({ type: "setOverlays", ...overlays }) as const;
 const beside = (x: number, y = 0) => ({ x: MIDDLE.x + x, y: MIDDLE.y + y });
 
-/** Gives the arguments of each call of a canvas method from now on. */
-async function watchCanvas<Call>(page: Page, method: string) {
-  await page.evaluate(`{
-    const { prototype } = OffscreenCanvasRenderingContext2D;
+/** Gives the first argument of each call of a method from now on, as text. */
+async function watchCalls(scope: Page | Worker, owner: string, method: string) {
+  const run = (script: string) => (scope as Worker).evaluate<string[]>(script);
+  await run(`{
+    const { prototype } = ${owner};
     const original = prototype.${method};
-    window.calls = [];
+    self.calls = [];
     prototype.${method} = function (...call) {
-      calls.push(call.map((value) => (value.nodeName ? "image" : value)));
+      calls.push(String(call[0]));
       original.apply(this, call);
     };
   } 0`);
-  return () => page.evaluate<Call[]>("calls.splice(0)");
+  return () => run("calls.splice(0)");
+}
+
+async function workerOf(page: Page) {
+  await expect.poll(() => page.workers()).toHaveLength(1);
+  return page.workers()[0]!;
+}
+
+async function watchTexts(page: Page) {
+  const texts = await watchCalls(
+    await workerOf(page),
+    "OffscreenCanvasRenderingContext2D",
+    "fillText",
+  );
+  return async () => new Set(await texts());
 }
 
 test.beforeEach(({ map }) => map.send(view.show));
@@ -75,13 +90,13 @@ test("a label is drawn as typed, and a long one is shortened", async ({
   page,
   map,
 }) => {
-  const texts = await watchCanvas<[string]>(page, "fillText");
+  const painted = await watchTexts(page);
   const markers = put(
     view.marker("markup", beside(-150), "<img src=x></script>"),
     view.marker("long", beside(-150, 60), "W".repeat(40)),
   );
   await map.send(draw({ markers }));
-  expect(new Set((await texts()).map(([text]) => text))).toEqual(
+  expect(await painted()).toEqual(
     new Set(["<img src=x></script>", expect.stringMatching(/^W{8,20}…$/)]),
   );
   await expect(page.locator("img")).toHaveCount(0);
@@ -92,8 +107,7 @@ test("labels give way to each other, and return when there is room", async ({
   map,
 }) => {
   const ids = [..."abcdefghi"];
-  const texts = await watchCanvas<[string]>(page, "fillText");
-  const painted = async () => new Set((await texts()).map(([text]) => text));
+  const painted = await watchTexts(page);
   const markers = ids.map((id) => view.marker(id, MIDDLE, id));
   await map.send(draw({ markers: put(...markers) }));
   // An icon has eight places, and the marker that came last is sure of one.
@@ -102,7 +116,7 @@ test("labels give way to each other, and return when there is room", async ({
   expect(await painted()).toContain("a");
 });
 
-test("an edit on a crowded site repaints only its own area, and leaves no trace", async ({
+test("an edit on a crowded site repaints only its own tiles, and leaves no trace", async ({
   page,
   map,
 }) => {
@@ -110,16 +124,49 @@ test("an edit on a crowded site repaints only its own area, and leaves no trace"
   const unlabelled = towers.put.filter(({ kind }) => kind === "public");
   await map.send(draw({ towers: put(...unlabelled), footprints }));
   const before = await shotAround(page, MIDDLE, 190);
-  const images = await watchCanvas(page, "drawImage");
+  const repaints = await watchCalls(
+    page,
+    "ImageBitmapRenderingContext",
+    "transferFromImageBitmap",
+  );
 
   for (const at of [beside(-120, -100), beside(3.3, 0.7), beside(90, 130)]) {
     await map.send(draw({ markers: put(view.marker("new", at, "Gate")) }));
     expect((await shotAround(page, MIDDLE, 190)).equals(before)).toBe(false);
     await map.send(draw({ markers: { put: [], remove: ["new"] } }));
-    // Of the 490 towers, only the few under the marker and its label.
-    expect((await images()).length).toBeLessThan(50);
+    // Each of the two edits, on at most two tiles of the screen's eight or more.
+    expect([2, 4]).toContain((await repaints()).length);
   }
   expect((await shotAround(page, MIDDLE, 190)).equals(before)).toBe(true);
+});
+
+test("a marker does not blink as it goes from the tool back to the tiles", async ({
+  page,
+  map,
+}) => {
+  const marker = view.marker("gate", MIDDLE);
+  await map.send(draw({ selectedMarker: marker }));
+  await page.evaluate(`window.counts = [];
+    new MutationObserver(() => counts.push(document.querySelectorAll("canvas").length))
+      .observe(document.body, { subtree: true, childList: true })`);
+  await map.send(draw({ selectedMarker: null, markers: put(marker) }));
+  expect(await page.evaluate("counts")).not.toContain(0);
+  await expect(page.locator(".layer > canvas")).toHaveCount(0);
+  expect(await inkNear(page, "casing", MIDDLE)).not.toBeNull();
+});
+
+test("a worker that throws is reported, since the items may be missing", async ({
+  page,
+  map,
+}) => {
+  page.removeAllListeners("pageerror");
+  await (
+    await workerOf(page)
+  ).evaluate("OffscreenCanvas.prototype.transferToImageBitmap = null");
+  void map
+    .send(draw({ markers: put(view.marker("gate", MIDDLE)) }))
+    .catch(() => {});
+  await expect.poll(() => map.received("failed")).toHaveLength(1);
 });
 
 test("a tap finds a marker before a tower, and a tower before a footprint", async ({

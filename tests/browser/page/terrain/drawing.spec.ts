@@ -47,7 +47,8 @@ test("follows the files, the units and the theme, and leaves nothing behind", as
     await shotOf(page, EAST),
     await shotOf(page, WEST),
   ];
-  expect(page.workers()).toEqual([]);
+  // The items' own, and none for terrain.
+  expect(page.workers()).toHaveLength(1);
 
   await terrain.setFiles(HILLS);
   await expect(intervalNote(page)).toHaveText(/^Contours every \d+ m$/);
@@ -77,7 +78,7 @@ test("follows the files, the units and the theme, and leaves nothing behind", as
   expect(await shotOf(page, WEST)).toEqual(bareWest);
   await expect(intervalNote(page)).toHaveCount(0);
   await expect(page.locator(".contour-label")).toHaveCount(0);
-  await expect.poll(() => page.workers()).toEqual([]);
+  await expect.poll(() => page.workers()).toHaveLength(1);
 });
 
 test("heights are whole on the screen, and clear of each other, the controls and the site", async ({

@@ -6,10 +6,9 @@ test("a label that is too wide is cut between emoji", () => {
   };
   Object.assign(globalThis, {
     OffscreenCanvas: class {
-      getContext = () => ({ scale() {} });
+      getContext = () => context;
     },
-    window: { devicePixelRatio: 2 },
-    document: { createElement: () => ({ getContext: () => context }) },
+    self: { devicePixelRatio: 2 },
   });
   const { fitLabel } = jest.requireActual<
     typeof import("../../../../map-page/items/paint")

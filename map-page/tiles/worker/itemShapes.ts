@@ -1,19 +1,19 @@
 import { point, PolyUtil, type Point } from "leaflet";
-import { toBounds } from "../geometry/clip";
-import { shifted } from "../geometry/lines";
-import type { Shape } from "../tiles/shapeTiles";
-import type { ScreenPoint } from "../viewport/view";
-import type { ScreenRect } from "../../types/mapMessages";
-import { FOOTPRINT_LOOK } from "../../utils/siteLook";
-import { grown, rectAt, squareAround } from "../geometry/rects";
-import type { Item, FootprintItem, PointItem } from "./items";
+import { toBounds } from "../../geometry/clip";
+import { shifted } from "../../geometry/lines";
+import type { Shape } from "./scene";
+import type { ScreenPoint } from "../../viewport/view";
+import type { ScreenRect } from "../../../types/mapMessages";
+import { FOOTPRINT_LOOK } from "../../../utils/siteLook";
+import { grown, rectAt, squareAround } from "../../geometry/rects";
+import type { Item, FootprintItem, PointItem } from "../../items/items";
 import {
   paintLabel,
   paintFootprint,
   paintIcon,
   spriteOf,
   type LabelText,
-} from "./paint";
+} from "../../items/paint";
 
 const LAYER = { footprint: 0, public: 1, saved: 2, label: 3, marker: 4 };
 
@@ -26,6 +26,7 @@ function pointShape({ at, icon }: PointItem, scale: number): Shape {
   return {
     box: squareAround({ x, y }, spriteOf(icon).radius),
     layer: icon === "public" || icon === "saved" ? LAYER[icon] : LAYER.marker,
+    blocksLabels: icon !== "public",
     paint: (context, frame) =>
       paintIcon(context, icon, x - frame.x, y - frame.y),
   };
@@ -70,12 +71,7 @@ export const shapeOf = (item: Item, scale: number) =>
 export const labelShape = (labelText: LabelText, box: ScreenRect): Shape => ({
   box,
   layer: LAYER.label,
+  blocksLabels: true,
   paint: (context, frame) =>
     paintLabel(context, labelText, box.x - frame.x, box.y - frame.y),
 });
-
-/** Takes shapes on and off the screen. */
-export interface ShapeLayer {
-  add(shape: Shape): void;
-  delete(shape: Shape): void;
-}

@@ -1,5 +1,5 @@
-import type { ScreenRect } from "../../types/mapMessages";
-import { overlapWrapped } from "../geometry/worldWrap";
+import type { ScreenRect } from "../../../types/mapMessages";
+import { overlapWrapped } from "../../geometry/worldWrap";
 
 const CELL = 64;
 

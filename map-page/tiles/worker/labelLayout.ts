@@ -1,12 +1,12 @@
-import type { ScreenRect } from "../../types/mapMessages";
-import { crosses } from "../geometry/distance";
-import type { Line } from "../geometry/lines";
-import { grown, rectAt } from "../geometry/rects";
+import type { ScreenRect } from "../../../types/mapMessages";
+import { crosses } from "../../geometry/distance";
+import type { Line } from "../../geometry/lines";
+import { grown, rectAt } from "../../geometry/rects";
 import { createRectIndex } from "./rectIndex";
-import type { PointItem } from "./items";
-import { fitLabel, LABEL_LOOK, type LabelText } from "./paint";
-import type { Shape } from "../tiles/shapeTiles";
-import { labelShape, type ShapeLayer } from "./shapes";
+import type { PointItem } from "../../items/items";
+import { fitLabel, LABEL_LOOK, type LabelText } from "../../items/paint";
+import type { Shape } from "./scene";
+import { labelShape } from "./itemShapes";
 
 const GAP = 2;
 const CLEAR_OF_LINES = 4;
@@ -51,7 +51,10 @@ function placesBeside(icon: ScreenRect, width: number) {
 }
 
 /** Lays out labels at one zoom so that none overlaps another, a marker or a sector's line. A change moves only its neighbours. */
-export function createLabelLayout(layer: ShapeLayer, worldWidth: number) {
+export function createLabelLayout(
+  drawn: Record<"add" | "delete", (shape: Shape) => void>,
+  worldWidth: number,
+) {
   const anchors = new Map<PointItem, LabelledIcon>();
   const icons = createRectIndex<LabelledIcon>(worldWidth);
   const labels = createRectIndex<Label>(worldWidth);
@@ -69,7 +72,7 @@ export function createLabelLayout(layer: ShapeLayer, worldWidth: number) {
 
   function removeLabel(label: Label) {
     labels.delete(label);
-    layer.delete(label);
+    drawn.delete(label);
     label.anchor.label = null;
     waiting.add(label.anchor);
   }
@@ -89,7 +92,7 @@ export function createLabelLayout(layer: ShapeLayer, worldWidth: number) {
     if (mayDisplace) labels.within(grown(box, GAP)).forEach(removeLabel);
     anchor.label = { ...labelShape(labelText, box), anchor };
     labels.add(anchor.label);
-    layer.add(anchor.label);
+    drawn.add(anchor.label);
   }
 
   function retryNeighbours(freed: ScreenRect) {
@@ -99,7 +102,6 @@ export function createLabelLayout(layer: ShapeLayer, worldWidth: number) {
   }
 
   return {
-    isClear: (box: ScreenRect) => !icons.some(box) && !labels.some(box),
     avoidLines(next: Line[]) {
       lines = next;
       for (const { label } of anchors.values())
