@@ -1,4 +1,4 @@
-import { throttle } from "es-toolkit";
+import { debounce } from "es-toolkit";
 import type { LatLon } from "../../types/geo";
 import type { DragPhase } from "../../types/mapMessages";
 import type { SectorOverlay, SiteOverlay, Snap } from "../../types/overlays";
@@ -22,8 +22,8 @@ import type { DraggedSite, SiteDrag } from "./draggedSite";
 
 /** This close to the line's start, a finger points nowhere in particular. */
 const DEAD_ZONE_PX = 12;
-/** The page draws every frame. The app's figures need only be as quick as they can be read. */
-const REPORT_INTERVAL_MS = 150;
+/** The page draws every frame. The app's figures follow every few, and whenever the finger rests. */
+const REPORT = { everyFrames: 10, afterRestMs: 150 };
 
 export function createDragTargets(
   viewport: Viewport,
@@ -36,9 +36,10 @@ export function createDragTargets(
     after: (travel: ScreenPoint) => Drag,
     report: (phase: DragPhase, drag: Drag) => void,
   ): DragTarget {
-    const reportMove = throttle(
+    let frames = 0;
+    const reportMove = debounce(
       (drag: Drag) => report("move", drag),
-      REPORT_INTERVAL_MS,
+      REPORT.afterRestMs,
     );
     function finish(phase: DragPhase, drag: Drag) {
       reportMove.cancel();
@@ -51,6 +52,7 @@ export function createDragTargets(
         const drag = after(travel);
         site.dragTo(drag);
         reportMove(drag);
+        if (frames++ % REPORT.everyFrames === 0) reportMove.flush();
       },
       onDrop: (travel) => finish("end", after(travel)),
       onCancel: () => finish("cancel", start),
