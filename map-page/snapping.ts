@@ -4,9 +4,10 @@ import { SECTOR_LABELS } from "../types/project";
 import { pixelDistance } from "./geometry/lines";
 import { contains } from "./geometry/rects";
 import type { ItemLayer } from "./items/itemLayer";
+import { isApartFromPin } from "./site/antennas";
 import { pinBox } from "./site/pin";
 import { startOf } from "./site/shapes";
-import { toScreen, type ScreenPoint } from "./viewport/view";
+import { toScreen, type ScreenPoint, type View } from "./viewport/view";
 import type { Viewport } from "./viewport/viewport";
 
 /** An antenna may really be a step from the pin or a corner, so it takes less of a pull. */
@@ -23,9 +24,12 @@ export function createSnapFinder(
   items: ItemLayer,
   currentSite: () => SiteOverlay | null,
 ): SnapFinder {
-  const antennasOf = (site: SiteOverlay) =>
-    SECTOR_LABELS.filter((label) => site.antennas?.[label]).map(
-      (label): Snap => ({ point: startOf(site, label), target: label }),
+  const antennasOf = (site: SiteOverlay, view: View) =>
+    SECTOR_LABELS.map((label): Snap => ({
+      point: startOf(site, label),
+      target: label,
+    })).filter(({ point }) =>
+      isApartFromPin(toScreen(view, point), toScreen(view, site.centre)),
     );
 
   return (at, use) => {
@@ -36,7 +40,7 @@ export function createSnapFinder(
       use === "antenna"
         ? items.pointsAt(at, "footprints")
         : [
-            ...(site ? antennasOf(site) : []),
+            ...(site ? antennasOf(site, view) : []),
             ...items.pointsAt(at, "markers"),
             ...items.pointsAt(at, "towers"),
           ];

@@ -1,13 +1,8 @@
 import { router } from "expo-router";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import {
-  useDraft,
-  useEditor,
-  useEditorState,
-} from "../../providers/EditorProvider";
+import { useEditor, useEditorState } from "../../providers/EditorProvider";
 import { useAppTheme } from "../ui/theme";
-import type { Mode } from "../../types/editor";
 import { IDLE, startMeasuring } from "../../utils/editing/modeFor";
 import type { IconName } from "../ui/Icon";
 import { ToolButton } from "../ui/ToolButton";
@@ -15,7 +10,7 @@ import { ToolButton } from "../ui/ToolButton";
 interface Tool {
   label: string;
   icon: IconName;
-  start(isPlaced: boolean): Mode;
+  start: typeof startMeasuring;
 }
 
 const TOOLS: Tool[] = [
@@ -42,16 +37,21 @@ const SCREENS = [
 /** It follows its own state, so that a change of tool redraws two buttons and not seven. */
 function ToolToggle({ label, icon, start }: Tool) {
   const editor = useEditor();
-  const isPlaced = useDraft((draft) => draft.centre !== null);
-  const mode = start(isPlaced);
-  const isActive = useEditorState((state) => state.mode.kind === mode.kind);
+  const firstMode = () =>
+    start(editor.draft(), editor.store.getState().selectedSector);
+  const { kind } = firstMode();
+  const isActive = useEditorState((state) => state.mode.kind === kind);
   return (
     <ToolButton
       icon={icon}
       label={label}
       active={isActive}
       style={styles.button}
-      onPress={() => editor.switchTool(isActive && isPlaced ? IDLE : mode)}
+      onPress={() =>
+        editor.switchTool(
+          isActive && editor.draft().centre ? IDLE : firstMode(),
+        )
+      }
     />
   );
 }

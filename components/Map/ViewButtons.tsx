@@ -66,10 +66,10 @@ export function FitSiteButton() {
 export function LocateButton() {
   const editor = useEditor();
   const { colors } = useAppTheme();
-  const { access, isAllowed } = useLocationAccess();
+  const { access } = useLocationAccess();
   const locate = useLocate();
   const gps = useEditorState((state) => state.gps);
-  const switchesOff = gps === "following" && isAllowed;
+  const switchesOff = gps === "following";
 
   return access === "refused" ? (
     <MapButton

@@ -37,19 +37,24 @@ function SelectedMarker({ id }: { id: string }) {
   return null;
 }
 
+/** Apart from the panel too, which need not redraw as the pin is dragged. */
+function Bearing({ id }: { id: string }) {
+  const { units } = useSettings().settings;
+  const bearing = useDraft((draft) => {
+    const marker = findMarker(draft, id);
+    return marker && describeMarkerBearing(draft, marker, units);
+  });
+  return withUnbrokenUnits(bearing ?? "Drag the marker to move it");
+}
+
 /** One tool places a marker and then edits it, so that adding one builds only its two fields. */
 export function MarkerTool({ mode }: { mode: MarkerMode }) {
   const editor = useEditor();
-  const { units } = useSettings().settings;
   const isTyping = useTypingIn() === "toolField";
   const id = mode.kind === "editMarker" ? mode.id : null;
   const type = useDraft((draft) =>
     mode.kind === "placeMarker" ? mode.markerType : findMarker(draft, id)?.type,
   );
-  const bearing = useDraft((draft) => {
-    const marker = findMarker(draft, id);
-    return marker && describeMarkerBearing(draft, marker, units);
-  });
   if (!type) return null;
 
   return (
@@ -57,9 +62,11 @@ export function MarkerTool({ mode }: { mode: MarkerMode }) {
       {id && <SelectedMarker key={id} id={id} />}
       <ToolPanel
         hint={
-          id
-            ? withUnbrokenUnits(bearing ?? "Drag the marker to move it")
-            : `Tap the map to place a marker: ${MARKER_LOOK[type].name}`
+          id ? (
+            <Bearing id={id} />
+          ) : (
+            `Tap the map to place a marker: ${MARKER_LOOK[type].name}`
+          )
         }
         action={
           id && (

@@ -20,17 +20,6 @@ import { ToolPanel } from "./ToolPanel";
 
 export function MeasureTool({ mode }: { mode: MeasureMode }) {
   const editor = useEditor();
-  const { units } = useSettings().settings;
-  const draft = useDraft((whole) => whole);
-  useMapOverlay("measure", {
-    from: positionOf(draft, mode.A),
-    to: mode.B && positionOf(draft, mode.B),
-  });
-  useMapEvent("measureDrag", ({ end, point, snap }) =>
-    editor.setMeasurePoint(measurePointAt(point, snap), end),
-  );
-  const measurement = measure(draft, mode, units);
-
   const chips = (["A", "B"] as const).map((point) => (
     <ActionButton
       key={point}
@@ -42,20 +31,44 @@ export function MeasureTool({ mode }: { mode: MeasureMode }) {
     />
   ));
   return (
-    <ToolPanel hint={`Tap the map to set ${mode.next}`} action={chips}>
-      {measurement ? (
-        <>
-          <Figures {...measurement} />
-          <Uses {...measurement} />
-        </>
-      ) : (
-        <Text variant="bodyMedium" style={styles.words}>
-          Measures the true azimuth and the distance from A
-          {describeEnd(draft, mode.A, units)} to B. Both can be dragged, or set
-          by search or GPS.
-        </Text>
-      )}
-    </ToolPanel>
+    <>
+      <MeasureLine mode={mode} />
+      <ToolPanel hint={`Tap the map to set ${mode.next}`} action={chips}>
+        <Reading mode={mode} />
+      </ToolPanel>
+    </>
+  );
+}
+
+/** Apart from the panel, since it stays on the map when that is folded. */
+function MeasureLine({ mode }: { mode: MeasureMode }) {
+  const editor = useEditor();
+  const draft = useDraft((whole) => whole);
+  useMapOverlay("measure", {
+    from: positionOf(draft, mode.A),
+    to: mode.B && positionOf(draft, mode.B),
+  });
+  useMapEvent("measureDrag", ({ end, point, snap }) =>
+    editor.setMeasurePoint(measurePointAt(point, snap), end),
+  );
+  return null;
+}
+
+function Reading({ mode }: { mode: MeasureMode }) {
+  const { units } = useSettings().settings;
+  const draft = useDraft((whole) => whole);
+  const measurement = measure(draft, mode, units);
+  return measurement ? (
+    <>
+      <Figures {...measurement} />
+      <Uses {...measurement} />
+    </>
+  ) : (
+    <Text variant="bodyMedium" style={styles.words}>
+      Measures the true azimuth and the distance from A
+      {describeEnd(draft, mode.A, units)} to B. Both can be dragged, or set by
+      search or GPS.
+    </Text>
   );
 }
 

@@ -9,8 +9,8 @@ import { IDLE } from "../../utils/editing/modeFor";
 import { ActionButton } from "../ui/ActionButton";
 
 type ToolPanelProps = {
-  /** What the next tap on the map will do. */
-  hint: string;
+  /** What the next tap on the map will do, or what the selected item is. */
+  hint: ReactNode;
   /** Before the way out, and there even when the panel is folded. */
   action?: ReactNode;
   children?: ReactNode;

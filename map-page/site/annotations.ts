@@ -43,6 +43,7 @@ export interface AnnotationInput {
   units: Units;
   /** Other things on the screen that no label may cover. */
   marks: ScreenRect[];
+  measureLine: Line;
   /** How far the pane has slid since `drawn` was traced. */
   slide: ScreenPoint;
   drawn: Drawn;
@@ -155,7 +156,7 @@ export function createAnnotations(panes: SitePanes) {
     drawReadout(onPane(readout), dragged?.text ?? "");
 
     input.marks.forEach(take);
-    const labels = placeLabels(sectors, space);
+    const labels = placeLabels(sectors, space, input.measureLine);
     sectors.forEach(({ label }, index) => {
       const place = labels[label] ?? null;
       take(place && place.rect);

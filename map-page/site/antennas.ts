@@ -11,8 +11,10 @@ import type { DrawArea } from "./slidingPane";
 
 export const ANTENNA_RADIUS = 9;
 export const ANTENNA_RING_RADIUS = 22;
-/** Nearer than this, a mark would hide the pin's tip. */
-const LEAST_GAP_PX = 12;
+
+/** Nearer than this, an antenna's mark would hide the pin's tip, so it has none. */
+export const isApartFromPin = (at: ScreenPoint, tip: ScreenPoint) =>
+  pixelDistance(at, tip) >= 12;
 
 export interface ScreenAntenna {
   label: SectorLabel;
@@ -52,8 +54,7 @@ function createAntenna(panes: SitePanes, label: SectorLabel) {
     if (!site || !(isMoving || site.antennas?.[label])) return null;
     const tip = toScreen(drawArea.view, site.centre);
     const transform = transformAt(drawArea, startOf(site, label));
-    if (!isMoving && pixelDistance(tip, transform.origin) < LEAST_GAP_PX)
-      return null;
+    if (!isMoving && !isApartFromPin(transform.origin, tip)) return null;
     const tie = clipLine([tip, transform.origin], transform.window);
     return { at: markPoint(transform), tie, isMoving };
   }

@@ -1,4 +1,3 @@
-import { isEqual } from "es-toolkit";
 import type { LatLon } from "../../types/geo";
 import type { SiteOverlay } from "../../types/overlays";
 import type { SectorLabel } from "../../types/project";
@@ -38,7 +37,7 @@ function withDrag(site: SiteOverlay, drag: SiteDrag): SiteOverlay {
 }
 
 const agrees = (site: SiteOverlay, drag: SiteDrag) =>
-  isEqual(withDrag(site, drag), site);
+  JSON.stringify(withDrag(site, drag)) === JSON.stringify(site);
 
 export type DraggedSite = ReturnType<typeof createDraggedSite>;
 

@@ -101,6 +101,7 @@ function isNearest(rect: ScreenRect, own: Line, others: Line[]) {
 function placeLabel(
   sector: Strokes,
   otherSectors: Strokes[],
+  measureLine: Line,
   space: FreeSpace,
   lastSide: Side,
 ): LabelPlace | null {
@@ -111,9 +112,7 @@ function placeLabel(
     fits(rect, space) && isNearest(rect, own, others);
   const isOffLines = (rect: ScreenRect) => {
     const around = grown(rect, CLEAR_OF_LINES);
-    return (
-      !crosses(own, around) && !others.some((other) => crosses(other, around))
-    );
+    return ![own, ...others, measureLine].some((line) => crosses(line, around));
   };
 
   for (const place of placesFor(sector, lastSide))
@@ -141,7 +140,11 @@ export function createLabelPlacer() {
   let places: LabelPlaces = {};
   let first: SectorLabel | undefined;
 
-  function placeAll(sectors: ScreenSector[], { area, taken }: FreeSpace) {
+  function placeAll(
+    sectors: ScreenSector[],
+    { area, taken }: FreeSpace,
+    measureLine: Line,
+  ) {
     const space = { area, taken: [...taken] };
     const found: LabelPlaces = {};
     for (const own of sortBy(sectors, [
@@ -151,6 +154,7 @@ export function createLabelPlacer() {
       const place = placeLabel(
         own,
         others,
+        measureLine,
         space,
         places[own.label]?.side ?? 1,
       );
@@ -160,13 +164,13 @@ export function createLabelPlacer() {
     return (places = found);
   }
 
-  return (sectors: ScreenSector[], space: FreeSpace) => {
-    placeAll(sectors, space);
+  return (sectors: ScreenSector[], space: FreeSpace, measureLine: Line) => {
+    placeAll(sectors, space, measureLine);
     const unplaced = sectors.find(
       ({ label, line }) => line.length > 0 && !places[label],
     );
     if (!unplaced || unplaced.label === first) return places;
     first = unplaced.label;
-    return placeAll(sectors, space);
+    return placeAll(sectors, space, measureLine);
   };
 }

@@ -1,4 +1,4 @@
-import { pick } from "es-toolkit";
+import { compact } from "es-toolkit";
 import type { LatLon } from "../../types/geo";
 import type { Overlays } from "../../types/overlays";
 import { circle } from "../../utils/geo/sectorShapes";
@@ -53,7 +53,8 @@ export function createPlaces(panes: SitePanes) {
   let fix: LatLon | null = null;
   let accuracy: Curve | null = null;
   let found: LatLon | null = null;
-  let tool: Pick<Overlays, "measure" | "selectedMarker"> = {};
+  let measure: Required<Overlays>["measure"] = null;
+  let marker: LatLon | null = null;
 
   return {
     fix: () => fix,
@@ -62,16 +63,20 @@ export function createPlaces(panes: SitePanes) {
       const places = {
         fix,
         found,
-        ...tool.measure,
-        marker: tool.selectedMarker,
+        ...measure,
+        marker,
       };
       return Object.entries(MARK_SIZES).flatMap(([name, size]) => {
         const place = places[name as keyof typeof places];
         return place ? rectAround(toScreen(view, place), size) : [];
       });
     },
+    measureLineOn: (view: View) =>
+      compact([measure?.from, measure?.to]).map((end) => toScreen(view, end)),
     update(overlays: Overlays) {
-      tool = { ...tool, ...pick(overlays, ["measure", "selectedMarker"]) };
+      if (overlays.measure !== undefined) measure = overlays.measure;
+      if (overlays.selectedMarker !== undefined)
+        marker = overlays.selectedMarker;
       if (overlays.found !== undefined) found = overlays.found;
       if (overlays.fix === undefined) return;
       fix = overlays.fix;

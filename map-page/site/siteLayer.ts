@@ -92,6 +92,7 @@ export function createSiteLayer(
       space: currentSpace(),
       units: layout.units,
       marks: places.marksOn(view),
+      measureLine: places.measureLineOn(view),
       view,
       slide,
       drawn,

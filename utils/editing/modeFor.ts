@@ -1,13 +1,21 @@
 import type { Draft } from "../../types/draft";
 import type { Mode } from "../../types/editor";
+import type { SectorLabel } from "../../types/project";
 
 export const IDLE: Mode = { kind: "idle" };
 
-export const startMeasuring = (isPlaced: boolean): Mode => ({
+/** A starts at the pin, unless the selected sector has an antenna of its own. */
+export const startMeasuring = (
+  draft: Draft,
+  selected: SectorLabel | null,
+): Mode => ({
   kind: "measure",
-  A: { kind: "site", on: "pin" },
+  A: {
+    kind: "site",
+    on: selected && draft.sectors[selected].antennaOffset ? selected : "pin",
+  },
   B: null,
-  next: isPlaced ? "B" : "A",
+  next: draft.centre ? "B" : "A",
 });
 
 export type PanelMode = Exclude<Mode, { kind: "idle" | "placeTower" }>;

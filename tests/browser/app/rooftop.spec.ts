@@ -270,6 +270,7 @@ for (const [width, height, colorScheme] of [
     expect(await mapHeight()).toBe(openHeight);
     await app.tap("Done");
 
+    await app.tap("Select S2");
     await app.tap("Measure");
     await app.search(typed(site.markers[0]!));
     await expectOnMap("[data-found]");

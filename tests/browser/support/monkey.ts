@@ -129,6 +129,7 @@ export function monkeyOn(page: Page, fingers: Fingers, actions: number) {
     ],
     [2, () => dragFrom("[data-pin]")],
     [2, () => dragFrom("[data-sector-handle]")],
+    [1, () => dragFrom("[data-antenna]")],
     [3, () => fingers.drag(lastTap, onMap())],
     [1, () => fingers.pinch({ x: 195, y: 240 }, 120, pick([60, 220])!)],
     [

@@ -1,5 +1,5 @@
 import { expect, type Frame, type Page } from "@playwright/test";
-import { isEqual } from "es-toolkit";
+import { isEqual, omitBy } from "es-toolkit";
 import type { Overlays, SiteOverlay } from "../../../types/overlays";
 
 type Heard = Overlays & { act?: string };
@@ -30,10 +30,14 @@ export const tellActsToMap = (page: Page) =>
     );
   });
 
-const placesOf = ({ centre, sectors }: SiteOverlay) => ({ centre, sectors });
+const placesOf = ({ centre, sectors, antennas }: SiteOverlay) => ({
+  centre,
+  sectors,
+  antennas,
+});
 
 /**
- * A locked site's pin and lines change only by typing or by Move anyway; the eye only hides and shows,
+ * A locked site's pin, antennas and lines change only by typing or by Move anyway; the eye only hides and shows,
  * and Undo and Redo only go back to what was there. Only Unlock unlocks. Gives each act that changed them.
  */
 export async function expectLockHeld(map: Frame) {
@@ -48,8 +52,10 @@ export async function expectLockHeld(map: Frame) {
     else if (before?.locked && !isEqual(placesOf(before), placesOf(after))) {
       causes.push(act);
       const sector = /^(?:type|Hide|Show) (S\d)/.exec(act)?.[1];
-      const others = ({ centre, sectors }: SiteOverlay) => [
+      const isTyped = act.startsWith("type");
+      const others = ({ centre, sectors, antennas }: SiteOverlay) => [
         centre,
+        omitBy(antennas!, (_, label) => label === sector && !isTyped),
         sectors.filter(({ label }) => label !== sector),
       ];
       if (sector) expect(others(after), act).toEqual(others(before));

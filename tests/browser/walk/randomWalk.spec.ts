@@ -6,7 +6,7 @@ import {
   footprintOverlay,
   markerOverlay,
 } from "../../../utils/editing/itemOverlays";
-import { drawnSectors } from "../../../utils/editing/sectorAim";
+import { drawnAntennas, drawnSectors } from "../../../utils/editing/sectorAim";
 import {
   decodeProject,
   decodeRecord,
@@ -21,7 +21,13 @@ import { expectLockHeld, tellActsToMap } from "./lockWatch";
 
 const ACTIONS = Number(process.env.WALK_ACTIONS ?? 2000);
 const CHECK_EVERY = 250;
-const SITE = sampleProject();
+const { sectors: SECTORS } = sampleProject();
+const SITE = sampleProject({
+  sectors: {
+    ...SECTORS,
+    S2: { ...SECTORS.S2, antennaOffset: { azimuthDeg: 100, distanceM: 150 } },
+  },
+});
 
 /** Gets out of whatever the walk got into, the way a user would, until Save goes through. */
 async function mendAndSave(app: App, page: Page) {
@@ -70,6 +76,7 @@ function drawingOf(messages: Overlays[]) {
   return {
     centre: site?.centre,
     sectors: site?.sectors,
+    antennas: site?.antennas,
     markers: itemsOf("markers"),
     footprints: itemsOf("footprints"),
     leftByTools: outline ?? selectedMarker ?? selectedFootprint ?? null,
@@ -109,6 +116,7 @@ test("after 2,000 random actions, with double taps, rotation, failed writes and 
       .toEqual({
         centre: stored.centre,
         sectors,
+        antennas: drawnAntennas(stored, null),
         markers: new Set(stored.markers.map(markerOverlay)),
         footprints: new Set(stored.footprints.map(footprintOverlay)),
         leftByTools: null,
