@@ -1,16 +1,16 @@
 import { watchForeground } from "../services/device";
 import { unsavedWorkWriter } from "../services/storage/unsavedWork";
 import { toasts } from "../services/toasts";
-import { draftOf, hasUnsavedChanges, type Editor } from "./editorStore";
+import { draftBeforeDrag, hasUnsavedChanges, type Editor } from "./editorStore";
 
-/** Long enough that a drag or a typed number is one write. */
+/** Long enough that a typed number is one write. */
 const PAUSE_MS = 400;
 /** Steady typing never pauses, and a kill may lose only its last two seconds. */
 const MAX_WAIT_MS = 1500;
 
 type Timer = ReturnType<typeof setTimeout> | undefined;
 
-/** Keeps a copy of the editor's unsaved changes, for when the system kills the app. */
+/** Keeps a copy of the editor's unsaved changes, for when the system kills the app. A drag counts once it has ended. */
 export function createWorkBackup({ store }: Editor) {
   const write = unsavedWorkWriter(store.getState().projectId);
   let pause: Timer;
@@ -34,14 +34,17 @@ export function createWorkBackup({ store }: Editor) {
     if (!isBehind) return;
     isBehind = false;
     const state = store.getState();
-    const draft = hasUnsavedChanges(state) ? draftOf(state) : state.saved;
+    const draft = hasUnsavedChanges(state)
+      ? draftBeforeDrag(state)
+      : state.saved;
     write(state.saved, draft).then(() => (hasWarned = false), onFailure);
   }
 
   function start() {
     const stopEdits = store.subscribe((state, before) => {
       const isSameBase = state.saved === before.saved;
-      if (isSameBase && draftOf(state) === draftOf(before)) return;
+      if (isSameBase && draftBeforeDrag(state) === draftBeforeDrag(before))
+        return;
       isBehind = true;
       if (!isSameBase || !hasUnsavedChanges(state)) return catchUp();
       clearTimeout(pause);

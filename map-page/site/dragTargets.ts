@@ -23,7 +23,7 @@ import type { DraggedSite, SiteDrag } from "./draggedSite";
 /** This close to the line's start, a finger points nowhere in particular. */
 const DEAD_ZONE_PX = 12;
 /** The page draws every frame. The app's figures follow every few, and whenever the finger rests. */
-const REPORT = { everyFrames: 10, afterRestMs: 150 };
+const REPORT = { everyFrames: 15, afterRestMs: 150 };
 
 export function createDragTargets(
   viewport: Viewport,
@@ -52,7 +52,7 @@ export function createDragTargets(
         const drag = after(travel);
         site.dragTo(drag);
         reportMove(drag);
-        if (frames++ % REPORT.everyFrames === 0) reportMove.flush();
+        if (++frames % REPORT.everyFrames === 0) reportMove.flush();
       },
       onDrop: (travel) => finish("end", after(travel)),
       onCancel: () => finish("cancel", start),
