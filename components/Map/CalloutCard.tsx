@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
   },
   besideClose: { marginRight: TOUCH_SIZE - 8 },
-  titleRow: { minHeight: 34, justifyContent: "center" },
+  titleRow: { minHeight: 28, justifyContent: "center" },
   close: { position: "absolute", top: 0, right: 0 },
   buttons: { flexDirection: "row", gap: 6, paddingHorizontal: 8 },
   button: { flex: 1, marginBottom: 6, paddingHorizontal: 6 },

@@ -78,7 +78,7 @@ export const fits = (rect: ScreenRect, { area, taken }: FreeSpace) =>
 /** The middle of the screen, or the nearest point with as much free space round it as can be had. */
 export function clearMiddle({ width, height }: Size, space: FreeSpace) {
   const middle = { x: width / 2, y: height / 2 };
-  for (const reach of [64, 44, 24]) {
+  for (const reach of [64, 44, 24, 16]) {
     const clear = nearestFit(squareAround(middle, reach), space);
     if (clear) return middleOf(clear);
   }
