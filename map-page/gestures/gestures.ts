@@ -44,6 +44,8 @@ export function watchGestures(map: LeafletMap, isCoasting: () => boolean) {
     nextFrame: (run) => requestAnimationFrame(run),
   });
 
+  const onMove = (event: PointerEvent) => presses.move(fingerOf(event));
+
   element.addEventListener("pointerdown", (event) => {
     if (event.button !== 0) return;
     // A pan that turns into a pinch must not coast on under it.
@@ -52,15 +54,15 @@ export function watchGestures(map: LeafletMap, isCoasting: () => boolean) {
       stoppedInertia = isCoasting();
       if (stoppedInertia) map.stop();
       presses.land(fingerOf(event));
+      window.addEventListener("pointermove", onMove);
     } else {
       presses.cancel();
+      // With no listener, a pinch's frames make no pointer events.
+      window.removeEventListener("pointermove", onMove);
     }
     if (presses.blocksPan()) map.dragging.disable();
     else map.dragging.enable();
   });
-  window.addEventListener("pointermove", (event) =>
-    presses.move(fingerOf(event)),
-  );
   window.addEventListener("pointerup", (event) =>
     presses.lift(fingerOf(event)),
   );

@@ -1,6 +1,11 @@
 import type { LatLon } from "../../types/geo";
-import { fromScreen, type ScreenPoint, type View } from "../viewport/view";
 import { boundingRect, middleOf } from "../geometry/rects";
+import {
+  fromScreen,
+  toScreen,
+  type ScreenPoint,
+  type View,
+} from "../viewport/view";
 
 interface Anchor {
   ground: LatLon;
@@ -9,29 +14,28 @@ interface Anchor {
 
 /** Notes the ground that lay between the fingers when a pinch was let go between two zoom levels. */
 export function watchPinch(element: HTMLElement, view: () => View) {
-  const fingers = new Map<number, ScreenPoint>();
   let ground: LatLon | null = null;
   let anchor: Anchor | null = null;
 
-  const between = () => middleOf(boundingRect([...fingers.values()]));
-  const note = ({ pointerId, clientX, clientY }: PointerEvent) =>
-    fingers.set(pointerId, { x: clientX, y: clientY });
-
-  function onLift({ pointerId }: PointerEvent) {
-    if (ground && !Number.isInteger(view().zoom))
-      anchor = { ground, at: between() };
-    ground = null;
-    fingers.delete(pointerId);
+  function onLand({ touches }: TouchEvent) {
+    const fingers = Array.from(touches, ({ clientX: x, clientY: y }) => ({
+      x,
+      y,
+    }));
+    ground =
+      fingers.length === 2
+        ? fromScreen(view(), middleOf(boundingRect(fingers)))
+        : null;
   }
 
-  element.addEventListener("pointerdown", (event) => {
-    if (event.isPrimary) fingers.clear();
-    note(event);
-    ground = fingers.size === 2 ? fromScreen(view(), between()) : null;
-  });
-  element.addEventListener("pointermove", (event) => {
-    if (fingers.has(event.pointerId)) note(event);
-  });
+  function onLift() {
+    // Leaflet has kept that ground between the fingers, so they need no watching.
+    if (ground && !Number.isInteger(view().zoom))
+      anchor = { ground, at: toScreen(view(), ground) };
+    ground = null;
+  }
+
+  element.addEventListener("touchstart", onLand, { passive: true });
   element.addEventListener("pointerup", onLift);
   element.addEventListener("pointercancel", onLift);
 
