@@ -1,13 +1,8 @@
 import { createContext, use, useState, type ReactNode } from "react";
 import { useStore } from "zustand";
 import type { Draft } from "../types/draft";
-import {
-  createEditor,
-  draftOf,
-  type Editor,
-  type EditorState,
-  type OpenedProject,
-} from "./editorStore";
+import { draftOf, type EditorState, type OpenedProject } from "./editorState";
+import { createEditor, type Editor } from "./editorStore";
 
 const EditorContext = createContext<Editor | null>(null);
 

@@ -1,7 +1,8 @@
 import { watchForeground } from "../services/device";
 import { unsavedWorkWriter } from "../services/storage/unsavedWork";
 import { toasts } from "../services/toasts";
-import { draftBeforeDrag, hasUnsavedChanges, type Editor } from "./editorStore";
+import { draftBeforeDrag, hasUnsavedChanges } from "./editorState";
+import { type Editor } from "./editorStore";
 
 /** Long enough that a typed number is one write. */
 const PAUSE_MS = 400;

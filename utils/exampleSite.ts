@@ -46,8 +46,9 @@ export const exampleSite = (): Site => ({
   lineLengthM: 1500,
   sectors: { S1: sector(20, 4), S2: sector(135, 6), S3: sector(260, 4) },
   markers: [
-    marker("shelter", "Shelter", 200, 260),
-    marker("gate", "Access gate", 195, 900),
+    marker("shelter", "Shelter", 198, 12),
+    marker("generator", "Generator", 320, 16),
+    marker("gate", "Access gate", 197, 1100),
     marker("landmark", "Ridge mast", 320, 1200),
   ],
   footprints: [
@@ -55,7 +56,7 @@ export const exampleSite = (): Site => ({
       id: newId(),
       highlighted: true,
       corners: [60, 140, 240, 320].map((azimuthDeg) =>
-        destination(destination(SUMMIT, 200, 260), azimuthDeg, 30),
+        destination(destination(SUMMIT, 198, 12), azimuthDeg, 4.5),
       ),
     },
   ],

@@ -5,7 +5,7 @@ import { useChangeToasts } from "../../hooks/editor/useChangeToasts";
 import { useSaveSite } from "../../hooks/editor/useSaveSite";
 import { useWorkBackup } from "../../hooks/editor/useWorkBackup";
 import { useEditor, useEditorState } from "../../providers/EditorProvider";
-import { hasUnsavedChanges } from "../../providers/editorStore";
+import { hasUnsavedChanges } from "../../providers/editorState";
 import { NameDialog } from "../Projects/NameDialog";
 import { Dialog } from "../ui/Dialog";
 import { LockQuestion } from "./LockQuestion";

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { useDraft, useEditorState } from "../../providers/EditorProvider";
-import { hasUnsavedChanges } from "../../providers/editorStore";
+import { hasUnsavedChanges } from "../../providers/editorState";
 import { UNNAMED } from "../../types/project";
 import { shownName } from "../../utils/editing/shownName";
 import { useAppTheme } from "../ui/theme";
@@ -16,7 +16,7 @@ export function SiteName() {
         {name || UNNAMED}
       </Text>
       {isUnsaved && (
-        <Text variant="bodySmall" style={{ color }}>
+        <Text variant="bodySmall" style={[styles.whole, { color }]}>
           · unsaved
         </Text>
       )}
@@ -27,4 +27,5 @@ export function SiteName() {
 const styles = StyleSheet.create({
   row: { flexShrink: 1, flexDirection: "row", alignItems: "baseline", gap: 4 },
   shrinks: { flexShrink: 1 },
+  whole: { flexShrink: 0 },
 });

@@ -45,13 +45,16 @@ export function ImageryNotice() {
     );
   }
   switch (imagery.state) {
+    // Terrain is a whole map without imagery, and has its own notice.
     case "noKey":
       return (
-        <Notice
-          tone="warning"
-          icon="key-remove"
-          text="No imagery – no Yandex Maps key"
-        />
+        layer !== "terrain" && (
+          <Notice
+            tone="warning"
+            icon="key-remove"
+            text="No imagery – no Yandex Maps key"
+          />
+        )
       );
     case "layerRefused":
       return (

@@ -5,7 +5,7 @@ import { showPlace } from "../../hooks/map/useMapViewport";
 import { usePlaceSearch } from "../../hooks/map/usePlaceSearch";
 import { useTypingIn } from "../../hooks/editor/useTypingIn";
 import { useEditor, useEditorState } from "../../providers/EditorProvider";
-import { hasUnsavedChanges } from "../../providers/editorStore";
+import { hasUnsavedChanges } from "../../providers/editorState";
 import { useMapLink } from "../../providers/mapLink";
 import type { Place } from "../../types/geo";
 import { useSave } from "../Editor/SaveFlow";

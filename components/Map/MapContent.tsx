@@ -6,7 +6,7 @@ import { useMapViewport } from "../../hooks/map/useMapViewport";
 import { useRevealUndone } from "../../hooks/map/useRevealUndone";
 import { useSiteDrags } from "../../hooks/map/useSiteDrags";
 import { useEditorState } from "../../providers/EditorProvider";
-import { draftBeforeDrag } from "../../providers/editorStore";
+import { draftBeforeDrag } from "../../providers/editorState";
 import {
   footprintOverlay,
   markerOverlay,

@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import { useBeamwidthOffer } from "../../hooks/editor/useBeamwidthOffer";
 import { useEditor, useEditorState } from "../../providers/EditorProvider";
-import { draftOf } from "../../providers/editorStore";
+import { draftOf } from "../../providers/editorState";
 import type { SectorLabel } from "../../types/project";
 import { SHADOW } from "../ui/theme";
 import { SectorChip } from "./SectorChip";

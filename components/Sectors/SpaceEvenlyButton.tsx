@@ -1,5 +1,5 @@
 import { useEditor } from "../../providers/EditorProvider";
-import { draftOf } from "../../providers/editorStore";
+import { draftOf } from "../../providers/editorState";
 import { toasts } from "../../services/toasts";
 import { aimOf } from "../../utils/editing/sectorAim";
 import { ToolButton } from "../ui/ToolButton";

@@ -8,7 +8,7 @@ import {
   useEditor,
   useEditorState,
 } from "../../providers/EditorProvider";
-import { draftOf } from "../../providers/editorStore";
+import { draftOf } from "../../providers/editorState";
 import { useMapLink } from "../../providers/mapLink";
 import { useSettings } from "../../providers/SettingsProvider";
 import { SECTOR_LABELS, type SectorLabel } from "../../types/project";

@@ -3,7 +3,7 @@ import {
   draftOf,
   hasUnsavedChanges,
   type EditorState,
-} from "../../providers/editorStore";
+} from "../../providers/editorState";
 import { toasts } from "../../services/toasts";
 import { firstProblem } from "../../utils/editing/draftFields";
 import { useSaveProject } from "../projects/useProjects";

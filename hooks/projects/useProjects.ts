@@ -1,5 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
-import type { OpenedProject } from "../../providers/editorStore";
+import type { OpenedProject } from "../../providers/editorState";
 import { useSettings } from "../../providers/SettingsProvider";
 import {
   deleteProject,

@@ -91,7 +91,7 @@ export function adviceFor(
   const say = (title: string, ...hints: (string | null)[]): Advice => ({
     title,
     turn: guidance?.turn ?? null,
-    details: [target && describeTarget(target), ...hints].filter(
+    details: [...hints, target && describeTarget(target)].filter(
       (line) => line !== null,
     ),
     cautions,

@@ -2,11 +2,8 @@ import { sampleSite } from "../../support/sampleSites";
 import { DEFAULT_SETTINGS } from "../../../types/settings";
 import { draftFrom, newDraft } from "../../../utils/editing/newDraft";
 import { drawnSectors } from "../../../utils/editing/sectorAim";
-import {
-  createEditor,
-  hasUnsavedChanges,
-  type Editor,
-} from "../../../providers/editorStore";
+import { hasUnsavedChanges } from "../../../providers/editorState";
+import { createEditor, type Editor } from "../../../providers/editorStore";
 
 function savedSite() {
   const editor = createEditor({
