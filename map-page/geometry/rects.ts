@@ -40,14 +40,6 @@ export const grown = (rect: ScreenRect, across: number, down = across) =>
     rect.height + 2 * down,
   );
 
-export function union(a: ScreenRect, b: ScreenRect) {
-  const x = Math.min(a.x, b.x);
-  const y = Math.min(a.y, b.y);
-  const right = Math.max(a.x + a.width, b.x + b.width);
-  const bottom = Math.max(a.y + a.height, b.y + b.height);
-  return rectAt(x, y, right - x, bottom - y);
-}
-
 export function boundingRect(points: ScreenPoint[]): ScreenRect {
   const xs = points.map(({ x }) => x);
   const ys = points.map(({ y }) => y);

@@ -7,7 +7,7 @@ import { FileProblem } from "../files/fileProblem";
 import { baseName, listZip, zipEntry } from "../files/zip";
 import { fileSize, samplesForSize, squareNamedIn } from "./hgt";
 
-export const MAX_FILES_AT_ONCE = 100;
+const MAX_FILES_AT_ONCE = 100;
 
 const LARGEST = fileSize(3601);
 /** Packing what cannot be compressed adds a little. */

@@ -7,7 +7,7 @@ import { damaged, FileProblem } from "./fileProblem";
 // Reads the directory at a zip's end (PKWARE's APPNOTE, 4.3). fflate reads it only with the whole
 // zip in memory. Streaming, it gives no checksums, and guesses where an entry ends.
 
-export const MAX_ZIP_ENTRIES = 2000;
+const MAX_ZIP_ENTRIES = 2000;
 const MAX_RECORD_BYTES = 2000;
 
 const END = { signature: 0x06054b50, bytes: 22, maxComment: 0xffff };
