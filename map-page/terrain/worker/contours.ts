@@ -1,11 +1,11 @@
 import { contours } from "d3-contour";
-import { range } from "es-toolkit";
+import { memoize, range } from "es-toolkit";
 import type { Units } from "../../../types/settings";
 import { METRES_PER } from "../../../utils/geo/units";
 import { boundingRect } from "../../geometry/rects";
 import type { ScreenPoint } from "../../viewport/view";
 import { INDEX_EVERY } from "./interval";
-import { boxBlur, emptyRaster, type Raster } from "./raster";
+import { emptyRaster, type Raster } from "./raster";
 import { MARGIN_PX, type Surface } from "./surface";
 
 /** A ring smaller than this is a speck. It fits in the margin, so neighbouring tiles agree on it. */
@@ -23,18 +23,35 @@ export interface Contour {
   points: ScreenPoint[];
 }
 
+/** The four values in a row from just before `at`, weighted to the middle two. They add up to six times a mean. */
+const softSum = (values: Float32Array, at: number) =>
+  values[at - 1]! + 2 * (values[at]! + values[at + 1]!) + values[at + 2]!;
+
 /** Contours are traced between nodes, one for every 2 × 2 cells. The outermost have no height. */
-function nodeHeights({ heights, coverage, cellPx }: Surface) {
-  // Far out, the ground has wiggles too small to read.
-  const { values, width } = cellPx === 1 ? boxBlur(heights, 1) : heights;
+function nodeHeights({
+  heights: { values, width },
+  coverage,
+  cellPx,
+}: Surface) {
   const nodes = emptyRaster(width / 2, width / 2);
+  const covered = coverage.values;
   for (let y = 1; y < nodes.height - 1; y++) {
     for (let x = 1; x < nodes.width - 1; x++) {
       const at = 2 * (y * width + x);
-      if (coverage.values[at] === 0) continue;
-      const upper = values[at]! + values[at + 1]!;
-      const lower = values[at + width]! + values[at + width + 1]!;
-      nodes.values[y * nodes.width + x] = (upper + lower) / 4;
+      const below = at + width;
+      if (covered[at] === 0) continue;
+      // Far out, the ground has wiggles too small to read, so the cells around count too.
+      nodes.values[y * nodes.width + x] =
+        cellPx === 1
+          ? (softSum(values, at - width) +
+              2 * (softSum(values, at) + softSum(values, below)) +
+              softSum(values, below + width)) /
+            36
+          : (values[at]! +
+              values[at + 1]! +
+              values[below]! +
+              values[below + 1]!) /
+            4;
     }
   }
   return nodes;
@@ -47,8 +64,9 @@ function realParts(
   stepPx: number,
 ) {
   const parts: ScreenPoint[][] = [[]];
-  for (const point of ring) {
-    const [x, y] = [point[0]!, point[1]!];
+  for (let index = 0; index < ring.length; index++) {
+    const x = ring[index]![0]!;
+    const y = ring[index]![1]!;
     // Node i lies at i + 0.5.
     const at = Math.floor(y) * width + Math.floor(x);
     const around =
@@ -67,6 +85,9 @@ function realParts(
 }
 
 function isSpeck(points: ScreenPoint[]) {
+  // Most lines are ruled out within a few points.
+  if (points.some(({ x }) => Math.abs(x - points[0]!.x) >= SPECK_PX))
+    return false;
   const { width, height } = boundingRect(points);
   return Math.max(width, height) < SPECK_PX;
 }
@@ -84,12 +105,17 @@ function leaveOutCliffs({ values, width }: Raster, cliffM: number) {
   return steepest;
 }
 
+/** Reused, since a new one for each pass keeps the collector busy. */
+const listOfLength = memoize((length: number) =>
+  new Array<number>(length).fill(NaN),
+);
+
 /**
  * Heights as a zigzag that passes through zero at `firstM` and every `gapM` from it. One pass of
  * d3-contour then finds all those contours, and exactly, if no step between nodes is over half the gap.
  */
 function zigzag({ values }: Raster, firstM: number, gapM: number) {
-  const folded = new Array<number>(values.length);
+  const folded = listOfLength(values.length);
   for (let at = 0; at < values.length; at++) {
     const gaps = (values[at]! - firstM) / gapM;
     const nearest = Math.round(gaps);

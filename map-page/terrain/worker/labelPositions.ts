@@ -36,17 +36,32 @@ function straightStretches({ points, height, isIndex }: Contour) {
     const to = points[end];
     if (!to) break;
 
-    const [dx, dy] = [to.x - from.x, to.y - from.y];
-    const offsets = points
-      .slice(start, end)
-      .map(({ x, y }) => Math.abs((x - from.x) * dy - (y - from.y) * dx));
-    const bend = Math.max(...offsets) / pixelDistance(from, to);
+    const dx = to.x - from.x;
+    const dy = to.y - from.y;
     const middle = { x: from.x + dx / 2, y: from.y + dy / 2 };
-    if (bend > MOST_BEND_PX || !contains(TILE, middle)) continue;
+    if (!contains(TILE, middle)) continue;
+    let widest = 0;
+    for (let at = start; at < end; at++) {
+      const { x, y } = points[at]!;
+      widest = Math.max(
+        widest,
+        Math.abs((x - from.x) * dy - (y - from.y) * dx),
+      );
+    }
+    const bend = widest / pixelDistance(from, to);
+    if (bend > MOST_BEND_PX) continue;
 
     const angle = Math.atan(dy / dx);
     const cost = bend + Math.abs(angle) + (isIndex ? 0 : PLAIN_CONTOUR_COST);
-    stretches.push({ ...middle, text, width, angle, isIndex, cost });
+    stretches.push({
+      x: middle.x,
+      y: middle.y,
+      text,
+      width,
+      angle,
+      isIndex,
+      cost,
+    });
   }
   return stretches;
 }

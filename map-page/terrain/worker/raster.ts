@@ -22,13 +22,19 @@ export const emptyRaster = (width: number, height: number) =>
 function blurRows({ width, height, values }: Raster, radius: number) {
   const blurred = emptyRaster(height, width);
   const target = blurred.values;
+  const span = 2 * radius + 1;
   for (let y = 0; y < height; y++) {
-    for (let x = radius; x < width - radius; x++) {
-      const at = y * width + x;
-      let sum = 0;
-      for (let tap = at - radius; tap <= at + radius; tap++)
-        sum += values[tap]!;
-      target[x * height + y] = sum / (2 * radius + 1);
+    const row = y * width;
+    let sum = 0;
+    /** How many values up to `x` are real, without a break. */
+    let run = 0;
+    for (let x = 0; x < width; x++) {
+      sum += values[row + x]!;
+      if (Number.isNaN(sum)) sum = run = 0;
+      else if (++run >= span) {
+        target[(x - radius) * height + y] = sum / span;
+        sum -= values[row + x + 1 - span]!;
+      }
     }
   }
   return blurred;

@@ -1,4 +1,4 @@
-import { clamp, memoize } from "es-toolkit";
+import { memoize } from "es-toolkit";
 import type { ScreenPoint } from "../../viewport/view";
 import type { Look } from "../looks";
 import { MARGIN_PX, type Surface } from "./surface";
@@ -21,7 +21,10 @@ const paletteOf = memoize(({ light, shadow, tints }: Look) => {
   });
   return Float32Array.from(palette);
 });
-const [LIGHT, SHADOW, FIRST_TINT, ALPHA] = [0, 4, 8, 3];
+const LIGHT = 0;
+const SHADOW = 4;
+const FIRST_TINT = 8;
+const ALPHA = 3;
 
 /** Farther out, samples are farther apart and slopes between them gentler. */
 const exaggeration = (level: number) => 1.25 * 1.22 ** Math.max(0, 13 - level);
@@ -37,7 +40,7 @@ function lighting(riseEast: number, riseSouth: number) {
 }
 
 function shadeRow(
-  pixels: Uint8ClampedArray,
+  pixels: Uint8Array,
   { heights: { values, width }, coverage, cellPx }: Surface,
   y: number,
   slopePerMetre: number,
@@ -46,6 +49,9 @@ function shadeRow(
   // Enlarging the image reads a little past the tile.
   const unused = MARGIN_PX / cellPx - 2;
   const lastTint = palette.length - 4;
+  const covered = coverage.values;
+  const lightAlpha = palette[LIGHT + ALPHA]! / 2;
+  const shadowAlpha = palette[SHADOW + ALPHA]! / 2;
   for (let at = y * width + unused; at < (y + 1) * width - unused; at++) {
     const metres = values[at]!;
     const lit = lighting(
@@ -53,21 +59,23 @@ function shadeRow(
       (values[at + width]! - values[at - width]!) * slopePerMetre,
     );
     if (Number.isNaN(lit + metres)) continue;
-    const step = Math.round(metres / TINT_STEP_M);
-    const tint = clamp(FIRST_TINT + 4 * step, FIRST_TINT, lastTint);
+    const step = metres > 0 ? (metres / TINT_STEP_M + 0.5) | 0 : 0;
+    const tint = Math.min(FIRST_TINT + 4 * step, lastTint);
     const strength = Math.sqrt(lit * lit + OVERLAP * OVERLAP);
-    const lightShare = (palette[LIGHT + ALPHA]! * (strength + lit)) / 2;
-    const shadowShare = (palette[SHADOW + ALPHA]! * (strength - lit)) / 2;
+    const lightShare = lightAlpha * (strength + lit);
+    const shadowShare = shadowAlpha * (strength - lit);
     const tintShare = palette[tint + ALPHA]! * (1 - lightShare - shadowShare);
     const alpha = lightShare + shadowShare + tintShare;
+    const perAlpha = 1 / alpha;
+    // Each byte drops its fraction, so a half is added.
     for (let part = 0; part < ALPHA; part++) {
       const mixed =
         palette[LIGHT + part]! * lightShare +
         palette[SHADOW + part]! * shadowShare +
         palette[tint + part]! * tintShare;
-      pixels[at * 4 + part] = mixed / alpha;
+      pixels[at * 4 + part] = mixed * perAlpha + 0.5;
     }
-    pixels[at * 4 + ALPHA] = 255 * alpha * coverage.values[at]!;
+    pixels[at * 4 + ALPHA] = 255 * alpha * covered[at]! + 0.5;
   }
 }
 
@@ -75,9 +83,11 @@ function shadeRow(
 export function shade(surface: Surface, level: number, look: Look) {
   const { width, height } = surface.heights;
   const image = new ImageData(width, height);
+  // Every value is in range, and clamping each would be slow.
+  const pixels = new Uint8Array(image.data.buffer);
   for (let y = 1; y < height - 1; y++) {
     const slopePerMetre = exaggeration(level) / (2 * surface.metresPerCell[y]!);
-    shadeRow(image.data, surface, y, slopePerMetre, paletteOf(look));
+    shadeRow(pixels, surface, y, slopePerMetre, paletteOf(look));
   }
   return image;
 }

@@ -22,8 +22,10 @@ function fitRows({ width, height, values }: Raster) {
     for (let x = 2; x < width - 2; x++) {
       const at = y * width + x;
       const here = values[at]!;
-      const [left, right] = [values[at - 1]!, values[at + 1]!];
-      const [farLeft, farRight] = [values[at - 2]!, values[at + 2]!];
+      const farLeft = values[at - 2]!;
+      const left = values[at - 1]!;
+      const right = values[at + 1]!;
+      const farRight = values[at + 2]!;
       target[x * height + y] = Math.max(
         (54 * here - 10 * (left + right) + farLeft + farRight) / 36,
         floorBeside(here, left, farLeft),
@@ -58,8 +60,13 @@ function evaluateRows({ width, height, values }: Raster, places: number[]) {
   return evaluated;
 }
 
-/** The spline at fractional columns and rows, each at least two from the control points' edges. */
+/** Fractional, and each at least two from the control points' edges. */
+export interface SplinePlaces {
+  columns: number[];
+  rows: number[];
+}
+
 export const evaluateSpline = (
   controls: Raster,
-  { columns, rows }: { columns: number[]; rows: number[] },
+  { columns, rows }: SplinePlaces,
 ) => evaluateRows(evaluateRows(controls, columns), rows);

@@ -1,4 +1,4 @@
-import { clamp, range } from "es-toolkit";
+import { range } from "es-toolkit";
 import type { ElevationFile } from "../../../types/elevation";
 import { TILE_SIZE } from "../../tiles/tileCanvas";
 import type { TileGround } from "../jobs";
@@ -6,7 +6,12 @@ import { filesIn, readLattice, type LatticeArea } from "./lattice";
 import { filledRaster, type Raster } from "./raster";
 import { evenTerraces, extendIntoVoids, REPAIR_REACH } from "./repairs";
 import type { ReadBlock } from "./sampleBlocks";
-import { evaluateSpline, fitSpline, SPLINE_REACH } from "./spline";
+import {
+  evaluateSpline,
+  fitSpline,
+  SPLINE_REACH,
+  type SplinePlaces,
+} from "./spline";
 
 /** A surface runs this far past its tile, so that what crosses an edge is the same on both sides. */
 export const MARGIN_PX = 16;
@@ -37,7 +42,7 @@ interface CellPlaces {
 }
 
 const smoothStep = (value: number, from: number, to: number) => {
-  const share = clamp((value - from) / (to - from), 0, 1);
+  const share = Math.max(0, Math.min((value - from) / (to - from), 1));
   return share * share * (3 - 2 * share);
 };
 
@@ -80,6 +85,18 @@ function areaAround({ lons, lats }: CellPlaces, perDegree: number) {
 
 type Rasters = Pick<Surface, "heights" | "coverage">;
 
+function coverageOf(lattice: Raster, places: SplinePlaces) {
+  const isReal = filledRaster(lattice.width, lattice.height, 1);
+  for (let at = 0; at < isReal.values.length; at++)
+    if (Number.isNaN(lattice.values[at])) isReal.values[at] = 0;
+  const coverage = evaluateSpline(isReal, places);
+  const { values } = coverage;
+  // At the last sample before a straight edge, the spline gives 5/6.
+  for (let at = 0; at < values.length; at++)
+    values[at] = smoothStep(values[at]!, 5 / 6, 1);
+  return coverage;
+}
+
 function interpolate(
   lattice: Raster,
   { perDegree, column, row }: LatticeArea,
@@ -97,10 +114,7 @@ function interpolate(
     return { heights: heightsOf(evened), coverage };
   }
 
-  const isReal = lattice.values.map((metres) => (Number.isNaN(metres) ? 0 : 1));
-  const coverage = evaluateSpline({ ...lattice, values: isReal }, places);
-  // At the last sample before a straight edge, the spline gives 5/6.
-  coverage.values = coverage.values.map((share) => smoothStep(share, 5 / 6, 1));
+  const coverage = coverageOf(lattice, places);
   return { heights: heightsOf(extendIntoVoids(evened)), coverage };
 }
 
