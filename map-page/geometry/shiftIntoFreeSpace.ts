@@ -1,7 +1,14 @@
 import { clamp } from "es-toolkit";
+import type { ScreenRect } from "../../types/mapMessages";
 import type { ScreenPoint } from "../viewport/view";
-import { pixelDistance, shifted } from "./lines";
-import { boundingRect, contains, grown, type FreeSpace } from "./rects";
+import { shifted } from "./lines";
+import {
+  boundingRect,
+  contains,
+  grown,
+  overlap,
+  type FreeSpace,
+} from "./rects";
 
 const STEP_PX = 8;
 
@@ -34,17 +41,35 @@ export function shiftIntoFreeSpace(
       min + space.area[extent] - box[extent],
     );
   };
-  const rows = steps("y", "height");
-  const isClear = (shift: ScreenPoint) =>
-    taken.every((rect) => {
+  // Neighbouring shifts mostly fail on the same point and rectangle, so that pair is tried first.
+  let lastClash: [ScreenPoint, ScreenRect] | null = null;
+  function isClear(shift: ScreenPoint) {
+    if (lastClash && contains(lastClash[1], shifted(lastClash[0], shift)))
+      return false;
+    for (const rect of taken) {
       const under = { ...rect, ...shifted(rect, shift, -1) };
-      return !figure.some((point) => contains(under, point));
-    });
+      const point =
+        overlap(under, box) && figure.find((each) => contains(under, each));
+      if (!point) continue;
+      lastClash = [point, rect];
+      return false;
+    }
+    return true;
+  }
 
-  return (
-    steps("x", "width")
-      .flatMap((x) => rows.map((y) => ({ x, y })))
-      .sort((a, b) => pixelDistance(a, wanted) - pixelDistance(b, wanted))
-      .find(isClear) ?? null
-  );
+  let nearest: ScreenPoint | null = null;
+  let shortest = Infinity;
+  const outwards = (axis: "x" | "y", extent: "width" | "height") =>
+    steps(axis, extent).sort(
+      (a, b) => Math.abs(a - wanted[axis]) - Math.abs(b - wanted[axis]),
+    );
+  const rows = outwards("y", "height");
+  for (const x of outwards("x", "width")) {
+    for (const y of rows) {
+      const move = (x - wanted.x) ** 2 + (y - wanted.y) ** 2;
+      if (move >= shortest) break;
+      if (isClear({ x, y })) [nearest, shortest] = [{ x, y }, move];
+    }
+  }
+  return nearest;
 }
