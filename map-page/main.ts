@@ -15,7 +15,7 @@ import { createGrid } from "./background/grid";
 import { createWorldOutlines } from "./background/worldOutlines";
 import { BARE_LAYOUT, creditsTop, type Layout } from "./layout/layout";
 import { createTerrainLayer } from "./terrain/terrainLayer";
-import { startShapeWorker } from "./tiles/shapeWorker";
+import { createShapeWorker } from "./tiles/shapeWorker";
 import { createToolLayer } from "./tools/toolLayer";
 
 // From the bottom up.
@@ -28,7 +28,7 @@ const siteLayer = addDiv(overlayLayers, "layer");
 const toolLayer = addDiv(overlayLayers, "layer");
 const viewport = createViewport(addDiv(document.body, "layer"));
 
-const shapeWorker = startShapeWorker(() => send({ type: "failed" }));
+const shapeWorker = createShapeWorker(() => send({ type: "failed" }));
 
 createGrid(gridLayer, viewport);
 createWorldOutlines(gridLayer, viewport, shapeWorker);
@@ -133,7 +133,7 @@ receive((message) => {
     case "setLayer":
       return imagery.setLayer(message.layer);
     case "setTerrain":
-      return terrain.configure({ files: message.files });
+      return terrain.setFiles(message.files, message.hidden ?? false);
     case "setSamples":
       return terrain.giveSamples(message);
     case "connectImagery":

@@ -38,10 +38,10 @@ body.dark {
   bottom: var(--credits);
 }
 
-body > .layer.leaflet-container {
-  background: none;
+.leaflet-container {
+  cursor: grab;
   outline: none;
-  touch-action: none !important;
+  touch-action: none;
   -webkit-tap-highlight-color: transparent;
 }
 

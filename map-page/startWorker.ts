@@ -1,13 +1,15 @@
 import { memoize } from "es-toolkit";
+import { embeddedText, type EmbeddedName } from "./embedded";
 
-const urlOf = memoize((script: string) =>
+const urlOf = memoize((name: EmbeddedName) =>
   URL.createObjectURL(
-    // A worker cannot see the screen.
-    new Blob([`self.devicePixelRatio=${devicePixelRatio};`, script], {
-      type: "text/javascript",
-    }),
+    new Blob(
+      // A worker cannot see the screen.
+      [`self.devicePixelRatio=${devicePixelRatio};`, embeddedText(name)],
+      { type: "text/javascript" },
+    ),
   ),
 );
 
 /** Runs a script that the build has put in the page. */
-export const startWorker = (script: string) => new Worker(urlOf(script));
+export const startWorker = (name: EmbeddedName) => new Worker(urlOf(name));

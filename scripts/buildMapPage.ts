@@ -1,17 +1,12 @@
-import { buildSync, type BuildOptions } from "esbuild";
+import { buildSync } from "esbuild";
 import { createHash } from "node:crypto";
 import { mkdirSync, writeFileSync } from "node:fs";
+import type { EmbeddedName } from "../map-page/embedded";
 import { contentPolicy } from "../map-page/imagery/contentPolicy";
 import { API_HOSTS } from "../map-page/imagery/yandex";
 import { worldOutlines } from "./worldOutlines";
 
-mkdirSync("assets/generated", { recursive: true });
-writeFileSync(
-  "assets/generated/worldOutlines.json",
-  JSON.stringify(worldOutlines()),
-);
-
-const bundle = (entry: string, options: BuildOptions = {}) =>
+const bundle = (entry: string, leafletParts: "map" | "geometry") =>
   buildSync({
     entryPoints: [entry],
     outdir: "page",
@@ -20,27 +15,27 @@ const bundle = (entry: string, options: BuildOptions = {}) =>
     write: false,
     // The oldest WebViews that the Expo SDK supports.
     target: ["safari16.4", "chrome90"],
-    // Leaflet's stylesheet names icons for controls that the page does not use.
-    loader: { ".png": "empty" },
-    ...options,
+    // An alias covers the paths below it too, unless they have their own.
+    alias: {
+      leaflet: `./map-page/leaflet/${leafletParts}.ts`,
+      "leaflet/src": "./node_modules/leaflet/src",
+    },
+    // Leaflet's source looks for a window, and a worker has none.
+    define: leafletParts === "geometry" ? { window: "self" } : {},
   }).outputFiles;
 
-const workerScript = (entry: string, options?: BuildOptions) =>
-  JSON.stringify(bundle(entry, options)[0]!.text);
+const workerScript = (entry: string) => bundle(entry, "geometry")[0]!.text;
 
-const outputFiles = bundle("map-page/main.ts", {
-  define: {
-    TERRAIN_WORKER_SCRIPT: workerScript("map-page/terrain/worker/main.ts"),
-    SHAPE_WORKER_SCRIPT: workerScript("map-page/tiles/worker/main.ts", {
-      // An alias covers the paths below it too, unless they have their own.
-      alias: {
-        leaflet: "./map-page/tiles/worker/leaflet.ts",
-        "leaflet/src": "./node_modules/leaflet/src",
-      },
-      define: { window: "self" },
-    }),
-  },
-});
+const embedded: Record<EmbeddedName, string> = {
+  "shape-worker": workerScript("map-page/tiles/worker/main.ts"),
+  "terrain-worker": workerScript("map-page/terrain/worker/main.ts"),
+  "world-outlines": JSON.stringify(worldOutlines()),
+};
+const dataBlocks = Object.entries(embedded)
+  .map(([id, text]) => `<script type="text/plain" id="${id}">${text}</script>`)
+  .join("");
+
+const outputFiles = bundle("map-page/main.ts", "map");
 
 const bundled = (extension: string) =>
   outputFiles
@@ -60,9 +55,10 @@ const html = `<!doctype html>
 <title>Site map</title>
 <style>${bundled(".css")}</style>
 </head>
-<body><script>${script}</script></body>
+<body>${dataBlocks}<script>${script}</script></body>
 </html>`;
 
+mkdirSync("assets/generated", { recursive: true });
 writeFileSync(
   "assets/generated/mapPage.json",
   JSON.stringify({ html, frameHosts: API_HOSTS }),

@@ -54,12 +54,11 @@ export function worldOutlines() {
   const { land, lakes, countries, subunits } = world.objects;
   return {
     stepsPerDegree: STEPS_PER_DEGREE,
-    // As text, so that the page parses it only when it zooms out that far.
-    lines: JSON.stringify({
+    lines: {
       land: packedRings(shores(land)),
       lakes: packedRings([...shores(lakes), ...holes(land)]),
       states: borders(subunits),
       countries: borders(countries),
-    }),
+    },
   };
 }

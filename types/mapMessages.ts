@@ -41,8 +41,9 @@ const toPage = v.variant("type", [
   message("followFix", {}),
   message("zoomBy", { levels: finite }),
   message("setLayer", { layer: v.picklist(MAP_LAYERS) }),
-  /** The elevation files to draw: none on any layer but Terrain. */
+  /** The elevation files to draw, if any. Hidden terrain is only painted, ready to be shown. */
   message("setTerrain", {
+    hidden: v.optional(v.boolean()),
     files: v.array(
       v.object({
         name: v.string(),

@@ -1,8 +1,12 @@
 import { useTerrain } from "../../hooks/map/useTerrain";
-import { useDraft } from "../../providers/EditorProvider";
+import { useDraft, useEditorState } from "../../providers/EditorProvider";
 
 /** Keeps the page supplied with elevation. It stands apart so that an edit does not run it again. */
 export function Terrain() {
-  useTerrain(useDraft(({ mapLayer }) => mapLayer === "terrain"));
+  useTerrain({
+    isShown: useDraft(({ mapLayer }) => mapLayer === "terrain"),
+    // The view is painted while the user chooses.
+    mayBeNext: useEditorState(({ pickingLayer }) => pickingLayer),
+  });
   return null;
 }

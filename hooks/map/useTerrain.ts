@@ -7,7 +7,7 @@ import { useMapEvent, useMapMessage } from "./useMapBridge";
 
 const NO_FILES: ElevationFile[] = [];
 
-/** Null for a file that has gone or cannot be read, where the page then draws nothing. */
+/** Null for a file that has gone or cannot be read. */
 async function samplesText(
   file: ElevationFile | undefined,
   window: SampleWindow,
@@ -17,12 +17,21 @@ async function samplesText(
 }
 
 /** Tells the page which elevation files to draw, and answers its requests for their samples. */
-export function useTerrain(isShown: boolean) {
+export function useTerrain({
+  isShown,
+  mayBeNext,
+}: {
+  isShown: boolean;
+  mayBeNext: boolean;
+}) {
   const link = useMapLink();
-  const stored = useElevationFiles();
-  const files = (isShown && stored) || NO_FILES;
+  const files = useElevationFiles() ?? NO_FILES;
 
-  useMapMessage({ type: "setTerrain", files });
+  useMapMessage({
+    type: "setTerrain",
+    files: isShown || mayBeNext ? files : NO_FILES,
+    hidden: !isShown && mayBeNext,
+  });
   useMapEvent("needSamples", async ({ key, name, window }) => {
     const file = files.find((each) => each.name === name);
     const samples = await samplesText(file, window);

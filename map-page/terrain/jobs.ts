@@ -70,6 +70,9 @@ export interface PaintResult {
   tiles: PaintedTile[];
 }
 
+/** A job fails if a file cannot be read, or if its painting throws. */
+export type PaintOutcome = PaintResult | { type: "failed" };
+
 export interface SamplesRequest {
   type: "needSamples";
   key: string;
@@ -84,4 +87,4 @@ export interface SamplesReply {
 }
 
 export type ToWorker = PaintJob | SamplesReply;
-export type FromWorker = PaintResult | SamplesRequest;
+export type FromWorker = PaintOutcome | SamplesRequest;

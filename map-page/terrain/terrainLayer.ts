@@ -1,4 +1,5 @@
 import { debounce } from "es-toolkit";
+import type { ElevationFile } from "../../types/elevation";
 import { MIN_TERRAIN_ZOOM } from "../../utils/geo/mapLimits";
 import type { Send } from "../bridge";
 import { onChange } from "../dom";
@@ -53,17 +54,23 @@ export function createTerrainLayer(
   /** The last view at the tiles' own zoom. */
   let tiledView = viewport.view();
 
-  const isIdle = () => isAtRest && worker !== null && !worker.isBusy();
+  const isShownAndIdle = () =>
+    !element.hidden && isAtRest && worker !== null && !worker.isBusy();
+
+  const noteInterval = () =>
+    showInterval(
+      interval === null || element.hidden ? null : `${interval} ${style.units}`,
+    );
 
   function placeLabels() {
-    if (!tiles || !isIdle()) return;
+    if (!tiles || !isShownAndIdle()) return;
     const positions = tiles.all().flatMap((tile) => tile.labelPositions);
     labels.place(positions, viewport.view(), LOOKS[style.look].label);
   }
   const placeLabelsSoon = debounce(placeLabels, EDIT_PAUSE_MS);
 
   const paintAheadSoon = debounce(() => {
-    if (!tiles || !isIdle()) return;
+    if (!tiles || !isShownAndIdle()) return;
     tiles.cover(viewport.view(), AHEAD_PX);
     paintWhatIsMissing();
   }, AHEAD_AFTER_MS);
@@ -79,7 +86,7 @@ export function createTerrainLayer(
     worker?.stop();
     tiles = worker = interval = null;
     labels.clear();
-    showInterval(null);
+    noteInterval();
     showBusy(false);
   }
 
@@ -89,7 +96,13 @@ export function createTerrainLayer(
     dropLastZoom();
     if (result.interval !== interval) labels.clear();
     interval = result.interval;
-    showInterval(interval === null ? null : `${interval} ${style.units}`);
+    noteInterval();
+  }
+
+  /** The next rest tries again, as does showing hidden terrain. */
+  function fail() {
+    stop();
+    if (!element.hidden) send({ type: "failed" });
   }
 
   function paintWhatIsMissing() {
@@ -113,6 +126,9 @@ export function createTerrainLayer(
       },
       (result) => {
         const isWanted = asked.tiles === tiles && asked.style === style;
+        // A job that is no longer wanted may have asked for a file that has gone.
+        if (result.type === "failed")
+          return isWanted ? fail() : paintWhatIsMissing();
         if (isWanted) show(result, jobTiles);
         else for (const { bitmap } of result.tiles) bitmap?.close();
         paintWhatIsMissing();
@@ -155,7 +171,7 @@ export function createTerrainLayer(
       return;
     }
     if (tiles?.level !== level) startLevel(level);
-    worker ??= startTileWorker(send);
+    worker ??= startTileWorker(send, fail);
     mayChangeInterval = true;
     follow(view);
   }
@@ -171,14 +187,26 @@ export function createTerrainLayer(
     settle(view);
   });
 
+  function configure(changes: Partial<TerrainSettings>) {
+    settings = { ...settings, ...changes };
+    if (JSON.stringify(styleFor(settings)) === JSON.stringify(style)) return;
+    style = styleFor(settings);
+    interval = null;
+    for (const tile of tiles?.all() ?? []) tile.steepness = undefined;
+    settle(viewport.view());
+  }
+
   return {
-    configure(changes: Partial<TerrainSettings>) {
-      settings = { ...settings, ...changes };
-      if (JSON.stringify(styleFor(settings)) === JSON.stringify(style)) return;
-      style = styleFor(settings);
-      interval = null;
-      for (const tile of tiles?.all() ?? []) tile.steepness = undefined;
-      settle(viewport.view());
+    configure,
+    setFiles(files: ElevationFile[], hidden: boolean) {
+      const isRevealed = element.hidden && !hidden;
+      element.hidden = hidden;
+      configure({ files });
+      if (!isRevealed) return;
+      if (!worker) settle(viewport.view());
+      noteInterval();
+      placeLabels();
+      paintAheadSoon();
     },
     /** For when something over the terrain has moved. */
     placeLabelsSoon() {

@@ -2,7 +2,7 @@ import type { ScreenRect } from "../../types/mapMessages";
 import { addDiv } from "../dom";
 import { shifted } from "../geometry/lines";
 import { overlap, rectAt } from "../geometry/rects";
-import { returnCanvas, showBitmap, takeCanvas } from "../tiles/tileCanvas";
+import { createTileImage } from "../tiles/tileCanvas";
 import { createTileGrid, type Mount } from "../tiles/tileGrid";
 import { fromWorld, worldSize } from "../viewport/projection";
 import type { View } from "../viewport/view";
@@ -19,14 +19,8 @@ function groundUnder({ x, y, width, height }: ScreenRect, level: number) {
 }
 
 function createTile(frame: ScreenRect, level: number, mount: Mount) {
-  let canvas: HTMLCanvasElement | null = null;
-  let isReleased = false;
+  const image = createTileImage(mount);
   const ground = groundUnder(frame, level);
-
-  function clear() {
-    if (canvas) returnCanvas(canvas);
-    canvas = null;
-  }
 
   const tile = {
     frame,
@@ -40,20 +34,14 @@ function createTile(frame: ScreenRect, level: number, mount: Mount) {
       isInView: overlap(frame, rectAt(left, top, width, height)),
     }),
     show({ steepness, bitmap, labelPositions }: PaintedTile) {
-      if (isReleased) return bitmap?.close();
+      image.show(bitmap);
       tile.steepness = steepness;
       tile.labelPositions = labelPositions.map((position) => ({
         ...position,
         ...shifted(position, frame),
       }));
-      if (!bitmap) return clear();
-      if (!canvas) mount((canvas = takeCanvas()));
-      showBitmap(canvas, bitmap);
     },
-    release() {
-      isReleased = true;
-      clear();
-    },
+    release: image.release,
   };
   return tile;
 }

@@ -1,21 +1,15 @@
 import type { Send } from "../bridge";
-import type { FromWorker, PaintJob, PaintResult, SamplesReply } from "./jobs";
-
-/** The bundle of worker/main.ts, which the build puts here. */
-declare const TERRAIN_WORKER_SCRIPT: string;
-
-let scriptUrl: string | undefined;
+import { startWorker } from "../startWorker";
+import type { FromWorker, PaintJob, PaintOutcome, SamplesReply } from "./jobs";
 
 export type TileWorker = ReturnType<typeof startTileWorker>;
 
 /** Starts the worker that paints tiles, one job at a time. Its requests for samples go on to the app. */
-export function startTileWorker(send: Send) {
-  scriptUrl ??= URL.createObjectURL(
-    new Blob([TERRAIN_WORKER_SCRIPT], { type: "text/javascript" }),
-  );
-  const worker = new Worker(scriptUrl);
-  let finish: ((result: PaintResult) => void) | null = null;
+export function startTileWorker(send: Send, onCrash: () => void) {
+  const worker = startWorker("terrain-worker");
+  let finish: ((outcome: PaintOutcome) => void) | null = null;
 
+  worker.onerror = onCrash;
   worker.onmessage = ({ data }: MessageEvent<FromWorker>) => {
     if (data.type === "needSamples") return send(data);
     const onPainted = finish;
@@ -25,7 +19,7 @@ export function startTileWorker(send: Send) {
 
   return {
     isBusy: () => finish !== null,
-    paint(job: PaintJob, onPainted: (result: PaintResult) => void) {
+    paint(job: PaintJob, onPainted: (outcome: PaintOutcome) => void) {
       finish = onPainted;
       worker.postMessage(job);
     },

@@ -21,6 +21,18 @@ export type ItemChange =
   /** In world pixels at zoom 0. */
   | { type: "avoidLines"; lines: Line[] };
 
+/** Whole steps east and north, each from the corner before. */
+export interface WorldOutlines {
+  stepsPerDegree: number;
+  lines: Record<"land" | "lakes" | "states" | "countries", number[][]>;
+}
+
+export type ToShapeWorker =
+  | ShapeJob
+  | ItemChange
+  /** `WorldOutlines`, before the first job for them. */
+  | { type: "setOutlines"; json: string };
+
 export interface PaintedShapes {
   /** In the job's tiles. */
   index: number;

@@ -6,7 +6,7 @@ export const TILE_SIZE = 256;
 // Canvases are reused because iOS counts a dropped one against its limit until it is collected.
 const spares: HTMLCanvasElement[] = [];
 
-export function takeCanvas() {
+function takeCanvas() {
   const spare = spares.pop();
   if (spare) return spare;
   const canvas = document.createElement("canvas");
@@ -14,7 +14,7 @@ export function takeCanvas() {
   return canvas;
 }
 
-export function returnCanvas(canvas: HTMLCanvasElement) {
+function returnCanvas(canvas: HTMLCanvasElement) {
   canvas.remove();
   spares.push(canvas);
 }
@@ -23,7 +23,7 @@ export function returnCanvas(canvas: HTMLCanvasElement) {
  * Tiles are painted elsewhere and shown as finished bitmaps. Chromium hands every 2D canvas in the
  * document to its compositor again on each frame, changed or not, which makes every frame dearer.
  */
-export function showBitmap(canvas: HTMLCanvasElement, bitmap: ImageBitmap) {
+function showBitmap(canvas: HTMLCanvasElement, bitmap: ImageBitmap) {
   if (canvas.width !== bitmap.width || canvas.height !== bitmap.height)
     canvas.width = canvas.height = bitmap.width;
   canvas.getContext("bitmaprenderer")!.transferFromImageBitmap(bitmap);

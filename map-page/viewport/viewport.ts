@@ -1,5 +1,4 @@
 import { map as leafletMap, point } from "leaflet";
-import "leaflet/dist/leaflet.css";
 import type { LatLon } from "../../types/geo";
 import {
   MAX_MAP_LATITUDE,

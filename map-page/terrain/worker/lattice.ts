@@ -80,7 +80,6 @@ export async function readLattice(
 
   const lattice = emptyRaster(width, height);
   for (const { down, across, samples } of blocks) {
-    if (!samples) continue;
     const bottom = Math.min(height, down.at + down.count);
     const right = Math.min(width, across.at + across.count);
     for (let y = Math.max(0, down.at); y < bottom; y++) {

@@ -9,9 +9,14 @@ const blocks = createSampleBlocks(post);
 
 self.onmessage = async ({ data }: MessageEvent<ToWorker>) => {
   if (data.type === "setSamples") return blocks.receive(data);
-  const result = await runPaintJob(data, blocks.read);
-  post(
-    result,
-    result.tiles.flatMap(({ bitmap }) => bitmap ?? []),
-  );
+  try {
+    const result = await runPaintJob(data, blocks.read);
+    post(
+      result,
+      result.tiles.flatMap(({ bitmap }) => bitmap ?? []),
+    );
+  } catch (error) {
+    console.error(error);
+    post({ type: "failed" });
+  }
 };

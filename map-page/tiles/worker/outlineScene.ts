@@ -1,8 +1,7 @@
-import { once } from "es-toolkit";
-import outlines from "../../../assets/generated/worldOutlines.json";
 import { boundingRect, grown, rectAt } from "../../geometry/rects";
 import { toWorld, worldSize } from "../../viewport/projection";
 import type { ScreenPoint } from "../../viewport/view";
+import type { WorldOutlines } from "../shapeJobs";
 import type { Scene, Shape } from "./scene";
 
 const SOUTH_EDGE = -86;
@@ -17,21 +16,21 @@ const LOOKS = {
 type Kind = keyof typeof LOOKS;
 
 /** In world pixels at zoom 0. */
-function unpack(steps: number[]): ScreenPoint[] {
+function unpack(steps: number[], stepsPerDegree: number): ScreenPoint[] {
   const corners = [];
   let [lon, lat] = [0, 0];
   for (let at = 0; at < steps.length; at += 2) {
-    lon += steps[at]! / outlines.stepsPerDegree;
-    lat += steps[at + 1]! / outlines.stepsPerDegree;
+    lon += steps[at]! / stepsPerDegree;
+    lat += steps[at + 1]! / stepsPerDegree;
     corners.push(toWorld({ lat: Math.max(lat, SOUTH_EDGE), lon }, 0));
   }
   return corners;
 }
 
-const paths = once(() => {
-  const lines: Record<Kind, number[][]> = JSON.parse(outlines.lines);
-  return (Object.keys(LOOKS) as Kind[]).flatMap((kind, layer) =>
-    lines[kind].map(unpack).map((corners) => {
+const pathsOf = ({ lines, stepsPerDegree }: WorldOutlines) =>
+  (Object.keys(LOOKS) as Kind[]).flatMap((kind, layer) =>
+    lines[kind].map((steps) => {
+      const corners = unpack(steps, stepsPerDegree);
       const [first, last] = [corners[0]!, corners[corners.length - 1]!];
       // Antarctica's coast goes right round the world, so it is closed below the map's foot.
       const foot = worldSize(0) + 16;
@@ -42,10 +41,11 @@ const paths = once(() => {
       return { path, layer, look: LOOKS[kind], bounds: boundingRect(corners) };
     }),
   );
-});
 
-const shapesAt = (scale: number) =>
-  paths().map(
+type Paths = ReturnType<typeof pathsOf>;
+
+const shapesAt = (paths: Paths, scale: number) =>
+  paths.map(
     ({ path, layer, look, bounds: { x, y, width, height } }): Shape => ({
       layer,
       box: grown(
@@ -69,7 +69,16 @@ const shapesAt = (scale: number) =>
   );
 
 /** Coasts, lakes and borders. */
-export const outlineScene: Scene = (level) => ({
-  shapes: shapesAt(2 ** level),
-  changed: [],
-});
+export function createOutlineScene() {
+  let paths: Paths = [];
+  const scene: Scene = (level) => ({
+    shapes: shapesAt(paths, 2 ** level),
+    changed: [],
+  });
+  return {
+    scene,
+    set(outlines: WorldOutlines) {
+      paths = pathsOf(outlines);
+    },
+  };
+}

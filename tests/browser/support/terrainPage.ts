@@ -1,4 +1,5 @@
 import type { Frame, Page } from "@playwright/test";
+import { attempt } from "es-toolkit";
 import type { MessageOf, ToPage } from "../../../types/mapMessages";
 import { encodeSamples } from "../../../utils/elevation/sampleText";
 import {
@@ -23,7 +24,7 @@ export async function serveTerrain(page: Page, map: Pick<MapPage, "send">) {
   await page.exposeFunction("answerSamples", (text: string) => {
     const { key, name, window }: MessageOf<"needSamples"> = JSON.parse(text);
     const file = stored.find((each) => each.name === name);
-    const samples = file ? encodeSamples(samplesOf(file, window)) : null;
+    const [, samples] = attempt(() => encodeSamples(samplesOf(file!, window)));
     return JSON.stringify({
       type: "setSamples",
       key,
@@ -42,14 +43,21 @@ export async function serveTerrain(page: Page, map: Pick<MapPage, "send">) {
 
   const drawn = () => terrainDrawn(page);
 
+  const tell = (hidden: boolean) =>
+    map.send({ type: "setTerrain", files: stored, hidden });
+
+  /** Each call stores its files anew. */
+  async function store(files: GroundFile[], hidden: boolean) {
+    revision++;
+    stored = files.map((file) => storedFile(file, revision));
+    await tell(hidden);
+    await drawn();
+  }
+
   return {
     drawn,
-    /** Each call stores its files anew. */
-    async setFiles(...files: GroundFile[]) {
-      revision++;
-      stored = files.map((file) => storedFile(file, revision));
-      await map.send({ type: "setTerrain", files: stored });
-      await drawn();
-    },
+    setFiles: (...files: GroundFile[]) => store(files, false),
+    prepare: (...files: GroundFile[]) => store(files, true),
+    reveal: () => tell(false),
   };
 }

@@ -29,15 +29,17 @@ async function chooseLayer(layer: string) {
   await press(layer, "radio");
 }
 
-test("the page is told of the files on Terrain alone, and gets the samples that it asks for", async () => {
+test("the page is told of the files on Terrain or while it may be chosen, and gets the samples that it asks for", async () => {
   await importElevationFiles([readable(fileOf(withVoid))]);
   await startIn(sampleProject({ mapLayer: "street" }));
   expect(drawnFiles()).toEqual([]);
-  expect(await ask("on Street")).toBeNull();
 
-  await chooseLayer("Terrain");
+  await press("Map layers");
+  const whileChoosing = mapPage.heard("setTerrain").at(-1);
+  await press("Terrain", "radio");
   const [file] = drawnFiles();
   expect(file).toMatchObject({ name, south: 39, west: -105, samples: 1201 });
+  expect(whileChoosing).toMatchObject({ files: [file], hidden: true });
   const samples = await ask("a block");
   expect(samples).toContain(VOID);
   expect(samples).toEqual(
@@ -49,7 +51,7 @@ test("the page is told of the files on Terrain alone, and gets the samples that 
   const told = mapPage.heard("setTerrain").length;
   await mapPage.says({ type: "ready" });
   expect(mapPage.heard("setTerrain").slice(told)).toEqual([
-    { type: "setTerrain", files: [file] },
+    { type: "setTerrain", files: [file], hidden: false },
   ]);
 
   // A view of the next square makes Terrain offer to add a file.

@@ -6,7 +6,7 @@ import {
 } from "../../../../bench/support/crowdedSite";
 import type { Overlays } from "../../../../types/overlays";
 import { MARKER_TYPES } from "../../../../types/project";
-import { test } from "../../support/mapPage";
+import { test, type MapPage } from "../../support/mapPage";
 import {
   inkNear,
   MIDDLE,
@@ -36,14 +36,16 @@ async function watchCalls(scope: Page | Worker, owner: string, method: string) {
   return () => run("calls.splice(0)");
 }
 
-async function workerOf(page: Page) {
+/** The worker starts with the first change of items. */
+async function workerOf(page: Page, map: MapPage) {
+  await map.send(draw({ markers: put() }));
   await expect.poll(() => page.workers()).toHaveLength(1);
   return page.workers()[0]!;
 }
 
-async function watchTexts(page: Page) {
+async function watchTexts(page: Page, map: MapPage) {
   const texts = await watchCalls(
-    await workerOf(page),
+    await workerOf(page, map),
     "OffscreenCanvasRenderingContext2D",
     "fillText",
   );
@@ -90,7 +92,7 @@ test("a label is drawn as typed, and a long one is shortened", async ({
   page,
   map,
 }) => {
-  const painted = await watchTexts(page);
+  const painted = await watchTexts(page, map);
   const markers = put(
     view.marker("markup", beside(-150), "<img src=x></script>"),
     view.marker("long", beside(-150, 60), "W".repeat(40)),
@@ -107,7 +109,7 @@ test("labels give way to each other, and return when there is room", async ({
   map,
 }) => {
   const ids = [..."abcdefghi"];
-  const painted = await watchTexts(page);
+  const painted = await watchTexts(page, map);
   const markers = ids.map((id) => view.marker(id, MIDDLE, id));
   await map.send(draw({ markers: put(...markers) }));
   // An icon has eight places, and the marker that came last is sure of one.
@@ -161,7 +163,7 @@ test("a worker that throws is reported, since the items may be missing", async (
 }) => {
   page.removeAllListeners("pageerror");
   await (
-    await workerOf(page)
+    await workerOf(page, map)
   ).evaluate("OffscreenCanvas.prototype.transferToImageBitmap = null");
   void map
     .send(draw({ markers: put(view.marker("gate", MIDDLE)) }))

@@ -47,8 +47,7 @@ test("follows the files, the units and the theme, and leaves nothing behind", as
     await shotOf(page, EAST),
     await shotOf(page, WEST),
   ];
-  // The items' own, and none for terrain.
-  expect(page.workers()).toHaveLength(1);
+  expect(page.workers()).toHaveLength(0);
 
   await terrain.setFiles(HILLS);
   await expect(intervalNote(page)).toHaveText(/^Contours every \d+ m$/);
@@ -78,7 +77,7 @@ test("follows the files, the units and the theme, and leaves nothing behind", as
   expect(await shotOf(page, WEST)).toEqual(bareWest);
   await expect(intervalNote(page)).toHaveCount(0);
   await expect(page.locator(".contour-label")).toHaveCount(0);
-  await expect.poll(() => page.workers()).toHaveLength(1);
+  await expect.poll(() => page.workers()).toHaveLength(0);
 });
 
 test("heights are whole on the screen, and clear of each other, the controls and the site", async ({
@@ -165,6 +164,53 @@ test("a pinch only stretches the tiles, a pan paints more, and their number stay
   expect(await tiles(page).count()).toBeLessThanOrEqual(35);
 
   await map.send(lookAt(centre, 7));
+  await expect(tiles(page)).toHaveCount(0);
+});
+
+test("hidden terrain is painted unseen, and shows without more painting", async ({
+  page,
+  map,
+}) => {
+  await map.send(NO_KEY, layout(), lookAt(DENVER, 15));
+  const bare = await shotOf(page, EAST);
+  const terrain = await serveTerrain(page, map);
+  await terrain.prepare(HILLS);
+  expect(await tiles(page).count()).toBeGreaterThan(5);
+  expect(await shotOf(page, EAST)).toEqual(bare);
+  await expect(intervalNote(page)).toHaveCount(0);
+
+  await page.workers()[0]!.evaluate("self.onmessage = null");
+  await terrain.reveal();
+  expect(await shotOf(page, EAST)).not.toEqual(bare);
+  await expect(intervalNote(page)).toHaveCount(1);
+  expect((await contourLabels(page)).length).toBeGreaterThan(3);
+});
+
+test("tells the app when a file cannot be read or painting throws, unless it is hidden", async ({
+  page,
+  map,
+}) => {
+  const terrain = await serveTerrain(page, map);
+  const failures = async () => (await map.received("failed")).length;
+  await map.send(NO_KEY, layout(), lookAt(DENVER, 15));
+  await terrain.prepare({
+    ...HILLS,
+    ground: () => {
+      throw new Error("Unreadable");
+    },
+  });
+  expect(await failures()).toBe(0);
+  await terrain.reveal();
+  await terrain.drawn();
+  expect(await failures()).toBe(1);
+
+  await terrain.setFiles(HILLS);
+  await expect(intervalNote(page)).toHaveCount(1);
+  await expect.poll(() => page.workers()).toHaveLength(1);
+  await page.workers()[0]!.evaluate("self.ImageData = null");
+  await map.send(lookAt(DENVER, 16));
+  await terrain.drawn();
+  expect(await failures()).toBe(2);
   await expect(tiles(page)).toHaveCount(0);
 });
 

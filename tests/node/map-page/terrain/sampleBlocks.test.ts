@@ -26,7 +26,7 @@ function setUp() {
 
 test("a block is asked for once, and again after a failure or for a replaced file", async () => {
   const { asked, read } = setUp();
-  expect(await read(0, { fails: true })).toBeNull();
+  await expect(read(0, { fails: true })).rejects.toThrow("N00E000");
   expect(await read(0)).toEqual(SAMPLES);
   expect(await read(0)).toEqual(SAMPLES);
   expect(asked).toHaveLength(2);
