@@ -4,4 +4,4 @@ export * from "./geometry";
 export { Draggable } from "leaflet/src/dom/Draggable";
 export { map } from "leaflet/src/map";
 // A map cannot start without the methods that this adds to it.
-import "leaflet/src/layer/Layer";
+export { Layer } from "leaflet/src/layer/Layer";

@@ -14,4 +14,6 @@ declare module "leaflet/src/map" {
   export { map } from "leaflet";
 }
 
-declare module "leaflet/src/layer/Layer";
+declare module "leaflet/src/layer/Layer" {
+  export { Layer } from "leaflet";
+}

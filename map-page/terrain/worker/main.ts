@@ -15,8 +15,7 @@ self.onmessage = async ({ data }: MessageEvent<ToWorker>) => {
       result,
       result.tiles.flatMap(({ bitmap }) => bitmap ?? []),
     );
-  } catch (error) {
-    console.error(error);
+  } catch {
     post({ type: "failed" });
   }
 };
