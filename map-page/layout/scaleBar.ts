@@ -12,6 +12,8 @@ const SIZE = { width: 176, height: 24 };
 const INDENT = 4;
 /** The contour interval has a row of its own, above the scale. */
 const NOTE_ROW_PX = 28;
+/** A new length costs a layout and a paint, so in a pinch the scale follows in steps of this many levels. */
+const PINCH_STEP = 0.2;
 
 function metresPerPixel(view: View) {
   const middle = { x: view.width / 2, y: view.height / 2 };
@@ -35,6 +37,7 @@ export function createScaleBar(parent: HTMLElement) {
   const putNote = positionWriter(parent, note);
   const setLength = onChange((px: number) => (bar.style.width = `${px}px`));
   const setCaption = onChange((text: string) => (caption.textContent = text));
+  let drawnZoom = -Infinity;
 
   return {
     /** Settles near the bottom left corner, and says what it takes up. */
@@ -53,6 +56,9 @@ export function createScaleBar(parent: HTMLElement) {
       note.textContent = interval && `Contours every ${interval}`;
     },
     draw(view: View, units: Units) {
+      const isPinching = !Number.isInteger(view.zoom);
+      if (isPinching && Math.abs(view.zoom - drawnZoom) < PINCH_STEP) return;
+      drawnZoom = view.zoom;
       const perPixel = metresPerPixel(view);
       const { metres, text } = scaleStep(perPixel * LONGEST_BAR_PX, units);
       setLength(Math.round((2 * metres) / perPixel) / 2);
