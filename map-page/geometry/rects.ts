@@ -40,6 +40,17 @@ export const grown = (rect: ScreenRect, across: number, down = across) =>
     rect.height + 2 * down,
   );
 
+/** Round the edges and across, so that anything over the rectangle crosses it. */
+export const outlineWithDiagonal = ({
+  x,
+  y,
+  width,
+  height,
+}: ScreenRect): ScreenPoint[] => {
+  const far = { x: x + width, y: y + height };
+  return [{ x, y }, { x: far.x, y }, far, { x, y: far.y }, { x, y }, far];
+};
+
 export function boundingRect(points: ScreenPoint[]): ScreenRect {
   const xs = points.map(({ x }) => x);
   const ys = points.map(({ y }) => y);

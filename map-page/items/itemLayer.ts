@@ -1,12 +1,13 @@
 import type { ScreenRect } from "../../types/mapMessages";
 import type { Changes, ItemRef, Overlays, Snap } from "../../types/overlays";
 import { addDiv } from "../dom";
-import type { Line } from "../geometry/lines";
+
 import { worldSize } from "../viewport/projection";
 import { createShapeLayer } from "../tiles/shapeLayer";
 import type { ShapeWorker } from "../tiles/shapeWorker";
 import type { Viewport } from "../viewport/viewport";
 import type { ScreenPoint } from "../viewport/view";
+import { transformLines, type AvoidedLines } from "./avoidedLines";
 import { footprintItem, markerItem, towerItem, type Item } from "./items";
 import { touchAt, touchedItems, touchedPoints } from "./hitTest";
 
@@ -17,7 +18,7 @@ export interface ItemLayer {
   /** The icons or corners of a group that are under a finger there. */
   pointsAt(at: ScreenPoint, group: ItemRef["group"]): Snap[];
   /** Moves labels off these lines on the screen. */
-  avoidLines(lines: Line[]): void;
+  avoidLines(lines: AvoidedLines): void;
   /** Whether a part of the screen, at rest, has no marker or label on it. */
   isClear(rect: ScreenRect): boolean;
   /** Once the screen shows every change so far, which may be at once. */
@@ -87,12 +88,10 @@ export function createItemLayer(
       const left =
         view.left - world * Math.floor((view.left + view.width / 2) / world);
       const scale = 2 ** view.zoom;
-      const inWorld = lines.map((line) =>
-        line.map(({ x, y }) => ({
-          x: (left + x) / scale,
-          y: (view.top + y) / scale,
-        })),
-      );
+      const inWorld = transformLines(lines, ({ x, y }) => ({
+        x: (left + x) / scale,
+        y: (view.top + y) / scale,
+      }));
       worker.change({ type: "avoidLines", lines: inWorld });
       layer.repaint();
     },

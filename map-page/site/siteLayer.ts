@@ -13,11 +13,13 @@ import {
   contains,
   fits,
   grown,
+  outlineWithDiagonal,
   overlap,
   rectAround,
   squareAround,
   type FreeSpace,
 } from "../geometry/rects";
+import type { AvoidedLines } from "../items/avoidedLines";
 import { createScaleBar } from "../layout/scaleBar";
 import { BARE_LAYOUT, freeSpaceIn, type Layout } from "../layout/layout";
 import { createDrawing, type DrawnSite } from "./drawing";
@@ -160,7 +162,16 @@ export function createSiteLayer(
 
   return {
     sectorAt,
-    lines,
+    /** For items' labels to keep off. */
+    lines: (): AvoidedLines => ({
+      always: [
+        ...lines(),
+        ...Object.values(visible.labels).flatMap((place) =>
+          place ? [outlineWithDiagonal(place.rect)] : [],
+        ),
+      ],
+      ifPossible: drawn.wedgeOutlines,
+    }),
     freeSpace: currentSpace,
     current: shownSite,
     fix: places.fix,

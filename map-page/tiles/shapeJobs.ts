@@ -2,7 +2,7 @@
 
 import type { ScreenRect } from "../../types/mapMessages";
 import type { ItemRef } from "../../types/overlays";
-import type { Line } from "../geometry/lines";
+import type { AvoidedLines } from "../items/avoidedLines";
 import type { Item } from "../items/items";
 
 export type SceneName = "items" | "outlines";
@@ -19,7 +19,7 @@ export interface ShapeJob {
 export type ItemChange =
   | { type: "changeItems"; put: Item[]; remove: ItemRef[] }
   /** In world pixels at zoom 0. */
-  | { type: "avoidLines"; lines: Line[] };
+  | { type: "avoidLines"; lines: AvoidedLines };
 
 /** Whole steps east and north, each from the corner before. */
 export interface WorldOutlines {

@@ -1,6 +1,10 @@
 import type { ScreenRect } from "../../../types/mapMessages";
 import type { ItemRef } from "../../../types/overlays";
-import type { Line } from "../../geometry/lines";
+import {
+  NO_LINES,
+  transformLines,
+  type AvoidedLines,
+} from "../../items/avoidedLines";
 import type { Item } from "../../items/items";
 import { worldSize } from "../../viewport/projection";
 import { shapeOf } from "./itemShapes";
@@ -27,11 +31,9 @@ function createZoomLevel(level: number) {
 
   return {
     level,
-    avoidLines: (lines: Line[]) =>
+    avoidLines: (lines: AvoidedLines) =>
       labels.avoidLines(
-        lines.map((line) =>
-          line.map(({ x, y }) => ({ x: x * scale, y: y * scale })),
-        ),
+        transformLines(lines, ({ x, y }) => ({ x: x * scale, y: y * scale })),
       ),
     add(item: Item) {
       const shape = shapeOf(item, scale);
@@ -57,7 +59,7 @@ const keyOf = ({ group, id }: ItemRef) => `${group} ${id}`;
 /** The worker's copy of the markers, towers and footprints. */
 export function createItemScene() {
   const items = new Map<string, Item>();
-  let avoided: Line[] = [];
+  let avoided = NO_LINES;
   let current: ReturnType<typeof createZoomLevel> | undefined;
 
   function remove(ref: ItemRef) {
@@ -85,7 +87,7 @@ export function createItemScene() {
         current?.add(item);
       }
     },
-    avoidLines(lines: Line[]) {
+    avoidLines(lines: AvoidedLines) {
       avoided = lines;
       current?.avoidLines(lines);
     },

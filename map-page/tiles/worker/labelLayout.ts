@@ -1,8 +1,10 @@
+import { partition } from "es-toolkit";
 import type { ScreenRect } from "../../../types/mapMessages";
 import { crosses } from "../../geometry/distance";
 import type { Line } from "../../geometry/lines";
 import { grown, rectAt } from "../../geometry/rects";
 import { createRectIndex } from "./rectIndex";
+import { NO_LINES, type AvoidedLines } from "../../items/avoidedLines";
 import type { PointItem } from "../../items/items";
 import { fitLabel, LABEL_LOOK, type LabelText } from "../../items/paint";
 import type { Shape } from "./scene";
@@ -50,6 +52,11 @@ function placesBeside(icon: ScreenRect, width: number) {
   return places.map(([x, y]) => rectAt(x, y, width, height));
 }
 
+function isOn(lines: Line[], box: ScreenRect) {
+  const around = grown(box, CLEAR_OF_LINES);
+  return lines.some((line) => crosses(line, around));
+}
+
 /** Lays out labels at one zoom so that none overlaps another, a marker or a sector's line. A change moves only its neighbours. */
 export function createLabelLayout(
   drawn: Record<"add" | "delete", (shape: Shape) => void>,
@@ -63,12 +70,31 @@ export function createLabelLayout(
 
   /** Icons that had a place refused for a line, and so may find one when the lines move. */
   const besideLines = new Set<LabelledIcon>();
-  let lines: Line[] = [];
+  let lines = NO_LINES;
 
-  function isOnLine(box: ScreenRect) {
-    const around = grown(box, CLEAR_OF_LINES);
-    return lines.some((line) => crosses(line, around));
+  /** The places that are off icons and lines, with those that cross nothing first. */
+  function placesFor(anchor: LabelledIcon) {
+    const offIcons = placesBeside(
+      anchor.box,
+      labelTextFor(anchor.item).width,
+    ).filter((box) => !icons.some(box));
+    const places = offIcons.filter((box) => !isOn(lines.always, box));
+    if (places.length < offIcons.length) besideLines.add(anchor);
+    const [crossed, clear] = partition(places, (box) =>
+      isOn(lines.ifPossible, box),
+    );
+    return [...clear, ...crossed];
   }
+
+  /** A label with no better place stays, so that its tile is not painted again. */
+  const mustMove = (label: Label) =>
+    isOn(lines.always, label.box) ||
+    (isOn(lines.ifPossible, label.box) &&
+      placesFor(label.anchor).some(
+        (box) =>
+          !isOn(lines.ifPossible, box) &&
+          !labels.some(grown(box, GAP), (other) => other !== label),
+      ));
 
   function removeLabel(label: Label) {
     labels.delete(label);
@@ -79,18 +105,13 @@ export function createLabelLayout(
 
   function place(anchor: LabelledIcon, mayDisplace: boolean) {
     if (anchor.label || !anchor.item.label) return;
-    const labelText = labelTextFor(anchor.item);
-    const offIcons = placesBeside(anchor.box, labelText.width).filter(
-      (box) => !icons.some(box),
-    );
-    const places = offIcons.filter((box) => !isOnLine(box));
-    if (places.length < offIcons.length) besideLines.add(anchor);
+    const places = placesFor(anchor);
     const box =
       places.find((free) => !labels.some(grown(free, GAP))) ??
       (mayDisplace ? places[0] : undefined);
     if (!box) return;
     if (mayDisplace) labels.within(grown(box, GAP)).forEach(removeLabel);
-    anchor.label = { ...labelShape(labelText, box), anchor };
+    anchor.label = { ...labelShape(labelTextFor(anchor.item), box), anchor };
     labels.add(anchor.label);
     drawn.add(anchor.label);
   }
@@ -102,10 +123,10 @@ export function createLabelLayout(
   }
 
   return {
-    avoidLines(next: Line[]) {
+    avoidLines(next: AvoidedLines) {
       lines = next;
       for (const { label } of anchors.values())
-        if (label && isOnLine(label.box)) removeLabel(label);
+        if (label && mustMove(label)) removeLabel(label);
       for (const anchor of besideLines) waiting.add(anchor);
       besideLines.clear();
     },

@@ -1,4 +1,4 @@
-import { expect } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 import { drawnMark, pinTip } from "../support/drawnSite";
 import {
   inkNear,
@@ -6,8 +6,10 @@ import {
   square,
   viewOf as groundAt,
 } from "../support/itemPixels";
+import type { Point } from "../support/fingers";
 import { test } from "../support/mapPage";
 import {
+  boxAt,
   CONTROLS,
   DENVER,
   expectAt,
@@ -131,21 +133,44 @@ test("another tap on one spot takes the next thing there, and a tap on the pin i
   expect(await tap(moved(MIDDLE, 0, -20))).toBe(true);
 });
 
-test("a marker's label leaves a line that turns through it", async ({
+async function labelledSides(page: Page, icon: Point) {
+  const hasInk = async (right: number) =>
+    (await inkNear(page, "casing", moved(icon, right, 0), 6)) !== null;
+  return { left: await hasInk(-25), right: await hasInk(25) };
+}
+
+const generatorAt = (at: Point) =>
+  ({
+    type: "setOverlays",
+    markers: put(ground.marker("m", at, "Generator")),
+  }) as const;
+
+const ON_THE_LEFT = { left: true, right: false };
+const ON_THE_RIGHT = { left: false, right: true };
+
+for (const [obstacle, at, beamwidthDeg] of [
+  ["line", moved(MIDDLE, -40, 150), null],
+  ["wedge's edge", moved(MIDDLE, -110, 100), 65],
+] as const)
+  test(`a marker's label leaves a ${obstacle} that turns through it`, async ({
+    page,
+    map,
+  }) => {
+    await map.send(ground.show, site([0], { beamwidthDeg }), generatorAt(at));
+    expect(await labelledSides(page, at)).toEqual(ON_THE_RIGHT);
+    await map.send(site([180], { beamwidthDeg }));
+    await expect.poll(() => labelledSides(page, at)).toEqual(ON_THE_LEFT);
+  });
+
+test("a marker's label keeps out from under a sector's label", async ({
   page,
   map,
 }) => {
-  const at = moved(MIDDLE, -40, 150);
-  await map.send(ground.show, site([0], { beamwidthDeg: null }), {
-    type: "setOverlays",
-    markers: put(ground.marker("m", at, "Generator")),
-  });
-  const hasLabelOn = async (side: number) =>
-    (await inkNear(page, "casing", moved(at, side * 25, 0), 6)) !== null;
-  expect([await hasLabelOn(-1), await hasLabelOn(1)]).toEqual([false, true]);
-  await map.send(site([180], { beamwidthDeg: null }));
-  await expect.poll(() => hasLabelOn(-1)).toBe(true);
-  expect(await hasLabelOn(1)).toBe(false);
+  await map.send(ground.show, site([80], { beamwidthDeg: null }));
+  const { x, y, height } = (await boxAt(page, '[data-sector-label="S1"]'))!;
+  const at = { x: x - 45, y: y + height + 5 };
+  await map.send(generatorAt(at));
+  await expect.poll(() => labelledSides(page, at)).toEqual(ON_THE_LEFT);
 });
 
 test("holding a corner shows that it will go, through a wobble", async ({
