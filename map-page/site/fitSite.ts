@@ -68,9 +68,17 @@ export function fitSite(
     return null;
   }
 
+  /** Tracing is dearer the deeper it is, so the zooms at which the site outgrows the screen are ruled out from afar. */
+  function zoomThatFills() {
+    const box = boundingRect([TOWER, ...linesAt(MIN_ZOOM).flat()]);
+    const room = Math.min(width / box.width, height / box.height);
+    return MIN_ZOOM + Math.floor(Math.log2(room));
+  }
+
   // Where the controls leave no space at all, the site goes under them.
   const wholeMap = { area: { x: 0, y: 0, width, height }, taken: [] };
-  const deepest = curves.length > 0 ? deepestZoom : closeUp.zoom;
+  const deepest =
+    curves.length > 0 ? Math.min(deepestZoom, zoomThatFills()) : closeUp.zoom;
   for (const within of [space, wholeMap]) {
     for (let zoom = deepest; zoom >= MIN_ZOOM; zoom--) {
       const target = fitAt(zoom, within);
