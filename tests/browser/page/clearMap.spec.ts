@@ -13,6 +13,7 @@ import {
   CONTROLS,
   DENVER,
   expectAt,
+  FIT,
   layout,
   lookAt,
   MIDDLE,
@@ -45,6 +46,32 @@ test("a found place is centred in the clear, though its card opens afterwards, u
   const view = await viewOf(map);
   await map.send(layout({ covered: [CARD] }));
   expect(await viewOf(map)).toEqual(view);
+});
+
+test("a site is fitted again when a late notice takes a label's room", async ({
+  page,
+  map,
+}) => {
+  await page.setViewportSize({ width: 252, height: 320 });
+  const insets = { top: 0, right: 0, bottom: 0, left: 0 };
+  const buttons = [
+    { x: 8, y: 8, width: 236, height: 48 },
+    { x: 196, y: 64, width: 48, height: 208 },
+  ];
+  const fitButtonAt = (y: number) => ({ x: 8, y, width: 48, height: 48 });
+  const notice = { x: 8, y: 64, width: 166, height: 28 };
+  await map.send(
+    layout({ insets, covered: [...buttons, fitButtonAt(64)] }),
+    site([0, 120, 240], { lengthM: 2000 }),
+    FIT,
+  );
+  await map.send(
+    layout({ insets, covered: [...buttons, notice, fitButtonAt(100)] }),
+  );
+  const tip = (await pinTip(page))!;
+  await expect(page.locator("[data-sector-label]")).toHaveCount(3);
+  await map.send(FIT);
+  expectAt(await pinTip(page), tip, 1);
 });
 
 test("reveal pans only to what cannot be seen", async ({ page, map }) => {
