@@ -1,4 +1,4 @@
-import { range, sortBy } from "es-toolkit";
+import { compact, range, sortBy } from "es-toolkit";
 import type { ScreenRect } from "../../types/mapMessages";
 import type { SectorLabel } from "../../types/project";
 import type { ScreenPoint } from "../viewport/view";
@@ -121,15 +121,21 @@ function placeLabel(
   // The line is a stub, or only cuts a corner: its label goes as near as there is space.
   const points = [...pointsAlong(own, PREFERRED_SHARE)];
   const inView = points.filter((point) => contains(space.area, point));
-  const near =
-    points[0] && nearestFit(beside(inView[0] ?? points[0], lastSide), space);
-  if (near && isOffLines(near) && isGood(near))
-    return { rect: near, side: lastSide };
+  const [end] = pointsAlong(sector.line, 1);
+  for (const wanted of [
+    points[0] && beside(inView[0] ?? points[0], lastSide),
+    end && offFrom(end, end.direction),
+  ]) {
+    const near = wanted && nearestFit(wanted, space);
+    if (near && isOffLines(near) && isGood(near))
+      return { rect: near, side: lastSide };
+  }
 
-  // Between two close lines, only a label on its own line cannot be misread.
-  const rect = inView
-    .map((point) => rectAround(point, LABEL_SIZE))
-    .find(isGood);
+  // Between two close lines or controls, only a label on its own line cannot be misread.
+  const rect = compact([
+    ...inView.map((point) => rectAround(point, LABEL_SIZE)),
+    end && nearestFit(rectAround(end, LABEL_SIZE), space),
+  ]).find((onLine) => crosses(own, onLine) && isGood(onLine));
   return rect ? { rect, side: lastSide } : null;
 }
 

@@ -202,11 +202,8 @@ export function createSiteLayer(
         );
       return isInView ? shownSite()?.centre : undefined;
     },
-    /** Whether the controls lie over the pin or a line, or leave a line's label no room. */
+    /** Whether a control lies over the pin or a line. */
     isCovered: () =>
-      visible.sectors.some(
-        ({ label, line }) => line.length > 0 && !visible.labels[label],
-      ) ||
       layout.covered.some(
         (rect) =>
           (visible.tip && overlap(pinBox(visible.tip), rect)) ||
