@@ -118,11 +118,14 @@ for (const { name, viewport, theme, units, length, offline } of VISITS) {
       await expectAccessible(page, "details");
       await app.tap("Back");
 
+      // The browser's fix keeps the time it was set at, and by now may have expired.
+      await hand.renewFix();
       await app.tap("Compass");
       await expect(app.text("Turn right 10°")).toBeVisible();
       await expectAccessible(page, "compass");
       await app.tap("Back");
       await hand.point(95, 90);
+      await hand.renewFix();
       await app.tap("Camera");
       await expect(app.text("Turn right 5°")).toBeVisible();
       await expectAccessible(page, "camera");
