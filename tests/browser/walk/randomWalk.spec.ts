@@ -100,7 +100,7 @@ test("after 2,000 random actions, with double taps, rotation, failed writes and 
   await app.startIn(SITE);
   await barWaysOut(page);
   await tellActsToMap(page);
-  const map = await app.map();
+  const causes: string[] = [];
   const act = monkeyOn(page, fingers, ACTIONS);
 
   for (let done = 1; done <= ACTIONS; done++) {
@@ -108,7 +108,9 @@ test("after 2,000 random actions, with double taps, rotation, failed writes and 
     if (done % CHECK_EVERY > 0) continue;
 
     await mendAndSave(app, page);
-    await expectLockHeld(map);
+    // A page that has started again is sent everything, and is held to the same checks.
+    const map = await app.map();
+    causes.push(...(await expectLockHeld(map)));
     const stored = await storedProject(page);
     const sectors = drawnSectors(stored);
     await expect
@@ -135,7 +137,7 @@ test("after 2,000 random actions, with double taps, rotation, failed writes and 
   }
   const { markers, footprints } = await storedProject(page);
   expect(markers.length + footprints.length).toBeGreaterThan(0);
-  expect(await expectLockHeld(map)).toEqual(
+  expect(causes).toEqual(
     expect.arrayContaining(["Move anyway", expect.stringMatching(/^type/)]),
   );
 });
