@@ -18,6 +18,11 @@
       #root {
         height: 100%;
       }
+      /* A swipe that starts on a control is no Back. */
+      html,
+      body {
+        overscroll-behavior: none;
+      }
       body {
         overflow: hidden;
       }
